@@ -1,0 +1,34 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@exodus/bytes',
+  'nativewind',
+  'react-freeze',
+];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/build/'],
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'domain',
+      testMatch: ['<rootDir>/src/domain/**/*.test.ts'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/{src,test,dev}/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/src/domain/', '<rootDir>/test/real-data/'],
+      resolver: '<rootDir>/test/setup/resolver.js',
+    },
+  ],
+};
