@@ -1,0 +1,29 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['‘’‛`´ʼ′]/g;
+const NON_WORD_CHARACTERS = /[^a-z0-9]+/g;
+
+/** Lower-case words without accents or punctuation: "Kai’Sa - Survivor" → "kaisa survivor". */
+export function foldText(text: string): string {
+  return text
+    .replace(APOSTROPHES, '')
+    .normalize('NFKD')
+    .replace(COMBINING_MARKS, '')
+    .toLowerCase()
+    .replace(NON_WORD_CHARACTERS, ' ')
+    .trim();
+}
+
+/** The key under which two spellings of one card name are equal. */
+export function getNameKey(name: string): string {
+  return foldText(name).replaceAll(' ', '');
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** One decimal, rounded half up: 2 of 3 → "66.7%". */
+export function formatPercent(count: number, totalCount: number): string {
+  const tenths = totalCount === 0 ? 0 : Math.round((count * 1000) / totalCount);
+  return `${(tenths / 10).toFixed(1)}%`;
+}

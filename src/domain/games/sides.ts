@@ -1,0 +1,36 @@
+import type {Game, GamePlayer} from './game';
+
+/** Players who score and win together: one player, or the two of a team. */
+export interface Side {
+  /** The lowest seat of the side, which events and `winnerSeat` refer to. */
+  seat: number;
+  players: GamePlayer[];
+  score: number;
+}
+
+const TEAM_SIZE = 2;
+
+/** The seat that stands for the side of the player at `seat`. */
+export function getSideSeat(game: Pick<Game, 'isTeamGame'>, seat: number): number {
+  return game.isTeamGame ? seat - (seat % TEAM_SIZE) : seat;
+}
+
+export function getSide(game: Game, seat: number): Side {
+  const sideSeat = getSideSeat(game, seat);
+  const players = game.players.filter(player => getSideSeat(game, player.seat) === sideSeat);
+  return {seat: sideSeat, players, score: players[0].score};
+}
+
+export function getSides(game: Game): Side[] {
+  return game.players
+    .filter(({seat}) => getSideSeat(game, seat) === seat)
+    .map(({seat}) => getSide(game, seat));
+}
+
+export function getSideName(side: Side): string {
+  return side.players.map(player => player.name).join(' & ');
+}
+
+export function isWinningSeat(game: Game, seat: number): boolean {
+  return game.winnerSeat !== null && getSideSeat(game, game.winnerSeat) === getSideSeat(game, seat);
+}
