@@ -1,0 +1,120 @@
+import type {Card} from '../cards/card';
+import type {Catalog} from '../cards/catalog';
+import {sumBy} from '../common/lists';
+import type {Result} from '../common/result';
+import {type CardMatch, type CardReference, createCardMatcher} from './cardMatcher';
+import {type CsvColumns, findCsvLayout} from './csvColumns';
+import {type ChunkListener, type CsvRow, readCsvRows} from './csvRows';
+import type {OwnedCounts} from './owned';
+
+export interface ImportRow {
+  lineNumber: number;
+  rowText: string;
+  /** The row's card name, or else its code. */
+  label: string;
+  /** 0 when the quantity is not a whole number. */
+  qty: number;
+}
+
+export interface UnmatchedRow extends ImportRow {
+  reason: 'token' | 'unknownCard' | 'otherGame' | 'invalidQuantity';
+}
+
+export interface SubstitutedRow extends ImportRow {
+  card: Card;
+}
+
+export interface CollectionImport {
+  /** The file's totals, which can exceed MAX_OWNED_COUNT. */
+  counts: OwnedCounts;
+  /** Rows for a printing that the catalog lacks, counted toward the base printing. */
+  substitutedRows: SubstitutedRow[];
+  unmatchedRows: UnmatchedRow[];
+}
+
+// A spreadsheet may write 2 as "2.0" or "2,00". "2.000" is ambiguous, and does not match.
+const QUANTITY = /^[x×+']?\s*(\d{1,6})(?:[.,]0{1,2})?\s*[x×]?$/i;
+const EMPTY_QUANTITY = /^[-–—]?$/;
+const GAME_NAME = /riftbound/i;
+
+function parseQuantity(cell: string): number {
+  return EMPTY_QUANTITY.test(cell) ? 0 : Number(QUANTITY.exec(cell)?.[1]);
+}
+
+function getCell(cells: string[], columnIndex: number): string {
+  return cells[columnIndex]?.trim() ?? '';
+}
+
+function getCardReference(cells: string[], columns: CsvColumns): CardReference {
+  return {
+    code: getCell(cells, columns.code),
+    name: getCell(cells, columns.name),
+    set: getCell(cells, columns.set),
+    number: getCell(cells, columns.number),
+  };
+}
+
+function describeRow({lineNumber, cells}: CsvRow, columns: CsvColumns, qty: number): ImportRow {
+  const {name, code} = getCardReference(cells, columns);
+  const rowText = cells.map(cell => cell.trim()).join(',');
+  return {lineNumber, rowText, label: name || code || rowText, qty};
+}
+
+/** Reads another app's export. It calls `onChunk` between chunks, so that the UI can update. */
+export async function parseCollectionCsv(
+  fileText: string,
+  catalog: Catalog,
+  onChunk?: ChunkListener,
+): Promise<Result<CollectionImport>> {
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const layout = findCsvLayout(text);
+  if (!layout.ok) {
+    return layout;
+  }
+  const {columns, headerCells} = layout.value;
+  const matchCard = createCardMatcher(catalog);
+  const counts = new Map<string, number>();
+  const substitutedRows: SubstitutedRow[] = [];
+  const unmatchedRows: UnmatchedRow[] = [];
+
+  function matchRow(cells: string[]): CardMatch | {kind: 'otherGame'} {
+    const game = getCell(cells, columns.game);
+    return game === '' || GAME_NAME.test(game)
+      ? matchCard(getCardReference(cells, columns))
+      : {kind: 'otherGame'};
+  }
+
+  function addRow(row: CsvRow): void {
+    const {cells} = row;
+    const isHeaderRow = columns.quantities.every(index => cells[index] === headerCells[index]);
+    const qty = sumBy(columns.quantities, index => parseQuantity(getCell(cells, index)));
+    if (isHeaderRow || qty === 0) {
+      return;
+    }
+    if (Number.isNaN(qty)) {
+      unmatchedRows.push({...describeRow(row, columns, 0), reason: 'invalidQuantity'});
+      return;
+    }
+    const match = matchRow(cells);
+    if (!('card' in match)) {
+      unmatchedRows.push({...describeRow(row, columns, qty), reason: match.kind});
+      return;
+    }
+    counts.set(match.card.id, (counts.get(match.card.id) ?? 0) + qty);
+    if (match.kind === 'basePrinting') {
+      substitutedRows.push({...describeRow(row, columns, qty), card: match.card});
+    }
+  }
+
+  const errorLineNumber = await readCsvRows(text, layout.value, addRow, onChunk);
+  if (errorLineNumber !== null) {
+    return {
+      ok: false,
+      message: `Line ${errorLineNumber} has a quotation mark (") without its pair.`,
+    };
+  }
+  if (counts.size === 0 && unmatchedRows.length === 0) {
+    return {ok: false, message: 'This file lists no cards with a quantity.'};
+  }
+  return {ok: true, value: {counts, substitutedRows, unmatchedRows}};
+}
