@@ -13,6 +13,8 @@ export const seatSchema = z
   .min(0)
   .max(MAX_PLAYER_COUNT - 1);
 
+const targetScoreSchema = z.int().min(MIN_TARGET_SCORE).max(MAX_TARGET_SCORE);
+
 const rotationSchema = z.literal([0, 90, 180, 270]);
 
 const gamePlayerSchema = z.object({
@@ -39,7 +41,9 @@ const gamePlayerSchema = z.object({
 export const gameSchema = z.object({
   id: idSchema,
   playerCount: z.int().min(MIN_PLAYER_COUNT).max(MAX_PLAYER_COUNT),
-  targetScore: z.int().min(MIN_TARGET_SCORE).max(MAX_TARGET_SCORE),
+  targetScore: targetScoreSchema,
+  /** Present once `targetScore` has changed during the game. The next game starts from it. */
+  initialTargetScore: targetScoreSchema.optional(),
   status: z.enum(['inProgress', 'finished', 'abandoned']),
   startedAt: timestampSchema,
   endedAt: timestampSchema.nullable(),
@@ -77,3 +81,9 @@ export type Rotation = z.infer<typeof rotationSchema>;
 export type ScoreEvent = z.infer<typeof scoreEventSchema>;
 export type EndReason = NonNullable<Game['endReason']>;
 export type Orientation = keyof GamePlayer['rotation'];
+
+/** The id and the time of a new record, supplied by the caller so that the rules stay pure. */
+export interface RecordStamp {
+  id: string;
+  at: string;
+}

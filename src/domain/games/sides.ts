@@ -34,3 +34,19 @@ export function getSideName(side: Side): string {
 export function isWinningSeat(game: Game, seat: number): boolean {
   return game.winnerSeat !== null && getSideSeat(game, game.winnerSeat) === getSideSeat(game, seat);
 }
+
+/** The score of the side at `seat` minus the best score of the other sides. */
+export function getLead(game: Game, seat: number): number {
+  const side = getSide(game, seat);
+  const opponents = getSides(game).filter(other => other.seat !== side.seat);
+  return side.score - Math.max(...opponents.map(opponent => opponent.score));
+}
+
+/** Applies `changes` to each player of the side at `seat`. Other players keep their identity. */
+export function updateSide(game: Game, seat: number, changes: Partial<GamePlayer>): Game {
+  const sideSeat = getSideSeat(game, seat);
+  const players = game.players.map(player =>
+    getSideSeat(game, player.seat) === sideSeat ? {...player, ...changes} : player,
+  );
+  return {...game, players};
+}
