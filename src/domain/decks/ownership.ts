@@ -1,0 +1,57 @@
+import type {Catalog} from '../cards/catalog';
+import type {OwnedCounts} from '../collection/owned';
+import {sumBy} from '../common/lists';
+import {
+  countCopies,
+  type DeckCard,
+  listDeckCards,
+  mergePrintings,
+  type ResolvedDeck,
+} from './resolveDeck';
+
+export interface DeckOwnership {
+  /** The deck's cards that the collection does not cover; `qty` is the number missing. */
+  missingCards: DeckCard[];
+  missingCount: number;
+  ownedCount: number;
+  totalCount: number;
+}
+
+/** The ids of every printing that has the name of the card with `cardId`, that one first. */
+export function getPrintingIds(cardId: string, catalog: Catalog): string[] {
+  const printings = catalog.printingsById.get(cardId) ?? [];
+  return [cardId, ...printings.map(({id}) => id).filter(id => id !== cardId)];
+}
+
+export function countOwnedCopies(cardId: string, catalog: Catalog, owned: OwnedCounts): number {
+  return sumBy(getPrintingIds(cardId, catalog), id => owned.get(id) ?? 0);
+}
+
+/** Any printing covers a need. Owned copies go to the steps in order, so the side deck lacks first. */
+export function getDeckOwnership(
+  deck: ResolvedDeck,
+  catalog: Catalog,
+  owned: OwnedCounts,
+): DeckOwnership {
+  const deckCards = listDeckCards(deck);
+  const spareCounts = new Map<string, number>();
+  const missingCards: DeckCard[] = [];
+  for (const deckCard of deckCards) {
+    const {baseCardId, qty} = deckCard;
+    const spareCount = spareCounts.get(baseCardId) ?? countOwnedCopies(baseCardId, catalog, owned);
+    spareCounts.set(baseCardId, Math.max(spareCount - qty, 0));
+    if (qty > spareCount) {
+      missingCards.push({...deckCard, qty: qty - spareCount});
+    }
+  }
+  const totalCount = countCopies(deckCards);
+  const missingCount = countCopies(missingCards);
+  return {missingCards, missingCount, ownedCount: totalCount - missingCount, totalCount};
+}
+
+/** One "qty name" line per name, which the bulk entry forms of card shops read. */
+export function formatMissingCards(missingCards: readonly DeckCard[]): string {
+  return mergePrintings(missingCards)
+    .map(({qty, name}) => `${qty} ${name}`)
+    .join('\n');
+}

@@ -1,0 +1,54 @@
+import type {Catalog} from '../cards/catalog';
+import type {Deck, DeckDraft, DeckList} from './deck';
+import {getDefaultDeckName, normalizeDeckName} from './deckName';
+import {getPrintingIds} from './ownership';
+import {countCopies} from './resolveDeck';
+import {validateDeck} from './validation/validateDeck';
+
+export interface DeckUsage {
+  deck: Deck;
+  qty: number;
+}
+
+function getValidity(deckList: DeckList, catalog: Catalog): Pick<Deck, 'isValid' | 'errors'> {
+  const errors = validateDeck(deckList, catalog).map(({message}) => message);
+  return {isValid: errors.length === 0, errors};
+}
+
+/** The record to store for `draft`. A blank name becomes the Legend's. */
+export function createDeck(
+  draft: DeckDraft,
+  catalog: Catalog,
+  timestamps: Pick<Deck, 'createdAt' | 'updatedAt'>,
+): Deck {
+  const {id, format, legendId, championId, entries} = draft;
+  const name = normalizeDeckName(draft.name) || getDefaultDeckName(draft, catalog);
+  const validity = getValidity(draft, catalog);
+  return {id, name, format, legendId, championId, entries, ...timestamps, ...validity};
+}
+
+/** Returns `decks` itself when no verdict changes, so that nothing is written or rendered again. */
+export function refreshValidity(decks: Deck[], catalog: Catalog): Deck[] {
+  const refreshedDecks = decks.map(deck => {
+    const validity = getValidity(deck, catalog);
+    const isCurrent =
+      validity.isValid === deck.isValid && validity.errors.join('\n') === deck.errors.join('\n');
+    return isCurrent ? deck : {...deck, ...validity};
+  });
+  return refreshedDecks.some((deck, index) => deck !== decks[index]) ? refreshedDecks : decks;
+}
+
+/** The decks that contain any printing of the card with `cardId`. */
+export function findDeckUsages(
+  decks: readonly Deck[],
+  cardId: string,
+  catalog: Catalog,
+): DeckUsage[] {
+  const printingIds = new Set<string | null>(getPrintingIds(cardId, catalog));
+  return decks.flatMap(deck => {
+    const qty =
+      [deck.legendId, deck.championId].filter(id => printingIds.has(id)).length +
+      countCopies(deck.entries.filter(entry => printingIds.has(entry.cardId)));
+    return qty > 0 ? [{deck, qty}] : [];
+  });
+}
