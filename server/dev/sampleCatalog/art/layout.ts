@@ -1,0 +1,28 @@
+export interface Layout {
+  width: number;
+  height: number;
+  /** Center and edge length of the subject. */
+  subject: {x: number; y: number; size: number};
+  horizonY: number;
+  namePlateY: number;
+  maxLineCount: number;
+}
+
+// The app crops art to x 171–684 and y 68–644. The subject is inside, all lettering outside.
+export const PORTRAIT_LAYOUT: Layout = {
+  width: 744,
+  height: 1039,
+  subject: {x: 412, y: 335, size: 400},
+  horizonY: 520,
+  namePlateY: 696,
+  maxLineCount: 4,
+};
+
+export const LANDSCAPE_LAYOUT: Layout = {
+  width: 1039,
+  height: 744,
+  subject: {x: 520, y: 280, size: 370},
+  horizonY: 370,
+  namePlateY: 500,
+  maxLineCount: 2,
+};

@@ -1,0 +1,83 @@
+import type {Card} from '../../../src/cards/card.js';
+import {GOLD, INK, WHITE, type Palette} from './palette.js';
+import {defineLinearGradient, defineRadialGradient, type GradientStop} from './svg.js';
+
+/** `day` is a dark subject on a bright sky. The others are a bright subject on a dark sky. */
+type Lighting = 'day' | 'night' | 'steel' | 'gold';
+
+export function getLighting({rarity, type}: Card): Lighting {
+  if (rarity === 'Showcase') {
+    return 'gold';
+  }
+  if (type === 'Gear') {
+    return 'steel';
+  }
+  return type === 'Spell' || type === 'Rune' ? 'night' : 'day';
+}
+
+/** Defines `#sky`, `#halo`, `#subject`, `#spark` and `#terrain0` (far) to `#terrain2` (near). */
+export function defineSceneGradients(
+  lighting: Lighting,
+  primary: Palette,
+  secondary: Palette,
+): string {
+  const isDay = lighting === 'day';
+  const skyColors = isDay
+    ? [secondary.deep, secondary.shade, primary.base, primary.bright, primary.base]
+    : [INK, secondary.deep, primary.deep, primary.shade, primary.base];
+  const terrainColors = isDay
+    ? [
+        [primary.shade, primary.base],
+        [secondary.deep, secondary.shade],
+        [INK, secondary.deep],
+      ]
+    : [
+        [primary.deep, primary.shade],
+        [INK, secondary.deep],
+        [INK, INK],
+      ];
+  const haloStops: GradientStop[] = isDay
+    ? [
+        [0, primary.light],
+        [0.3, primary.bright, 0.9],
+        [0.62, primary.base, 0.5],
+        [1, secondary.base, 0],
+      ]
+    : [
+        [0, primary.base, 0.75],
+        [0.5, secondary.shade, 0.6],
+        [1, secondary.shade, 0],
+      ];
+  return [
+    defineLinearGradient('sky', spaceStops(skyColors), {x1: 0.62, x2: 0.45}),
+    defineRadialGradient('halo', haloStops),
+    defineLinearGradient('subject', spaceStops(getSubjectColors(lighting, primary, secondary)), {
+      x2: 0.3,
+    }),
+    defineRadialGradient('spark', [
+      [0.12, primary.light],
+      [0.3, primary.bright, 0.45],
+      [1, primary.bright, 0],
+    ]),
+    ...terrainColors.map((colors, index) =>
+      defineLinearGradient(`terrain${index}`, spaceStops(colors)),
+    ),
+  ].join('');
+}
+
+function getSubjectColors(lighting: Lighting, primary: Palette, secondary: Palette): string[] {
+  switch (lighting) {
+    case 'day':
+      return [secondary.deep, INK, INK];
+    case 'night':
+      return [WHITE, primary.light, primary.bright, secondary.base];
+    case 'steel':
+      return [WHITE, '#C9D2E0', '#F2F5FA', '#8592AB', primary.bright];
+    case 'gold':
+      return ['#FFF8DC', GOLD, '#FFEDB0', '#C9922F', '#8F5D1A'];
+  }
+}
+
+function spaceStops(colors: string[]): GradientStop[] {
+  return colors.map((color, index) => [index / (colors.length - 1), color]);
+}
