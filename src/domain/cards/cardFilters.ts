@@ -1,0 +1,57 @@
+import type {Card, CardRarity, CardType} from './card';
+
+/** Stands for a card with no color in `CardFilters.colors`. */
+export const COLORLESS = 'Colorless';
+/** In `CardFilters.costs` it stands for this cost and every higher one. */
+export const MAX_COST_FILTER = 7;
+
+/** A card passes when it matches one value of each non-empty list. */
+export interface CardFilters {
+  colors: readonly string[];
+  rarities: readonly CardRarity[];
+  types: readonly CardType[];
+  setCodes: readonly string[];
+  costs: readonly number[];
+  ownership: 'all' | 'owned' | 'missing';
+}
+
+export const EMPTY_FILTERS: CardFilters = {
+  colors: [],
+  rarities: [],
+  types: [],
+  setCodes: [],
+  costs: [],
+  ownership: 'all',
+};
+
+function allowsValue<Value>(values: readonly Value[], value: Value): boolean {
+  return values.length === 0 || values.includes(value);
+}
+
+function matchesColors(card: Card, colors: readonly string[]): boolean {
+  return card.colors.length === 0
+    ? allowsValue(colors, COLORLESS)
+    : card.colors.some(color => allowsValue(colors, color));
+}
+
+function matchesCosts({cost}: Card, costs: readonly number[]): boolean {
+  return typeof cost === 'number'
+    ? allowsValue(costs, Math.min(cost, MAX_COST_FILTER))
+    : costs.length === 0;
+}
+
+export function matchesFilters(card: Card, filters: CardFilters, ownedCount: number): boolean {
+  return (
+    (filters.ownership === 'all' || (filters.ownership === 'owned') === ownedCount > 0) &&
+    allowsValue(filters.setCodes, card.setCode) &&
+    allowsValue(filters.rarities, card.rarity) &&
+    allowsValue(filters.types, card.type) &&
+    matchesCosts(card, filters.costs) &&
+    matchesColors(card, filters.colors)
+  );
+}
+
+export function countActiveFilters({ownership, ...valueLists}: CardFilters): number {
+  const listCount = Object.values(valueLists).filter(values => values.length > 0).length;
+  return listCount + (ownership === 'all' ? 0 : 1);
+}
