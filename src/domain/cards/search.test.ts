@@ -1,7 +1,8 @@
+import fc from 'fast-check';
 import {buildCard} from '../../../test/fixtures/cards';
 import {EMPTY_FILTERS} from './cardFilters';
 import {buildCatalog} from './catalog';
-import {searchCards} from './search';
+import {createCardSearch} from './search';
 import {createSearchScope} from './searchScope';
 
 const catalog = buildCatalog([
@@ -14,9 +15,13 @@ const catalog = buildCatalog([
   buildCard({id: 'ven-R01', name: 'Éclair Rune'}),
 ]);
 
-function searchIds(query, options = {}) {
+function createSearch(options = {}) {
   const scopeOptions = {filters: EMPTY_FILTERS, sort: 'set', isGroupedByName: false, ...options};
-  return searchCards(createSearchScope(catalog, new Map(), scopeOptions), query).map(({id}) => id);
+  return createCardSearch(createSearchScope(catalog, new Map(), scopeOptions));
+}
+
+function searchIds(query, options) {
+  return createSearch(options)(query).map(({id}) => id);
 }
 
 it('lists every card for a blank query', () => {
@@ -71,4 +76,18 @@ it('applies the filters to a code', () => {
 
 it('finds nothing for a query in another script', () => {
   expect(searchIds('卡莎')).toEqual([]);
+});
+
+it('gives the same results whatever was typed before', () => {
+  const keys = fc.array(fc.constantFrom('v', 'o', 'a', 'd', 'r', ' ', 'Backspace'));
+  const property = fc.property(keys, pressedKeys => {
+    const search = createSearch();
+    let query = '';
+    for (const key of pressedKeys) {
+      query = key === 'Backspace' ? query.slice(0, -1) : query + key;
+      expect(search(query)).toEqual(createSearch()(query));
+    }
+  });
+
+  fc.assert(property, {seed: 1, numRuns: 500});
 });

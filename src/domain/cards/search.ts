@@ -1,4 +1,3 @@
-import {sortBy} from '../common/lists';
 import {foldText} from '../common/text';
 import type {Card} from './card';
 import {parseCollectorNo} from './collectorNo';
@@ -7,41 +6,43 @@ import type {SearchScope} from './searchScope';
 
 const CODE_QUERY = /^([a-z]{3}) ?((?:r|sp)?\d+[a-z]?)?$/;
 
-function containsTerms(text: string, terms: string[]): boolean {
-  // An indexed loop is about twice as fast as `every` without a JIT compiler.
-  for (let index = 0; index < terms.length; index++) {
-    if (!text.includes(terms[index])) {
-      return false;
-    }
-  }
-  return true;
+function filterEntries(entries: SearchEntry[], terms: string[]): SearchEntry[] {
+  return terms.reduce(
+    (matches, term) => matches.filter(entry => entry.fullText.includes(term)),
+    entries,
+  );
 }
 
-function searchText(entries: SearchEntry[], foldedQuery: string): Card[] {
-  // The longest term rejects the most cards, so it is tested first.
-  const terms = sortBy(foldedQuery.split(' '), term => term.length, 'descending');
-  const [firstTerm, ...otherTerms] = terms;
+/** Names that start with the query, other name matches, then rules text, each in scope order. */
+function rankMatches(matches: SearchEntry[], foldedQuery: string, terms: string[]): Card[] {
   const prefixMatches: Card[] = [];
   const nameMatches: Card[] = [];
   const textMatches: Card[] = [];
-  for (let index = 0; index < entries.length; index++) {
-    const entry = entries[index];
-    const matchIndex = entry.fullText.indexOf(firstTerm);
-    if (
-      matchIndex === -1 ||
-      (otherTerms.length > 0 && !containsTerms(entry.fullText, otherTerms))
-    ) {
-      continue;
-    }
-    if (matchIndex >= entry.nameText.length || !containsTerms(entry.nameText, otherTerms)) {
-      textMatches.push(entry.card);
-    } else if (entry.nameText.startsWith(foldedQuery)) {
-      prefixMatches.push(entry.card);
+  matches.forEach(({card, nameText}) => {
+    if (!nameText.includes(terms[0]) || !terms.every(term => nameText.includes(term))) {
+      textMatches.push(card);
+    } else if (nameText.startsWith(foldedQuery)) {
+      prefixMatches.push(card);
     } else {
-      nameMatches.push(entry.card);
+      nameMatches.push(card);
     }
-  }
+  });
   return prefixMatches.concat(nameMatches, textMatches);
+}
+
+function createTextSearch(entries: SearchEntry[]): (foldedQuery: string) => Card[] {
+  let previousQuery = '';
+  let previousMatches = entries;
+  return foldedQuery => {
+    const terms = foldedQuery.split(' ');
+    // A keystroke extends the query, so only its last terms and the last matches need a scan.
+    const matches = foldedQuery.startsWith(previousQuery)
+      ? filterEntries(previousMatches, terms.slice(previousQuery.split(' ').length - 1))
+      : filterEntries(entries, terms);
+    previousQuery = foldedQuery;
+    previousMatches = matches;
+    return rankMatches(matches, foldedQuery, terms);
+  };
 }
 
 /** The cards with that number or, while it is half typed, those whose number starts with it. */
@@ -59,24 +60,28 @@ function searchCollectorNo(cards: Card[], typedNumber: string): Card[] {
     : cards.filter(card => card.collectorNo.toLowerCase().startsWith(typedNumber));
 }
 
-/** Names that start with the query, other name matches, then rules text, each in scope order. */
-export function searchCards({catalog, entries, includesCard}: SearchScope, query: string): Card[] {
-  if (query.trim() === '') {
-    return entries.map(entry => entry.card);
-  }
-  const foldedQuery = foldText(query);
-  if (foldedQuery === '') {
-    return [];
-  }
-  const [, setCode, typedNumber] = CODE_QUERY.exec(foldedQuery) ?? [];
-  const set = catalog.sets.find(({code}) => code.toLowerCase() === setCode);
-  if (!set) {
-    return searchText(entries, foldedQuery);
-  }
-  if (typedNumber !== undefined) {
-    return searchCollectorNo(set.cards, typedNumber).filter(includesCard);
-  }
-  // A bare set code can also be the start of a word, as "ven" is of "Vengeance".
-  const setCards = entries.filter(({card}) => card.setCode === set.code).map(({card}) => card);
-  return [...new Set(searchText(entries, foldedQuery).concat(setCards))];
+/** Returns a function that searches `scope` by name, rules text or code. */
+export function createCardSearch(scope: SearchScope): (query: string) => Card[] {
+  const {catalog, entries, includesCard} = scope;
+  const searchText = createTextSearch(entries);
+  return query => {
+    if (query.trim() === '') {
+      return entries.map(entry => entry.card);
+    }
+    const foldedQuery = foldText(query);
+    if (foldedQuery === '') {
+      return [];
+    }
+    const [, setCode, typedNumber] = CODE_QUERY.exec(foldedQuery) ?? [];
+    const set = catalog.sets.find(({code}) => code.toLowerCase() === setCode);
+    if (!set) {
+      return searchText(foldedQuery);
+    }
+    if (typedNumber !== undefined) {
+      return searchCollectorNo(set.cards, typedNumber).filter(includesCard);
+    }
+    // A bare set code can also be the start of a word, as "ven" is of "Vengeance".
+    const setCards = entries.filter(({card}) => card.setCode === set.code).map(({card}) => card);
+    return [...new Set(searchText(foldedQuery).concat(setCards))];
+  };
 }

@@ -77,7 +77,7 @@ describe('quantities', () => {
     expect(await getCounts('Code,Qty', 'OGN-007,60', 'OGN-007,50')).toEqual({'ogn-007': 110});
   });
 
-  it.each(['2.0', '2,00', ' 2 ', '2x'])('reads "%s" as 2', async cell => {
+  it.each(['2.0', '2,00', ' 2 ', '２', '2x'])('reads "%s" as 2', async cell => {
     expect(await getCounts('Code;Qty', `OGN-007;${cell}`)).toEqual({'ogn-007': 2});
   });
 
@@ -117,6 +117,7 @@ describe('a file as a spreadsheet saves it', () => {
     ['a title', 'Cards, "mine;;\nsep=;\n\nCode;Qty\nOGN-013;2'],
     ['empty rows', ',\nCode,Qty\n\n,\nOGN-013,2\n,\n'],
     ['upper case', ' CARD_ID , QUANTITY \nOGN-013,2'],
+    ['a total row', 'Code,Qty\nOGN-013,2\nTotal,2'],
     ['a repeated header', 'Code,Qty\nOGN-013,1\nCode,Qty\nOGN-013,1'],
   ])('reads %s', async (_description, text) => {
     const {value} = await parseLines(text);

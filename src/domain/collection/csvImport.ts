@@ -35,10 +35,11 @@ export interface CollectionImport {
 // A spreadsheet may write 2 as "2.0" or "2,00". "2.000" is ambiguous, and does not match.
 const QUANTITY = /^[x×+']?\s*(\d{1,6})(?:[.,]0{1,2})?\s*[x×]?$/i;
 const EMPTY_QUANTITY = /^[-–—]?$/;
+const TOTAL_LABEL = /^(grand |sub)?(total|sum):?$/i;
 const GAME_NAME = /riftbound/i;
 
 function parseQuantity(cell: string): number {
-  return EMPTY_QUANTITY.test(cell) ? 0 : Number(QUANTITY.exec(cell)?.[1]);
+  return EMPTY_QUANTITY.test(cell) ? 0 : Number(QUANTITY.exec(cell.normalize('NFKC'))?.[1]);
 }
 
 function getCell(cells: string[], columnIndex: number): string {
@@ -88,7 +89,8 @@ export async function parseCollectionCsv(
     const {cells} = row;
     const isHeaderRow = columns.quantities.every(index => cells[index] === headerCells[index]);
     const qty = sumBy(columns.quantities, index => parseQuantity(getCell(cells, index)));
-    if (isHeaderRow || qty === 0) {
+    const isTotalRow = TOTAL_LABEL.test(cells.find(Boolean)?.trim() ?? '');
+    if (isHeaderRow || isTotalRow || qty === 0) {
       return;
     }
     if (Number.isNaN(qty)) {
