@@ -42,6 +42,7 @@ export function drawCard(printing: SamplePrinting): string {
       namePlateY + PLATE_HEIGHT + 48,
       drawRulesText(card.text, width - 2 * TEXT_MARGIN, maxLineCount),
     ),
+    card.type === 'Rune' ? drawRuneEmblem(card, layout) : '',
     drawFooter(card, layout),
   );
 }
@@ -144,6 +145,13 @@ function drawMight(might: number): string {
       drawCenteredText(String(might), {font: TITLE_FONT, size: 54, fill: WHITE}),
     ),
   ].join('');
+}
+
+/** Fills the text box of a Rune, which has no rules text. */
+function drawRuneEmblem({colors}: Card, {width, namePlateY}: Layout): string {
+  const divider = drawElement('path', {d: 'M-260 0h180M80 0h180', stroke: GOLD, 'stroke-width': 2});
+  const y = namePlateY + PLATE_HEIGHT + 100;
+  return drawTranslated(width / 2, y, divider, drawSymbol(`rune:${colors[0]}`, 112));
 }
 
 function drawFooter(card: Card, {width, height}: Layout): string {

@@ -12,17 +12,17 @@ export interface Layout {
 export const PORTRAIT_LAYOUT: Layout = {
   width: 744,
   height: 1039,
-  subject: {x: 412, y: 335, size: 400},
+  subject: {x: 412, y: 342, size: 410},
   horizonY: 520,
-  namePlateY: 696,
+  namePlateY: 690,
   maxLineCount: 4,
 };
 
 export const LANDSCAPE_LAYOUT: Layout = {
   width: 1039,
   height: 744,
-  subject: {x: 520, y: 280, size: 370},
-  horizonY: 370,
-  namePlateY: 500,
+  subject: {x: 520, y: 262, size: 360},
+  horizonY: 350,
+  namePlateY: 486,
   maxLineCount: 2,
 };

@@ -1,9 +1,34 @@
 import type {Card} from '../../../src/cards/card.js';
-import {GOLD, INK, WHITE, type Palette} from './palette.js';
+import {getPalette, GOLD, INK, WHITE, type Palette} from './palette.js';
+import {pickRandom, type Random} from './random.js';
 import {defineLinearGradient, defineRadialGradient, type GradientStop} from './svg.js';
 
 /** `day` is a dark subject on a bright sky. The others are a bright subject on a dark sky. */
 type Lighting = 'day' | 'night' | 'steel' | 'gold';
+
+// Warm tones turn brown when darkened, so the warmer domain lights the horizon, not the sky.
+const DOMAINS_WARM_TO_COOL = ['Order', 'Body', 'Fury', 'Calm', 'Chaos', 'Mind'];
+const SKY_DOMAINS: Record<string, string[]> = {
+  Fury: ['Fury', 'Chaos'],
+  Calm: ['Calm', 'Mind'],
+  Mind: ['Mind', 'Chaos'],
+  Body: ['Body', 'Fury'],
+  Chaos: ['Chaos', 'Mind'],
+  Order: ['Order', 'Mind'],
+};
+
+/** `primary` colors the horizon and the subject's halo, `secondary` the sky and the foreground. */
+export function pickScenePalettes(
+  random: Random,
+  {type, colors}: Card,
+): {primary: Palette; secondary: Palette} {
+  const [domain, secondDomain] =
+    type === 'Battlefield'
+      ? [pickRandom(random, DOMAINS_WARM_TO_COOL)]
+      : DOMAINS_WARM_TO_COOL.filter(name => colors.includes(name));
+  const skyDomain = secondDomain ?? (domain && pickRandom(random, SKY_DOMAINS[domain]));
+  return {primary: getPalette(domain), secondary: getPalette(skyDomain)};
+}
 
 export function getLighting({rarity, type}: Card): Lighting {
   if (rarity === 'Showcase') {

@@ -41,8 +41,6 @@ const NEUTRAL_PALETTE: Palette = {
   deep: '#151927',
 };
 
-export const DOMAIN_NAMES = Object.keys(DOMAIN_PALETTES);
-
 /** Any other `domain`, such as the "any" of `{rune:any}`, gets the neutral palette. */
 export function getPalette(domain = ''): Palette {
   return DOMAIN_PALETTES[domain.toLowerCase()] ?? NEUTRAL_PALETTE;

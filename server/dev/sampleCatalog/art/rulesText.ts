@@ -53,5 +53,5 @@ function layOutKeyword(keyword: string): InlineBox {
   const label = layOutText(keyword.toUpperCase(), style);
   const width = label.width + 2 * KEYWORD_PADDING;
   const background = drawElement('rect', {y: -27, width, height: 32, rx: 6, fill: GOLD});
-  return {svg: background + drawTranslated(KEYWORD_PADDING, -2, label.svg), width};
+  return {svg: background + drawTranslated(KEYWORD_PADDING, -2, label.svg), width: width + 3};
 }

@@ -1,8 +1,8 @@
 import type {SamplePrinting} from '../printings.js';
 import {MAGIC_BACKDROPS, SKY_BACKDROPS} from './backdrops.js';
 import type {Layout} from './layout.js';
-import {defineSceneGradients, getLighting} from './lighting.js';
-import {DOMAIN_NAMES, getPalette, WHITE} from './palette.js';
+import {defineSceneGradients, getLighting, pickScenePalettes} from './lighting.js';
+import {WHITE} from './palette.js';
 import {createRandom, pickRandom, type Random} from './random.js';
 import {drawSubject} from './subject.js';
 import {drawElement, drawRepeated, drawTranslated} from './svg.js';
@@ -14,14 +14,10 @@ const TERRAIN_LAYER_SPACING = 52;
 export function drawScene({card, iconName}: SamplePrinting, layout: Layout): string {
   const {width, namePlateY, subject, horizonY} = layout;
   const random = createRandom(card.id);
-  const isBattlefield = card.type === 'Battlefield';
-  const domains = isBattlefield
-    ? [pickRandom(random, DOMAIN_NAMES), pickRandom(random, DOMAIN_NAMES)]
-    : card.colors;
-  const primary = getPalette(domains[0]);
-  const secondary = getPalette(domains.at(-1));
+  const {primary, secondary} = pickScenePalettes(random, card);
   const lighting = getLighting(card);
-  const backdrops = isBattlefield ? SKY_BACKDROPS : [...SKY_BACKDROPS, ...MAGIC_BACKDROPS];
+  const backdrops =
+    card.type === 'Battlefield' ? SKY_BACKDROPS : [...SKY_BACKDROPS, ...MAGIC_BACKDROPS];
   const drawBackdrop = pickRandom(random, lighting === 'day' ? backdrops : MAGIC_BACKDROPS);
   const traceTerrain = pickRandom(random, getTerrains(iconName, card.colors[0]));
 

@@ -38,12 +38,17 @@ const traceDunes: Terrain = (random, width) =>
   });
 
 const traceCitadel: Terrain = (random, width) =>
-  traceSegments(width, 74, x => {
-    const wall = `L${x} 15${'v-9h8v9h7'.repeat(2)}`;
-    const height = random(15, 75);
-    const roofHeight = random(22, 60);
-    return `${wall}v${-height}h-5l19 ${-roofHeight}l19 ${roofHeight}h-5v${height}`;
+  traceSegments(width, 230, x => {
+    const battlements = 'v-9h9v9h8'.repeat(Math.floor(random(1, 6)));
+    const towerHeights = [random(5, 30), random(35, 85), random(5, 45)];
+    return `L${x} ${random(10, 30)}${battlements}${towerHeights.map(traceTower).join('')}`;
   });
+
+function traceTower(height: number): string {
+  const halfWidth = 12 + height / 7;
+  const roofHeight = halfWidth * 1.9;
+  return `v${-height}h-4l${halfWidth} ${-roofHeight}l${halfWidth} ${roofHeight}h-4v${height}`;
+}
 
 const traceCrags: Terrain = (random, width) =>
   traceSegments(width, 62, x => {
@@ -53,18 +58,21 @@ const traceCrags: Terrain = (random, width) =>
 
 const DOMAIN_TERRAINS: Record<string, Terrain[]> = {
   Fury: [traceCrags, traceMountains, traceDunes],
-  Calm: [traceForest, traceForest, traceDunes],
+  Calm: [traceForest, traceMountains, traceDunes],
   Mind: [traceWaves, traceMountains, traceCitadel],
   Body: [traceMountains, traceDunes, traceForest],
   Chaos: [traceCrags, traceWaves, traceCitadel],
-  Order: [traceCitadel, traceCitadel, traceMountains],
+  Order: [traceCitadel, traceDunes, traceMountains],
 };
 
 /** Subjects that look wrong on a terrain chosen by domain. */
 const ICON_TERRAINS: [iconPattern: RegExp, terrain: Terrain][] = [
-  [/mermaid|squid|kraken|octopus|fish|sea-|wave|ship|galleon|lighthouse|pirate/, traceWaves],
+  [
+    /mermaid|witch|squid|kraken|octopus|fish|serpent|wave|ship|galleon|lighthouse|pirate/,
+    traceWaves,
+  ],
   [/oasis|sphinx|scorpion|windmill|bison/, traceDunes],
-  [/forest|wolf|stag|deer|bear|fox|pyramid/, traceForest],
+  [/forest|wolf|stag|deer|fox|tiger|pyramid/, traceForest],
 ];
 
 export function getTerrains(iconName: string, domain: string): Terrain[] {
