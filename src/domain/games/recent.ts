@@ -21,7 +21,8 @@ export function getLatestGames(games: readonly Game[], count: number): Game[] {
   return latestGames;
 }
 
-function getPlayerKey(name: string): string {
+/** Names that differ only in case or in outer spaces belong to one player. */
+export function getPlayerKey(name: string): string {
   return name.trim().toLowerCase();
 }
 

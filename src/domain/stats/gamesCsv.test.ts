@@ -1,0 +1,53 @@
+import Papa from 'papaparse';
+import {buildFinishedGame, type GameOverrides} from '../../../test/fixtures/games';
+import {formatGamesCsv} from './gamesCsv';
+
+function exportRow(overrides: GameOverrides) {
+  const csv = formatGamesCsv([buildFinishedGame(overrides)], [{id: 'deck-1', name: 'Burn'}]);
+  return Papa.parse<Record<string, string>>(csv, {header: true}).data[0];
+}
+
+it('writes a game with its players in local time', () => {
+  const row = exportRow({
+    startedAt: new Date(2026, 2, 1, 23, 50).toISOString(),
+    names: ['Sam', 'Mara'],
+    scores: [8, 6],
+    legendNames: ['Jinx, Loose Cannon'],
+    players: [{deckId: 'deck-1'}],
+  });
+
+  expect(row).toMatchObject({
+    Started: '2026-03-01 23:50',
+    Ended: '2026-03-02 00:10',
+    Winner: 'Sam',
+    'P1 Legend': 'Jinx, Loose Cannon',
+    'P1 deck': 'Burn',
+    'P2 score': '6',
+    'P3 name': '',
+    'Game ID': 'game-1',
+  });
+});
+
+it('names both winners of a team game', () => {
+  expect(exportRow({names: ['A', 'B', 'C', 'D'], isTeamGame: true, winnerSeat: 2}).Winner).toBe(
+    'C & D',
+  );
+});
+
+it.each([
+  ['finished', 'Draw'],
+  ['abandoned', 'Abandoned'],
+] as const)('labels a game with status %s and no winner as %s', (status, expectedLabel) => {
+  expect(exportRow({status, winnerSeat: null}).Result).toBe(expectedLabel);
+});
+
+it('writes a name that starts a formula as text', () => {
+  expect(exportRow({names: ['=1+1']})).toMatchObject({Winner: "'=1+1", 'P1 name': "'=1+1"});
+});
+
+it('keeps a game whose deck was deleted', () => {
+  expect(exportRow({players: [{deckId: 'deleted'}]})).toMatchObject({
+    'P1 name': 'Player 1',
+    'P1 deck': '',
+  });
+});

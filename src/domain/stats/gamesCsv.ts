@@ -1,0 +1,91 @@
+import {lightFormat} from 'date-fns/lightFormat';
+import {formatCsv} from '../common/csv';
+import {createRange, sortBy} from '../common/lists';
+import type {Deck} from '../decks/deck';
+import {MAX_PLAYER_COUNT, type EndReason, type Game, type GamePlayer} from '../games/game';
+import {getSide, getSideName} from '../games/sides';
+
+const GAME_COLUMNS = [
+  'Started',
+  'Ended',
+  'Players',
+  'Mode',
+  'Target score',
+  'Result',
+  'Winner',
+  'Ended by',
+  'Went first',
+];
+const PLAYER_COLUMNS = ['name', 'Legend', 'deck', 'score', 'Conquer', 'Hold', 'other'];
+const SEATS = createRange(MAX_PLAYER_COUNT);
+const HEADER = [
+  ...GAME_COLUMNS,
+  ...SEATS.flatMap(seat => PLAYER_COLUMNS.map(column => `P${seat + 1} ${column}`)),
+  'Note',
+  'Game ID',
+  'Match ID',
+];
+
+const END_REASON_LABELS: Record<EndReason, string> = {
+  targetScore: 'Target score',
+  concession: 'Concession',
+  time: 'Time',
+  cardEffect: 'Card effect',
+};
+
+/** Local time, in the form that spreadsheets read as a date. */
+function formatTimestamp(timestamp: string | null): string {
+  return timestamp === null ? '' : lightFormat(timestamp, 'yyyy-MM-dd HH:mm');
+}
+
+function getModeLabel(game: Game): string {
+  if (game.isTeamGame) {
+    return '2v2';
+  }
+  return game.playerCount === 2 ? '1v1' : 'Free-for-all';
+}
+
+function getResultLabel(game: Game): string {
+  if (game.status === 'abandoned') {
+    return 'Abandoned';
+  }
+  return game.winnerSeat === null ? 'Draw' : 'Win';
+}
+
+function formatSideAt(game: Game, seat: number | null): string {
+  return seat === null ? '' : getSideName(getSide(game, seat));
+}
+
+/** One row per ended game, oldest first. */
+export function formatGamesCsv(
+  games: readonly Game[],
+  decks: readonly Pick<Deck, 'id' | 'name'>[],
+): string {
+  const deckNamesById = new Map<string | null, string>(decks.map(deck => [deck.id, deck.name]));
+
+  function getPlayerCells(player: GamePlayer | undefined): (string | number)[] {
+    if (!player) {
+      return PLAYER_COLUMNS.map(() => '');
+    }
+    const {name, legendName, deckId, score, points} = player;
+    const deckName = deckNamesById.get(deckId) ?? '';
+    return [name, legendName ?? '', deckName, score, points.conquer, points.hold, points.other];
+  }
+
+  const rows = sortBy(games, game => game.startedAt).map(game => [
+    formatTimestamp(game.startedAt),
+    formatTimestamp(game.endedAt),
+    game.playerCount,
+    getModeLabel(game),
+    game.targetScore,
+    getResultLabel(game),
+    formatSideAt(game, game.winnerSeat),
+    game.endReason === null ? '' : END_REASON_LABELS[game.endReason],
+    formatSideAt(game, game.firstSeat),
+    ...SEATS.flatMap(seat => getPlayerCells(game.players[seat])),
+    game.note,
+    game.id,
+    game.matchId ?? '',
+  ]);
+  return formatCsv(HEADER, rows);
+}

@@ -1,0 +1,133 @@
+import {addMonths} from 'date-fns/addMonths';
+import {startOfMonth} from 'date-fns/startOfMonth';
+import {createRange, groupBy, sortBy} from '../common/lists';
+import type {Game, GamePlayer} from '../games/game';
+import type {Match} from '../games/match';
+import {getMatchResult} from '../games/matchResult';
+import {getPlayerKey} from '../games/recent';
+import {buildLegendRows, getLegendName, type LegendRow} from './leaderboard';
+import {tallyOpponents} from './matchups';
+import {getOutcome, type Outcome} from './outcomes';
+import {createTally, getTotalCount, groupGames, tallyGames, type Tally} from './tally';
+
+export interface PlayerRow {
+  /** From `getPlayerKey`. */
+  playerKey: string;
+  /** The player's seat in their latest game, which has their current spelling and Legend. */
+  latest: GamePlayer;
+  tally: Tally;
+  /** The outcomes of the latest games, oldest first. */
+  recentForm: Outcome[];
+  /** The player's finished games, oldest first. */
+  games: Game[];
+}
+
+export interface MonthTally {
+  startDate: Date;
+  tally: Tally;
+}
+
+const RECENT_FORM_LENGTH = 5;
+const MAX_MONTH_COUNT = 12;
+
+function getKey(player: GamePlayer): string {
+  return getPlayerKey(player.name);
+}
+
+/** Of two players with one name in a game, the winner stands for the name. */
+function findPlayer(game: Game, playerKey: string): GamePlayer {
+  const players = game.players.filter(player => getKey(player) === playerKey);
+  return players.find(({seat}) => getOutcome(game, seat) === 'win') ?? players[0];
+}
+
+function sortByTotalCount<Row extends {tally: Tally}>(rows: readonly Row[]): Row[] {
+  return sortBy(rows, row => getTotalCount(row.tally), 'descending');
+}
+
+/** One row per name, most games first. */
+export function buildPlayerRows(allGames: readonly Game[]): PlayerRow[] {
+  const groups = groupGames(
+    sortBy(allGames, game => game.startedAt),
+    getKey,
+  );
+  return sortByTotalCount(
+    [...groups].map(([playerKey, {tally, games}]) => ({
+      playerKey,
+      latest: findPlayer(games[games.length - 1], playerKey),
+      tally,
+      recentForm: games
+        .slice(-RECENT_FORM_LENGTH)
+        .map(game => getOutcome(game, findPlayer(game, playerKey).seat)),
+      games,
+    })),
+  );
+}
+
+/** Counts finished best-of-three matches. */
+export function tallyPlayerMatches(
+  {games, playerKey}: PlayerRow,
+  matches: readonly Match[],
+): Tally {
+  const gamesByMatchId = groupBy(games, game => game.matchId);
+  const tally = createTally();
+  for (const match of matches) {
+    const matchGames = gamesByMatchId.get(match.id);
+    if (match.winsRequired === 1 || !matchGames) {
+      continue;
+    }
+    const {status, winnerSeat} = getMatchResult(match, matchGames);
+    if (status === 'finished') {
+      const [firstGame] = matchGames;
+      tally[getOutcome({...firstGame, winnerSeat}, findPlayer(firstGame, playerKey).seat)]++;
+    }
+  }
+  return tally;
+}
+
+/** Consecutive local months up to that of the player's latest game, oldest first. */
+export function tallyPlayerMonths({games, playerKey}: PlayerRow): MonthTally[] {
+  const lastMonth = startOfMonth(games[games.length - 1].startedAt);
+  const firstMonth = startOfMonth(games[0].startedAt);
+  const startDates = createRange(MAX_MONTH_COUNT)
+    .map(index => addMonths(lastMonth, -index))
+    .filter(startDate => startDate >= firstMonth);
+  const startTimestamps = startDates.map(startDate => startDate.toISOString());
+  const talliesByIndex = tallyGames(games, (player, game) =>
+    getKey(player) === playerKey
+      ? startTimestamps.findIndex(timestamp => game.startedAt >= timestamp)
+      : undefined,
+  );
+  return startDates
+    .map((startDate, index) => ({startDate, tally: talliesByIndex.get(index) ?? createTally()}))
+    .reverse();
+}
+
+/** The Legends that the player played. */
+export function tallyPlayerLegends({games, playerKey}: PlayerRow): LegendRow[] {
+  return buildLegendRows(
+    tallyGames(games, player => (getKey(player) === playerKey ? player.legendName : undefined)),
+  );
+}
+
+export function tallyPlayerDecks({games, playerKey}: PlayerRow): {deckId: string; tally: Tally}[] {
+  const tallies = tallyGames(games, player =>
+    player.deckId !== null && getKey(player) === playerKey ? player.deckId : undefined,
+  );
+  return sortByTotalCount([...tallies].map(([deckId, tally]) => ({deckId, tally})));
+}
+
+/** The player's results against each opposing Legend. */
+export function tallyOpposingLegends({games, playerKey}: PlayerRow): LegendRow[] {
+  return buildLegendRows(tallyOpponents(games, {playerKey}, getLegendName));
+}
+
+export function tallyHeadToHead({
+  games,
+  playerKey,
+}: PlayerRow): {playerKey: string; tally: Tally}[] {
+  return sortByTotalCount(
+    [...tallyOpponents(games, {playerKey}, getKey)]
+      .filter(([opponentKey]) => opponentKey !== playerKey)
+      .map(([opponentKey, tally]) => ({playerKey: opponentKey, tally})),
+  );
+}
