@@ -3,6 +3,9 @@ import path from 'node:path';
 import type {Card} from '../../src/cards/card.js';
 import {readSamplePrintings} from './printings.js';
 
+// Node's thread pool has 4 threads. One stays free for the server's DNS, file and gzip calls.
+const RENDER_CONCURRENCY = 3;
+
 export function buildSampleCards(): Card[] {
   return readSamplePrintings().map(({card}) => card);
 }
@@ -19,9 +22,12 @@ export async function generateSampleImages(outputDirectory: string): Promise<voi
   }
   // The renderer loads fonts and 6 MB of icons, which only the first start needs.
   const {writeCardImage} = await import('./art/writeCardImage.js');
+  const pendingImages = missingImages.values();
   await Promise.all(
-    missingImages.map(({printing, fileName}) =>
-      writeCardImage(printing, path.join(outputDirectory, fileName)),
-    ),
+    Array.from({length: RENDER_CONCURRENCY}, async () => {
+      for (const {printing, fileName} of pendingImages) {
+        await writeCardImage(printing, path.join(outputDirectory, fileName));
+      }
+    }),
   );
 }

@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import Papa from 'papaparse';
 import {z} from 'zod';
 import {CARD_RARITIES, CARD_TYPES, type Card} from '../../src/cards/card.js';
+import {getCopyLimit} from '../../src/import/rulesText.js';
 
 // The set codes are the game's own, because deck codes can encode no others.
 const SET_NAMES = {OGN: 'First Embers', SFD: 'Steel and Starlight', UNL: 'The Wild Reaches'};
@@ -81,11 +82,4 @@ function buildCard(row: CardRow): Card {
     copyLimit: getCopyLimit(row.text),
     thumbnailUrl: null,
   };
-}
-
-function getCopyLimit(text: string): number | null {
-  if (text.includes('any number of cards named')) {
-    return null;
-  }
-  return text.includes('[Unique]') ? 1 : 3;
 }

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {renameSync, writeFileSync} from 'node:fs';
+import {rename} from 'node:fs/promises';
 import sharp from 'sharp';
 import type {SamplePrinting} from '../printings.js';
 import {drawCard} from './card.js';
@@ -10,13 +10,11 @@ const DEFAULT_DPI = 60;
 
 export async function writeCardImage(printing: SamplePrinting, filePath: string): Promise<void> {
   const density = printing.card.type === 'Legend' ? LEGEND_DPI : DEFAULT_DPI;
-  const image = await sharp(Buffer.from(drawCard(printing)), {density})
+  // The rename is atomic, so an interrupted run leaves no partial image at `filePath`.
+  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+  await sharp(Buffer.from(drawCard(printing)), {density})
     .removeAlpha()
     .webp({quality: 86, effort: 1})
-    .toBuffer();
-  // The rename is atomic, so an interrupted run leaves no partial image. Asynchronous calls would
-  // wait in the thread pool behind every pending render, and that run would keep nothing.
-  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-  writeFileSync(temporaryPath, image);
-  renameSync(temporaryPath, filePath);
+    .toFile(temporaryPath);
+  await rename(temporaryPath, filePath);
 }
