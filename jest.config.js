@@ -3,6 +3,8 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@gorhom',
+  '@d11',
+  '@sayem314',
   '@shopify/flash-list',
   '@exodus/bytes',
   'nativewind',

@@ -1,0 +1,16 @@
+import FastImage from '@d11/react-native-fast-image';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import type {CachedImageProps} from '../AppServices';
+
+export function CachedImage({uri, onLoad, onError}: CachedImageProps): ReactElement {
+  return (
+    <FastImage
+      source={{uri}}
+      resizeMode="cover"
+      style={StyleSheet.absoluteFill}
+      onLoad={onLoad}
+      onError={onError}
+    />
+  );
+}
