@@ -1,11 +1,19 @@
+const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {withNativeWind} = require('nativewind/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const BLOCKED_DIRECTORIES = ['build', 'server'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directory) {
+  const absolutePath = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${absolutePath.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
+}
+
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines API_BASE_URL, so a cached module is valid only for the same value.
+  cacheVersion: `API_BASE_URL=${process.env.API_BASE_URL ?? ''}`,
+  resolver: {blockList: BLOCKED_DIRECTORIES.map(createDirectoryPattern)},
+});
+
+// NativeWind's default rem is 14 on the phone; the design assumes 16.
+module.exports = withNativeWind(config, {input: './global.css', inlineRem: 16});
