@@ -15,5 +15,10 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
   resolver: {blockList: BLOCKED_DIRECTORIES.map(createDirectoryPattern)},
 });
 
-// NativeWind's default rem is 14 on the phone; the design assumes 16.
-module.exports = withNativeWind(config, {input: './global.css', inlineRem: 16});
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  // NativeWind's default rem is 14 on the phone; the design assumes 16.
+  inlineRem: 16,
+  // tsconfig.json already lists nativewind/types.
+  disableTypeScriptGeneration: true,
+});
