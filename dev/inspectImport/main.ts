@@ -8,8 +8,12 @@ import {decodeText} from '../../src/domain/common/decodeText';
 import {getSizeLimitMessage, type ImportFileType} from '../../src/domain/common/importLimits';
 import type {FileInspector} from './fileInspector';
 import {inspectCollection} from './inspectCollection';
+import {inspectDeck} from './inspectDeck';
 
-const INSPECTORS: [ImportFileType, FileInspector][] = [['collection', inspectCollection]];
+const INSPECTORS: [ImportFileType, FileInspector][] = [
+  ['deck', inspectDeck],
+  ['collection', inspectCollection],
+];
 
 const FILE_TYPES = INSPECTORS.map(([fileType]) => fileType).join('|');
 const USAGE = `Usage: npm run -s inspect:import -- ${FILE_TYPES} --cards CARDS_JSON FILE...`;

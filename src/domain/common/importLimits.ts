@@ -10,9 +10,13 @@ const IMPORT_LIMITS = {
 export type ImportFileType = keyof typeof IMPORT_LIMITS;
 
 /** The message that refuses a file of `byteCount` bytes, or `null` when it is within the limit. */
-export function getSizeLimitMessage(fileType: ImportFileType, byteCount: number): string | null {
+export function getSizeLimitMessage(
+  fileType: ImportFileType,
+  byteCount: number,
+  sourceLabel = 'file',
+): string | null {
   const {maxByteCount, sizeLabel, fileLabel} = IMPORT_LIMITS[fileType];
   return byteCount > maxByteCount
-    ? `This file is too large. ${fileLabel} can be up to ${sizeLabel}.`
+    ? `This ${sourceLabel} is too large. ${fileLabel} can be up to ${sizeLabel}.`
     : null;
 }

@@ -1,0 +1,159 @@
+import type {Card} from '../../../cards/card';
+import {type Catalog, getPrintings} from '../../../cards/catalog';
+import {foldText} from '../../../common/text';
+import {findCardByCode, findCardByNameKey} from '../cardLookup';
+import {type HeadingKind, parseHeading} from './headings';
+
+/** The card that the player chose for a name that matches none, by `getNameKey`. */
+export type NameCorrections = ReadonlyMap<string, Card>;
+
+export interface CardLine {
+  card: Card;
+  qty: number;
+  /** From a suffix such as "(sideboard)". */
+  headingKind?: HeadingKind;
+}
+
+interface QuantifiedName {
+  /** `null` when the line has no quantity. */
+  qty: number | null;
+  nameKey: string;
+}
+
+/** Bounds the backtracking of the patterns below. */
+const MAX_CARD_LINE_LENGTH = 200;
+
+const CARD_CODE =
+  /(^|[^a-z])([a-z]{3})[-_–]((?:\d{3}|r\d\d|sp\d)[abcs*]?)(?:\/\d{1,3})?(?:-p)?(?![a-z\d])/i;
+/** "(OGN) 039", as lists for other card games write a printing. */
+const SET_AND_NUMBER = /\(([a-z]{3})\) (\d{1,3})([abcs*]?)$/i;
+const BRACKETED_TEXT = /[([][^()[\]]*[)\]]/g;
+const TRAILING_COMMENT = /\s(#|\/\/).*/;
+/** A decimal, a fraction or a range. Folded, it reads as a quantity and a part of the name. */
+const NON_INTEGER_QTY = /^\W*\d+[.,/–-]\d/;
+
+/** Each pattern matches folded text, in which bullets, quotes and Markdown are already spaces. */
+const LEADING_QTY_PATTERNS = [
+  /^(\d+) ?(?:x|copies of|copy of) (.*)$/,
+  /^x? ?(\d+) (.*)$/,
+  /^(\d+) ?x(.*)$/,
+  /^(\d+)(\D.*|)$/,
+];
+const TRAILING_QTY_PATTERNS = [/^(.*? |)x ?(\d+)$/, /^(.*) (\d+)(?: ?x| copies)?$/, /^(.*)x(\d+)$/];
+
+/** Every reading of `text` as a quantity and a name, the most likely first. */
+function listQuantifiedNames(text: string): QuantifiedName[] {
+  const words = foldText(text.replace(/[×✕✖]/g, ' x '));
+  const matches = [
+    ...LEADING_QTY_PATTERNS.map(pattern => pattern.exec(words)?.slice(1)),
+    ...TRAILING_QTY_PATTERNS.map(pattern => pattern.exec(words)?.slice(1).reverse()),
+  ];
+  const names = matches.flatMap(match => (match ? [{qty: Number(match[0]), name: match[1]}] : []));
+  return [...names, {qty: null, name: words}].map(({qty, name}) => ({
+    qty,
+    nameKey: name.replaceAll(' ', ''),
+  }));
+}
+
+/** Splits off the card code, in the form "OGN-039a", and a trailing comment. */
+export function splitCardCode(text: string): {code: string | null; rest: string} {
+  const line = text
+    .replace(TRAILING_COMMENT, '')
+    .replace(SET_AND_NUMBER, (_, setCode: string, digits: string, variant: string) =>
+      [setCode, digits.padStart(3, '0') + variant].join('-'),
+    );
+  const match = CARD_CODE.exec(line);
+  return match
+    ? {code: `${match[2]}-${match[3]}`, rest: line.replace(CARD_CODE, '$1 ')}
+    : {code: null, rest: line};
+}
+
+/** Splits off remarks such as "(Showcase)". One with a digit stays: it may be the quantity. */
+function splitRemarks(text: string): {remarks: string[]; rest: string} {
+  const remarks = (text.match(BRACKETED_TEXT) ?? []).filter(remark => !/\d/.test(remark));
+  return {remarks, rest: remarks.reduce((line, remark) => line.replace(remark, ' '), text)};
+}
+
+function isPlausibleCardLine(text: string): boolean {
+  return text.length <= MAX_CARD_LINE_LENGTH && !NON_INTEGER_QTY.test(text);
+}
+
+/** The name in a line that `parseCardLine` does not resolve. `null` when its quantity is unclear. */
+export function guessNameKey(text: string): string | null {
+  if (!isPlausibleCardLine(text)) {
+    return null;
+  }
+  const [{nameKey}] = listQuantifiedNames(splitRemarks(splitCardCode(text).rest).rest);
+  return /^[a-z]+$/.test(nameKey) ? nameKey : null;
+}
+
+function findNamedCard(
+  text: string,
+  catalog: Catalog,
+  corrections: NameCorrections,
+): CardLine | null {
+  for (const {qty, nameKey} of listQuantifiedNames(text)) {
+    const card = findCardByNameKey(catalog, nameKey) ?? corrections.get(nameKey);
+    if (card) {
+      return {card, qty: qty ?? 1};
+    }
+  }
+  return null;
+}
+
+function findCardWithRemarks(
+  text: string,
+  catalog: Catalog,
+  corrections: NameCorrections,
+): CardLine | null {
+  const {remarks, rest} = splitRemarks(text);
+  const cardLine = remarks.length > 0 ? findNamedCard(rest, catalog, corrections) : null;
+  return cardLine && {...cardLine, headingKind: remarks.map(parseHeading).find(Boolean)};
+}
+
+/** Where a line has both, the name decides the card and the code only picks its printing. */
+export function parseCardLine(
+  text: string,
+  catalog: Catalog,
+  corrections: NameCorrections,
+): CardLine | null {
+  if (!isPlausibleCardLine(text)) {
+    return null;
+  }
+  const {code, rest} = splitCardCode(text);
+  const codeCard = code === null ? undefined : findCardByCode(catalog, code);
+  const namedLine =
+    findNamedCard(rest, catalog, corrections) ?? findCardWithRemarks(rest, catalog, corrections);
+  if (namedLine) {
+    const isPrinting = codeCard && getPrintings(catalog, namedLine.card).includes(codeCard);
+    return isPrinting ? {...namedLine, card: codeCard} : namedLine;
+  }
+  // Prose that mentions a code has no quantity, and a spreadsheet row has several numbers.
+  const [{qty, nameKey}] = listQuantifiedNames(rest);
+  const isCardLine = qty === null ? nameKey === '' : !/\d/.test(nameKey);
+  return codeCard && isCardLine && !CARD_CODE.test(rest) ? {card: codeCard, qty: qty ?? 1} : null;
+}
+
+/** Reads "7 Fury Rune, 5 Mind Rune". Returns `null` unless every part is a card. */
+export function parseCardSeries(
+  text: string,
+  catalog: Catalog,
+  corrections: NameCorrections,
+): CardLine[] | null {
+  const parts = text.split(/[,;|+&•·]| \/ /).filter(part => foldText(part) !== '');
+  const cardLines: CardLine[] = [];
+  for (let index = 0; index < parts.length; index++) {
+    // A Champion's or Legend's name has a comma of its own.
+    const pairLine =
+      index + 1 < parts.length &&
+      !CARD_CODE.test(parts[index]) &&
+      parseCardLine(`${parts[index]} ${parts[index + 1]}`, catalog, corrections);
+    const cardLine = pairLine || parseCardLine(parts[index], catalog, corrections);
+    if (!cardLine) {
+      return null;
+    }
+    cardLines.push(cardLine);
+    index += pairLine ? 1 : 0;
+  }
+  return cardLines.length > 1 ? cardLines : null;
+}

@@ -1,0 +1,172 @@
+import {buildCard, TEST_CARDS} from '../../../../../test/fixtures/cards';
+import {buildEntry} from '../../../../../test/fixtures/decks';
+import {unwrapResult} from '../../../../../test/fixtures/result';
+import {buildCatalog} from '../../../cards/catalog';
+import {importDeck} from '../importDeck';
+
+const catalog = buildCatalog([
+  ...TEST_CARDS,
+  buildCard({id: 'sfd-010', name: 'Xeno Swarm', copyLimit: null}),
+  buildCard({id: 'sfd-011', name: 'Vexa, Reborn', type: 'Champion', championTag: 'vexa'}),
+  buildCard({id: 'ven-r01', name: 'Fury Rune', type: 'Rune'}),
+]);
+const importText = (text: string) => unwrapResult(importDeck(text, catalog));
+const importEntries = (text: string) => importText(text).deckList.entries;
+
+describe('card lines', () => {
+  it.each([
+    '3 Mind Spark',
+    '3x Mind Spark',
+    '3 x Mind Spark',
+    'x3 Mind Spark',
+    '3xMind Spark',
+    '3× Mind Spark',
+    '3 - Mind Spark',
+    '3. Mind Spark',
+    '3,Mind Spark',
+    '3 copies of Mind Spark',
+    '３ Mind Spark',
+    'Mind Spark x3',
+    'Mind Spark ×3',
+    'Mind Spark (3)',
+    'Mind Spark: 3',
+    'Mind Spark\t3',
+    '3\tMind Spark',
+    '3_SFD_001',
+    '3 SFD-001',
+    'SFD-001 x3',
+    '3 Mind Spark (SFD-001)',
+    '3 Mind Spark [sfd-001/221]',
+    '3 Mind Spark (SFD) 1',
+    '3 Mind Spark (Showcase)',
+    '3 Mind Spark # 2 are foil',
+    '3 Gedankenfunke (SFD-001)',
+    '- 3 Mind Spark',
+    '• 3 Mind Spark',
+    '* **3x** _Mind Spark_',
+    '> 3 Mind Spark',
+    '"3 Mind Spark"',
+    '| 3 | Mind Spark |',
+    '7. 3 Mind Spark',
+    '7) Mind Spark x3',
+    '🔥 3 MIND SPARK',
+    '3\u00a0Mind\u00a0Spark',
+    '\ufeff3 Mi\u200bnd Spark\u200e',
+    '[1/11/27, 10:32] Sam: 3 Mind Spark',
+    '1/11/27, 10:32 PM - Sam: 3 Mind Spark',
+    '2 Mind Spark\rMind Spark',
+    '```text\n3 Mind Spark\n```',
+    'Qty\tName\n3\tMind Spark',
+  ])('reads %j as three copies', text => {
+    expect(importText(text)).toMatchObject({
+      deckList: {entries: [buildEntry('sfd-001', 3)]},
+      unmatchedLines: [],
+    });
+  });
+
+  it('reads the numbers of a numbered list as no quantities', () => {
+    expect(importEntries('1. Mind Spark\n2. Iron Compass')).toEqual([
+      buildEntry('sfd-001'),
+      buildEntry('sfd-003'),
+    ]);
+  });
+
+  it('keeps the X of a name that follows a quantity', () => {
+    expect(importEntries('2 Xeno Swarm')).toEqual([buildEntry('sfd-010', 2)]);
+  });
+
+  it('takes the printing from the code', () => {
+    expect(importEntries('2 Fury Unit 1 [OGN-101A]')).toEqual([buildEntry('ogn-101a', 2)]);
+  });
+
+  it('takes the card from the name when the code disagrees', () => {
+    expect(importEntries('2 Mind Spark (SFD-003)')).toEqual([buildEntry('sfd-001', 2)]);
+  });
+
+  it.each(['OGN-021b', 'SFD-R01a'])('takes the base printing for the absent printing %s', code => {
+    expect(importEntries(`2 ${code}`)).toEqual([buildEntry('ogn-021', 2, 'rune')]);
+  });
+
+  it.each(['Ember Queen', 'vexa – ember queen', 'Vexa, Ember Queen - Starter'])(
+    'finds the Legend %j',
+    text => {
+      expect(importText(text).deckList.legendId).toBe('ogn-001');
+    },
+  );
+
+  it.each(['Runes: 7 Fury, 5 Mind', '7 Fury Runes / 5 Mind Runes'])(
+    'reads both runes of %j',
+    text => {
+      expect(importEntries(text)).toEqual([
+        buildEntry('ogn-021', 7, 'rune'),
+        buildEntry('ogn-022', 5, 'rune'),
+      ]);
+    },
+  );
+
+  it('keeps the comma of a name in a series', () => {
+    expect(importEntries('2 Orrin, Unmoved, 1 Mind Spark')).toEqual([
+      buildEntry('ogn-012', 2),
+      buildEntry('sfd-001'),
+    ]);
+  });
+});
+
+describe('sections', () => {
+  it.each([
+    'Side\n',
+    'SIDEBOARD:\n',
+    '[sideboard]\n',
+    '~~Sideboard~~\n',
+    'Side Deck (8)\n',
+    'Sideboard - 8 cards\n',
+    '## Sideboard\n',
+    '// Sideboard\n',
+    '**Sideboard:**\n',
+    'Sideboard:\nSpells (2)\n',
+    'Side: ',
+    'SB: ',
+    '## Side: ',
+  ])('starts the side deck at %j', heading => {
+    expect(importEntries(`${heading}2 Mind Spark`)).toEqual([buildEntry('sfd-001', 2, 'side')]);
+  });
+
+  it('reads a section from a remark', () => {
+    expect(importEntries('2 Mind Spark (side)')).toEqual([buildEntry('sfd-001', 2, 'side')]);
+  });
+
+  it('puts a rune among the runes under any heading', () => {
+    expect(importEntries('Battlefields:\n2 Fury Rune')).toEqual([buildEntry('ogn-021', 2, 'rune')]);
+  });
+
+  it('takes one copy of the first matching Champion without a heading', () => {
+    expect(
+      importText('Orrin, Unmoved\n3 Vexa, Reborn\nVexa, Firestarter\nEmber Queen').deckList,
+    ).toMatchObject({
+      championId: 'sfd-011',
+      entries: [buildEntry('ogn-012'), buildEntry('sfd-011', 2), buildEntry('ogn-011')],
+    });
+  });
+
+  it('takes no Champion when its heading is empty', () => {
+    expect(
+      importText('Ember Queen\nChampion:\nMain:\n3 Vexa, Reborn').deckList.championId,
+    ).toBeNull();
+  });
+
+  it.each([
+    [0, 'classic'],
+    [8, 'classic'],
+    [10, 'tournament'],
+  ])('gives %i side cards the format %s', (qty, format) => {
+    expect(importText(`Mind Spark\nSide:\n${qty} Xeno Swarm`).deckList.format).toBe(format);
+  });
+
+  it.each([
+    ['# Ember Rush', 'Ember Rush'],
+    ['Deck name: Ember Rush', 'Ember Rush'],
+    ['# event: Regional', null],
+  ])('reads the title of %j as %j', (line, expectedTitle) => {
+    expect(importText(`${line}\n3 Mind Spark`).title).toBe(expectedTitle);
+  });
+});
