@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import pg from 'pg';
 import {type Environment, loadEnvironment} from '../src/config.js';
 import {queryRows, withPool} from '../src/database/pool.js';
@@ -9,10 +10,16 @@ export function loadDevEnvironment(): Environment & {DATABASE_URL: string} {
   return {DATABASE_URL: DEFAULT_DATABASE_URL, ...loadEnvironment()};
 }
 
-export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
+}
+
+/** A unique database name on the server at DATABASE_URL, for a test or a benchmark. */
+export function createTemporaryDatabaseUrl(): string {
+  const databaseName = `runetally_test_${randomBytes(6).toString('hex')}`;
+  return replaceDatabaseName(loadDevEnvironment().DATABASE_URL, databaseName);
 }
 
 function getDatabaseName(databaseUrl: string): string {
@@ -42,5 +49,5 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await queryMaintenanceDatabase(databaseUrl, `DROP DATABASE ${identifier} WITH (FORCE)`);
+  await queryMaintenanceDatabase(databaseUrl, `DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`);
 }

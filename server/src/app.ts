@@ -31,6 +31,8 @@ export function createApp({pool, logger, config, getCatalog}: AppOptions): Expre
   const openApiValidator = createOpenApiValidator({
     apiSpec: resolvePackagePath('openapi.yaml'),
     validateRequests: {allowUnknownQueryParameters: true},
+    // The default mode accepts February 30.
+    ajvFormats: {mode: 'full'},
     fileUploader: false,
   });
 
