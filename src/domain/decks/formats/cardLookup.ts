@@ -45,13 +45,14 @@ export function findCardByCode(catalog: Catalog, code: string): Card | undefined
   );
 }
 
-/** Also finds a Legend by its title or with "Starter", and a rune as "Fury" or "Fury Runes". */
+/** Also finds a name without "The" or with "Starter", a Legend's title, and a rune's color. */
 export function findCardByNameKey(catalog: Catalog, nameKey: string): Card | undefined {
   const {printingsByNameKey} = catalog;
   const keyWithoutStarter = nameKey.replace(/starter$/, '');
   return (
     printingsByNameKey.get(nameKey)?.[0] ??
     printingsByNameKey.get(keyWithoutStarter)?.[0] ??
+    printingsByNameKey.get(`the${nameKey}`)?.[0] ??
     printingsByNameKey.get(nameKey.replace(/(runes)?$/, 'rune'))?.[0] ??
     getLegendsByTitleKey(catalog).get(keyWithoutStarter)
   );

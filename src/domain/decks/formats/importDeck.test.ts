@@ -126,6 +126,7 @@ describe('unmatched lines', () => {
 describe('refused input', () => {
   it.each([
     ['prose', 'See you at the shop on Friday', 'No cards were found in this text'],
+    ['an empty file', '', 'the text is empty'],
     ['headings alone', 'Legend:\nMain:', 'No cards were found in this text'],
     [
       'a link without a code',

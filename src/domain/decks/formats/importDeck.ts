@@ -51,6 +51,9 @@ function addSuggestions(lines: UnreadLine[], catalog: Catalog): UnmatchedLine[] 
 }
 
 function describeNoDeck(text: string, unmatchedLines: UnreadLine[]): string {
+  if (text.trim() === '') {
+    return 'There is nothing to import: the text is empty.';
+  }
   if (unmatchedLines.some(({reason}) => reason === UNKNOWN_CODE_REASON)) {
     return 'None of these cards is in your card data. Update it in Settings and try again.';
   }
@@ -82,23 +85,11 @@ function createImport(
   };
 }
 
-/** Reads a deck list in any dialect, a simulator line or a deck code. */
-export function importDeck(
-  rawText: string,
+function importText(
+  text: string,
   catalog: Catalog,
-  corrections: NameCorrections = new Map(),
+  corrections: NameCorrections,
 ): Result<DeckImport> {
-  const limitMessage = getSizeLimitMessage('deck', rawText.length, 'text');
-  if (limitMessage !== null) {
-    return {ok: false, message: limitMessage};
-  }
-  if (rawText.includes('\0')) {
-    return {
-      ok: false,
-      message: "This isn't plain text. Export the deck as a text file and try again.",
-    };
-  }
-  const text = removeInvisibleCharacters(rawText);
   const lines = splitLines(text);
   if (lines.length > MAX_LINE_COUNT) {
     const message = `This text is too long. A deck list can have up to ${MAX_LINE_COUNT} lines.`;
@@ -117,4 +108,20 @@ export function importDeck(
     return foundCode;
   }
   return createImport(text, listReading, catalog);
+}
+
+/** Reads a deck list in any dialect, a simulator line or a deck code. */
+export function importDeck(
+  text: string,
+  catalog: Catalog,
+  corrections: NameCorrections = new Map(),
+): Result<DeckImport> {
+  const limitMessage = getSizeLimitMessage('deck', text.length, 'text');
+  if (limitMessage !== null) {
+    return {ok: false, message: limitMessage};
+  }
+  const result = importText(removeInvisibleCharacters(text), catalog, corrections);
+  return !result.ok && text.includes('\0')
+    ? {ok: false, message: "This isn't plain text. Export the deck as a text file and try again."}
+    : result;
 }

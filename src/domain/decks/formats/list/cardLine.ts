@@ -41,11 +41,16 @@ const LEADING_QTY_PATTERNS = [
 ];
 const TRAILING_QTY_PATTERNS = [/^(.*? |)x ?(\d+)$/, /^(.*) (\d+)(?: ?x| copies)?$/, /^(.*)x(\d+)$/];
 
+const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
 /** Every reading of `text` as a quantity and a name, the most likely first. */
 function listQuantifiedNames(text: string): QuantifiedName[] {
   const words = foldText(text.replace(/[×✕✖]/g, ' x '));
+  const numeralWords = words.replace(/^[a-z]+(?= )/, word =>
+    NUMBER_WORDS.includes(word) ? String(NUMBER_WORDS.indexOf(word) + 1) : word,
+  );
   const matches = [
-    ...LEADING_QTY_PATTERNS.map(pattern => pattern.exec(words)?.slice(1)),
+    ...LEADING_QTY_PATTERNS.map(pattern => pattern.exec(numeralWords)?.slice(1)),
     ...TRAILING_QTY_PATTERNS.map(pattern => pattern.exec(words)?.slice(1).reverse()),
   ];
   const names = matches.flatMap(match => (match ? [{qty: Number(match[0]), name: match[1]}] : []));

@@ -7,12 +7,12 @@ export type HeadingKind = NonNullable<Heading> | 'cardType';
 const HEADING_PATTERNS: [RegExp, HeadingKind][] = [
   [/^(champion)?legends?$/, 'legend'],
   [/^((extra|additional)legends?|maybe(board)?|considering|tokens?)$/, 'excluded'],
-  [/^(chosen)?champ(ion)?$|^chosenchampionunit$/, 'champion'],
+  [/^(chosen)?champ(ion)?(unit)?$/, 'champion'],
   [/^main(deck|board)?$|^deck(list)?$/, 'main'],
   [/^runes?(pool|deck)?$/, 'rune'],
   [/^battlefields?$|^bfs?$/, 'battlefield'],
   [/^side(deck|board)?$|^sb$/, 'side'],
-  [/^(champions|championunits?|units?|(signature)?spells?|gears?)$/, 'cardType'],
+  [/^(champions|championunits|units?|(signature)?spells?|gears?)$/, 'cardType'],
 ];
 
 const CARD_COUNT = /x?\d+x?(cards?)?/g;
@@ -25,7 +25,7 @@ export function parseHeading(text: string): HeadingKind | undefined {
 
 /** Splits "Legend: Name" or "Runes - 6 Fury" into the heading and the text after it. */
 export function splitHeading(line: string): {kind?: HeadingKind; rest: string} {
-  const separator = /[:\]\t=]| [-–—] /.exec(line);
+  const separator = /[:,\]\t=]| [-–—] /.exec(line);
   const inlineKind = separator ? parseHeading(line.slice(0, separator.index)) : undefined;
   const lineKind = parseHeading(line);
   if (lineKind || !separator || !inlineKind) {

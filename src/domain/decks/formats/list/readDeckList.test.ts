@@ -8,6 +8,7 @@ const catalog = buildCatalog([
   ...TEST_CARDS,
   buildCard({id: 'sfd-010', name: 'Xeno Swarm', copyLimit: null}),
   buildCard({id: 'sfd-011', name: 'Vexa, Reborn', type: 'Champion', championTag: 'vexa'}),
+  buildCard({id: 'sfd-012', name: 'The Long Road'}),
   buildCard({id: 'ven-r01', name: 'Fury Rune', type: 'Rune'}),
 ]);
 const importText = (text: string) => unwrapResult(importDeck(text, catalog));
@@ -48,6 +49,10 @@ describe('card lines', () => {
     '"3 Mind Spark"',
     '| 3 | Mind Spark |',
     '7. 3 Mind Spark',
+    'three Mind Spark',
+    'Main,3,Mind Spark',
+    '3 [Mind Spark](https://cards.test/sfd-003)',
+    '3 Mind Spark\0\0',
     '7) Mind Spark x3',
     '🔥 3 MIND SPARK',
     '3\u00a0Mind\u00a0Spark',
@@ -69,6 +74,10 @@ describe('card lines', () => {
       buildEntry('sfd-001'),
       buildEntry('sfd-003'),
     ]);
+  });
+
+  it('finds a name without its leading article', () => {
+    expect(importEntries('2 Long Road')).toEqual([buildEntry('sfd-012', 2)]);
   });
 
   it('keeps the X of a name that follows a quantity', () => {

@@ -2,11 +2,12 @@ import type {SourceLine} from '../deckReading';
 import {joinWrappedCodes} from './simulatorCodes';
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-/** The soft hyphen, zero-width characters and direction marks that web pages and chats insert. */
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** NUL padding, the soft hyphen, zero-width characters and direction marks. */
+const INVISIBLE_CHARACTERS = /[\0\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const WIDE_SPACES = /[\u00a0\u2000-\u200a\u202f\u3000]/g;
 /** "[1/11/27, 10:32] Sam: " or "1/11/27, 10:32 - Sam: ", as messengers copy a message. */
 const MESSAGE_PREFIX = /^\[?[\d/., -]{0,12}\d:\d\d[\d:/.,apm ]{0,16}(?:\]| -) [^:]{1,30}: ?/i;
+const MARKDOWN_LINK_TARGET = /\]\(<?https?:[^\s)]{1,300}\)/g;
 const LIST_NUMBER = /^[>\s]*\(?(\d{1,3})[.)]\s/;
 /** The gap before "3 Name" or "Sideboard:" in a list that lost its line breaks. */
 const LOST_LINE_BREAK =
@@ -42,7 +43,9 @@ export function splitLines(text: string): SourceLine[] {
     .split(LINE_BREAK)
     .map((line, index) => ({lineNumber: index + 1, text: line.trim()}))
     .filter(line => line.text !== '');
-  const texts = lines.map(line => line.text.replace(MESSAGE_PREFIX, ''));
+  const texts = lines.map(line =>
+    line.text.replace(MESSAGE_PREFIX, '').replace(MARKDOWN_LINK_TARGET, ']'),
+  );
   return removeListNumbers(joinWrappedCodes(texts)).flatMap((line, index) =>
     splitRunOnLine(line).map(segment => ({...lines[index], text: segment.trim()})),
   );
