@@ -1,9 +1,9 @@
 import type {Card} from '../cards/card';
+import {COLORLESS} from '../cards/cardFilters';
 import {createRange, groupBy, sortBy, sumBy} from '../common/lists';
 import {countCopies, type DeckCard, listDeckCards, type ResolvedDeck} from './resolveDeck';
 
 const HIGHEST_CURVE_COST = 7;
-const COLORLESS_LABEL = 'Colorless';
 
 export interface LabeledCount {
   label: string;
@@ -57,8 +57,6 @@ export function getDeckProfile(deck: ResolvedDeck): DeckProfile {
     energyCurve: getEnergyCurve(costs),
     averageCost: costs.length === 0 ? null : totalCost / countCopies(costs),
     typeSplit: countByLabel(mainCards, ({type}) => [type]),
-    colorSplit: countByLabel(mainCards, ({colors}) =>
-      colors.length === 0 ? [COLORLESS_LABEL] : colors,
-    ),
+    colorSplit: countByLabel(mainCards, ({colors}) => (colors.length === 0 ? [COLORLESS] : colors)),
   };
 }

@@ -1,6 +1,5 @@
-import type {Catalog} from '../cards/catalog';
-import type {OwnedCounts} from '../collection/owned';
-import {sumBy} from '../common/lists';
+import {type Catalog, getPrintings} from '../cards/catalog';
+import {countOwnedCopies, type OwnedCounts} from '../collection/owned';
 import {
   countCopies,
   type DeckCard,
@@ -17,16 +16,6 @@ export interface DeckOwnership {
   totalCount: number;
 }
 
-/** The ids of every printing that has the name of the card with `cardId`, that one first. */
-export function getPrintingIds(cardId: string, catalog: Catalog): string[] {
-  const printings = catalog.printingsById.get(cardId) ?? [];
-  return [cardId, ...printings.map(({id}) => id).filter(id => id !== cardId)];
-}
-
-export function countOwnedCopies(cardId: string, catalog: Catalog, owned: OwnedCounts): number {
-  return sumBy(getPrintingIds(cardId, catalog), id => owned.get(id) ?? 0);
-}
-
 /** Any printing covers a need. Owned copies go to the steps in order, so the side deck lacks first. */
 export function getDeckOwnership(
   deck: ResolvedDeck,
@@ -37,8 +26,9 @@ export function getDeckOwnership(
   const spareCounts = new Map<string, number>();
   const missingCards: DeckCard[] = [];
   for (const deckCard of deckCards) {
-    const {baseCardId, qty} = deckCard;
-    const spareCount = spareCounts.get(baseCardId) ?? countOwnedCopies(baseCardId, catalog, owned);
+    const {card, baseCardId, qty} = deckCard;
+    const printings = card ? getPrintings(catalog, card) : [];
+    const spareCount = spareCounts.get(baseCardId) ?? countOwnedCopies(owned, printings);
     spareCounts.set(baseCardId, Math.max(spareCount - qty, 0));
     if (qty > spareCount) {
       missingCards.push({...deckCard, qty: qty - spareCount});

@@ -34,11 +34,13 @@ it('returns the same list when no verdict changes', () => {
 it('finds the decks that use any printing of a card', () => {
   const decks = [buildDeck(), buildDeck({id: 'deck-2', entries: []})];
 
-  expect(findDeckUsages(decks, 'ogn-101a', catalog)).toEqual([{deck: decks[0], qty: 3}]);
+  expect(findDeckUsages(decks, catalog.cardsById.get('ogn-101a')!, catalog)).toEqual([
+    {deck: decks[0], qty: 3},
+  ]);
 });
 
 it('counts the Champion as a use', () => {
   const decks = [buildDeck({entries: [buildEntry('ogn-011', 2)]})];
 
-  expect(findDeckUsages(decks, 'ogn-011', catalog)[0].qty).toBe(3);
+  expect(findDeckUsages(decks, catalog.cardsById.get('ogn-011')!, catalog)[0].qty).toBe(3);
 });

@@ -1,7 +1,7 @@
-import type {Catalog} from '../cards/catalog';
+import type {Card} from '../cards/card';
+import {type Catalog, getPrintings} from '../cards/catalog';
 import type {Deck, DeckDraft, DeckList} from './deck';
 import {getDefaultDeckName, normalizeDeckName} from './deckName';
-import {getPrintingIds} from './ownership';
 import {countCopies} from './resolveDeck';
 import {validateDeck} from './validation/validateDeck';
 
@@ -38,13 +38,9 @@ export function refreshValidity(decks: Deck[], catalog: Catalog): Deck[] {
   return refreshedDecks.some((deck, index) => deck !== decks[index]) ? refreshedDecks : decks;
 }
 
-/** The decks that contain any printing of the card with `cardId`. */
-export function findDeckUsages(
-  decks: readonly Deck[],
-  cardId: string,
-  catalog: Catalog,
-): DeckUsage[] {
-  const printingIds = new Set<string | null>(getPrintingIds(cardId, catalog));
+/** The decks that contain any printing of `card`. */
+export function findDeckUsages(decks: readonly Deck[], card: Card, catalog: Catalog): DeckUsage[] {
+  const printingIds = new Set<string | null>(getPrintings(catalog, card).map(({id}) => id));
   return decks.flatMap(deck => {
     const qty =
       [deck.legendId, deck.championId].filter(id => printingIds.has(id)).length +
