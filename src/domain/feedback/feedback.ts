@@ -1,0 +1,29 @@
+import {z} from 'zod';
+import {countCharacters, createTextSchema, idSchema, timestampSchema} from '../common/fields';
+import {formatCount} from '../common/text';
+
+export const MIN_MESSAGE_LENGTH = 10;
+export const MAX_MESSAGE_LENGTH = 2000;
+
+export const feedbackSchema = z.object({
+  id: idSchema,
+  category: z.enum(['bug', 'idea']),
+  message: createTextSchema(MIN_MESSAGE_LENGTH, MAX_MESSAGE_LENGTH),
+  appVersion: z.string().min(1),
+  status: z.enum(['queued', 'sent', 'failed']),
+  createdAt: timestampSchema,
+});
+
+export type Feedback = z.infer<typeof feedbackSchema>;
+
+/** The reason why `message` cannot be sent, or `null`. */
+export function getMessageError(message: string): string | null {
+  const characterCount = countCharacters(message);
+  if (characterCount < MIN_MESSAGE_LENGTH) {
+    return `Write at least ${MIN_MESSAGE_LENGTH} characters`;
+  }
+  if (characterCount > MAX_MESSAGE_LENGTH) {
+    return `${formatCount(characterCount - MAX_MESSAGE_LENGTH, 'character')} too many`;
+  }
+  return null;
+}
