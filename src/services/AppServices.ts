@@ -14,6 +14,11 @@ export interface ConnectivityService {
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
+export interface BackButtonService {
+  /** Until it unsubscribes, the latest listener receives Android's back button in place of the navigator. */
+  subscribe(listener: () => void): () => void;
+}
+
 export interface ShareService {
   /** Opens the share sheet. Resolves when the player cancels, too. */
   shareText(title: string, text: string): Promise<void>;
@@ -70,6 +75,7 @@ export interface AppServices {
   httpAdapter: CreateAxiosDefaults['adapter'];
   storage: KeyValueStorage;
   connectivity: ConnectivityService;
+  backButton: BackButtonService;
   share: ShareService;
   clipboard: ClipboardService;
   files: FileService;

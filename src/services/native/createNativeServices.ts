@@ -3,6 +3,7 @@ import {getVersion} from 'react-native-device-info';
 import type {AppServices} from '../AppServices';
 import {CachedImage} from './CachedImage';
 import {getApiBaseUrl} from './apiBaseUrl';
+import {backButton} from './backButton';
 import {clipboard} from './clipboard';
 import {createConnectivity} from './connectivity';
 import {haptics} from './haptics';
@@ -25,6 +26,7 @@ export function createNativeServices(): AppServices {
     httpAdapter: 'xhr',
     storage: createAsyncStorage(DATABASE_NAME),
     connectivity: createConnectivity(),
+    backButton,
     share,
     clipboard,
     files: {pickFile, saveFile},

@@ -1,0 +1,27 @@
+import type {AppServices} from '../services/AppServices';
+import type {Database} from '../services/storage/database';
+import {type CardSyncStore, createCardSyncStore} from './cardSyncStore';
+import {createSettingsStore, type SettingsStore} from './settingsStore';
+import {createStoreContext} from './storeContext';
+
+/** Stored records live in `database`. Each area's store holds its actions and transient state. */
+export interface Stores {
+  database: Database;
+  cardSync: CardSyncStore;
+  settings: SettingsStore;
+}
+
+export function createStores(services: AppServices): Stores {
+  const context = createStoreContext(services);
+  return {
+    database: context.database,
+    cardSync: createCardSyncStore(context),
+    settings: createSettingsStore(context),
+  };
+}
+
+/** Starts the work that runs in the background. Returns the function that stops it. */
+export function startStores(stores: Stores): () => void {
+  const stopFunctions = [stores.database.close, stores.cardSync.start()];
+  return () => stopFunctions.forEach(stop => stop());
+}

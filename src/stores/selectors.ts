@@ -1,0 +1,10 @@
+import type {Card} from '../domain/cards/card';
+import {buildCatalog, type Catalog} from '../domain/cards/catalog';
+import {memoizeByObject} from '../domain/common/memoize';
+
+const getCachedCatalog = memoizeByObject(buildCatalog);
+
+/** `null` while the card data is loading or not downloaded. */
+export function selectCatalog(cards: Card[] | undefined): Catalog | null {
+  return cards?.length ? getCachedCatalog(cards) : null;
+}
