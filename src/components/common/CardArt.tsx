@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {Card} from '../../domain/cards/card';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
+import {getArtFrame, type Size} from '../../theme/artCrop';
+import {CardPicture} from './CardPicture';
+
+const MAX_THUMBNAIL_WIDTH = 100;
+
+interface CardArtProps {
+  card: Card;
+  /** The parent's size, where it is known. It saves a layout pass. */
+  size?: Size;
+}
+
+/** The art of a card, cropped to fill its parent. The parent shows through until it loads. */
+export function CardArt({card, size}: CardArtProps): ReactElement {
+  const [measuredSize, handleLayout] = useLayoutSize();
+  const viewSize = size ?? measuredSize;
+  return (
+    <View
+      aria-hidden
+      onLayout={size ? undefined : handleLayout}
+      className="pointer-events-none absolute inset-0 overflow-hidden">
+      {viewSize && (
+        <View className="absolute" style={getArtFrame(card.type, viewSize)}>
+          <CardPicture
+            card={card}
+            quality={viewSize.width > MAX_THUMBNAIL_WIDTH ? 'full' : 'thumbnail'}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import {createContext, use} from 'react';
+import type {Rotation} from '../domain/games/game';
+
+export interface Notice {
+  message: string;
+  kind?: 'info' | 'success' | 'error';
+  action?: {label: string; onPress: () => void};
+  /** Shows the notice in the middle of the screen, turned toward one player. */
+  rotation?: Rotation;
+}
+
+export type ShowNotice = (notice: Notice) => void;
+
+export const NoticeContext = createContext<ShowNotice>(() => {
+  throw new Error('useNotice requires a NoticeProvider ancestor');
+});
+
+export function useNotice(): ShowNotice {
+  return use(NoticeContext);
+}

@@ -1,0 +1,26 @@
+import {useEffect} from 'react';
+import {useStore} from 'zustand';
+import {useStores} from '../context/AppContext';
+import type {CollectionName, StoredData} from '../domain/storedData/collections';
+
+/**
+ * Loads a collection, and re-renders only when the result of `select` changes by reference.
+ * `select` receives `undefined` until the collection has loaded.
+ */
+export function useCollectionSelector<Name extends CollectionName, Value>(
+  name: Name,
+  select: (records: StoredData[Name] | undefined) => Value,
+): Value {
+  const {database} = useStores();
+  useEffect(() => {
+    void database.load([name]);
+  }, [database, name]);
+  return useStore(database.state, ({collections}) => select(collections[name]));
+}
+
+/** The records of a collection, or `undefined` until it has loaded. */
+export function useCollection<Name extends CollectionName>(
+  name: Name,
+): StoredData[Name] | undefined {
+  return useCollectionSelector(name, records => records);
+}

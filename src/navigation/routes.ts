@@ -1,0 +1,49 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Play: undefined;
+  Cards: undefined;
+  Decks: undefined;
+  Stats: {view: 'history' | 'leaderboard' | 'players'} | undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  // Play
+  NewGame: {deckId?: string} | undefined;
+  Scoreboard: {gameId: string};
+
+  // Ended games
+  GameSummary: {gameId: string};
+  GameDetail: {gameId: string};
+  MatchSummary: {matchId: string};
+  LogGame: undefined;
+  EditGame: {gameId: string};
+
+  // Cards
+  CardDetail: {cardId: string; resultIds?: string[]};
+
+  // Decks
+  DeckDetail: {deckId: string};
+  DeckWizard: {deckId?: string} | undefined;
+
+  // Deck import and export
+  DeckImport: undefined;
+  DeckExport: {deckId: string; format: 'text' | 'simulator' | 'code'};
+
+  // Stats
+  PlayerDetail: {playerName: string};
+
+  // Settings
+  Backup: undefined;
+  Feedback: undefined;
+  About: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
