@@ -39,7 +39,8 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx'],
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
       rules: {
         '@typescript-eslint/consistent-type-imports': ['error', {fixStyle: 'inline-type-imports'}],
         '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],

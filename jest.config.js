@@ -17,7 +17,8 @@ const sharedConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  globalSetup: '<rootDir>/test/setup/compileStyles.js',
   projects: [
     {
       ...sharedConfig,
@@ -31,6 +32,9 @@ module.exports = {
       testMatch: ['<rootDir>/{src,test,dev}/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/src/domain/', '<rootDir>/test/real-data/'],
       resolver: '<rootDir>/test/setup/resolver.js',
+      moduleNameMapper: {'\\.(css|ttf)$': '<rootDir>/test/setup/emptyModule.js'},
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/setupTests.js'],
     },
   ],
 };

@@ -1,0 +1,43 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {type ReactElement, useMemo} from 'react';
+import {useThemeColors, useThemeScheme} from '../context/ThemeContext';
+import {TabNavigator} from './TabNavigator';
+import type {RootStackParamList} from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const scheme = useThemeScheme();
+  const colors = useThemeColors();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {...DefaultTheme.colors, background: colors.background},
+    }),
+    [scheme, colors],
+  );
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false, freezeOnBlur: true}}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+
+        {/* Play */}
+
+        {/* Ended games */}
+
+        {/* Cards */}
+
+        {/* Decks */}
+
+        {/* Deck import and export */}
+
+        {/* Stats */}
+
+        {/* Settings */}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,19 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {flushPendingWork} from './renderApp';
+
+type ControlRole = 'button' | 'tab' | 'radio' | 'checkbox' | 'switch';
+
+/** Presses the control that a screen reader would announce as `name`. */
+export async function press(name: string | RegExp, role: ControlRole = 'button') {
+  fireEvent.press(await screen.findByRole(role, {name}));
+  await flushPendingWork();
+}
+
+export function openTab(name: string) {
+  return press(name, 'tab');
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushPendingWork();
+}
