@@ -1,0 +1,67 @@
+import {subDays} from 'date-fns/subDays';
+import {subMinutes} from 'date-fns/subMinutes';
+import type {Card} from '../../src/domain/cards/card';
+import type {Catalog} from '../../src/domain/cards/catalog';
+import type {Owned} from '../../src/domain/collection/owned';
+import {getRandomIndex, type RandomSource} from '../../src/domain/common/random';
+import type {Deck} from '../../src/domain/decks/deck';
+import {createDeck} from '../../src/domain/decks/savedDecks';
+import type {ActiveGame} from '../../src/domain/games/game';
+import type {StoredData} from '../../src/domain/storedData/collections';
+import {generateGameHistory} from '../../test/fixtures/gameHistory';
+import {createSeededRandomSource} from '../../test/fixtures/random';
+import {buildActiveGame} from './demoActiveGame';
+import {buildDemoDeckList, getDemoDeckName, listBasePrintings} from './demoDecks';
+
+const LEGEND_COUNT = 10;
+const DECK_COUNT = 5;
+const SEASON_DAY_COUNT = 120;
+const OWNED_PERCENT_BY_RARITY = {Common: 85, Uncommon: 70, Rare: 45, Epic: 25, Showcase: 6};
+
+export type DemoData = Pick<
+  StoredData,
+  'owned' | 'decks' | 'games' | 'events' | 'matches' | 'activeGames'
+>;
+
+function buildDecks(legends: Card[], catalog: Catalog, now: Date, random: RandomSource): Deck[] {
+  return legends.map((legend, index) => {
+    const deckList = buildDemoDeckList(legend, catalog, random);
+    // The last deck is unfinished.
+    const entries = deckList.entries.slice(index === legends.length - 1 ? 1 : 0);
+    const updatedAt = subDays(now, index * index).toISOString();
+    return createDeck(
+      {...deckList, entries, id: `demo-deck-${index + 1}`, name: getDemoDeckName(legend, index)},
+      catalog,
+      {createdAt: updatedAt, updatedAt},
+    );
+  });
+}
+
+function buildCollection(catalog: Catalog, now: Date, random: RandomSource): Owned[] {
+  return catalog.cards
+    .filter(card => getRandomIndex(100, random) < OWNED_PERCENT_BY_RARITY[card.rarity])
+    .map(card => ({
+      cardId: card.id,
+      count: card.type === 'Rune' ? 12 : 1 + getRandomIndex(4, random),
+      updatedAt: now.toISOString(),
+    }));
+}
+
+/** A season of play on any catalog: games, decks, a collection and one unfinished game. */
+export function buildDemoData(catalog: Catalog, now: Date, gameCount = 180): DemoData {
+  const random = createSeededRandomSource();
+  const legends = listBasePrintings(catalog)
+    .filter(card => card.type === 'Legend')
+    .slice(0, LEGEND_COUNT);
+  const decks = buildDecks(legends.slice(0, DECK_COUNT), catalog, now, random);
+  const history = generateGameHistory({
+    gameCount,
+    legends,
+    decks,
+    endDate: subMinutes(now, 30),
+    dayCount: SEASON_DAY_COUNT,
+    abandonedPercent: 2,
+  });
+  const activeGames: ActiveGame[] = [buildActiveGame(legends, subMinutes(now, 18))];
+  return {...history, decks, activeGames, owned: buildCollection(catalog, now, random)};
+}

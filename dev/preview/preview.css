@@ -1,0 +1,41 @@
+@font-face {
+  font-family: 'Barlow-Regular';
+  src: url('../../assets/fonts/Barlow-Regular.ttf');
+}
+@font-face {
+  font-family: 'Barlow-Medium';
+  src: url('../../assets/fonts/Barlow-Medium.ttf');
+}
+@font-face {
+  font-family: 'Barlow-SemiBold';
+  src: url('../../assets/fonts/Barlow-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'BarlowCondensed-Bold';
+  src: url('../../assets/fonts/BarlowCondensed-Bold.ttf');
+}
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* A phone draws neither scroll bars that take up room nor a focus ring around a field. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
