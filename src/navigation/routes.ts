@@ -1,5 +1,8 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {StatsFilters} from '../domain/stats/filters';
+import type {GameQuery} from '../domain/stats/gameQuery';
+import type {LegendName} from '../domain/stats/leaderboard';
 
 export type TabParamList = {
   Play: undefined;
@@ -36,6 +39,8 @@ export type RootStackParamList = {
 
   // Stats
   PlayerDetail: {playerName: string};
+  LegendMatchups: {legendName: LegendName; filters: StatsFilters};
+  GameList: {title: string; subtitle?: string; query: GameQuery; filters?: StatsFilters};
 
   // Settings
   Backup: undefined;

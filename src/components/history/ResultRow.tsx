@@ -1,0 +1,120 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {splitCardName} from '../../domain/cards/card';
+import {sortBy} from '../../domain/common/lists';
+import type {Game, GamePlayer} from '../../domain/games/game';
+import {getSideName, type Side} from '../../domain/games/sides';
+import {AppText} from '../common/AppText';
+import {Badge} from '../common/Badge';
+import {Icon} from '../common/Icon';
+import {Touchable} from '../common/Touchable';
+import {AvatarGroup} from './AvatarGroup';
+
+const NARROW_SCREEN_WIDTH = 360;
+const WIDE_SCREEN_WIDTH = 600;
+
+interface PlayerNamesProps {
+  players: readonly GamePlayer[];
+  alignment: 'left' | 'right';
+  isWinner?: boolean;
+}
+
+function PlayerNames({players, alignment, isWinner = false}: PlayerNamesProps): ReactElement {
+  const isWide = useSafeAreaFrame().width >= WIDE_SCREEN_WIDTH;
+  const legendName = players.length === 1 ? players[0].legendName : null;
+  return (
+    <View className={`flex-1 ${alignment === 'left' ? 'items-start' : 'items-end'}`}>
+      {players.map(({seat, name}) => (
+        <View key={seat} className="max-w-full flex-row items-center gap-1">
+          {isWinner && <Icon name="crown" size={15} color="winner" />}
+          <AppText
+            variant={players.length > 2 ? 'captionStrong' : 'bodyStrong'}
+            numberOfLines={1}
+            className="shrink">
+            {name}
+          </AppText>
+        </View>
+      ))}
+      {legendName !== null && (
+        <AppText variant="caption" color="textMuted" numberOfLines={1} className="max-w-full">
+          {isWide ? legendName : splitCardName(legendName).shortName}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function describeSide(side: Side, isWinner: boolean): string {
+  const legendNames = side.players.flatMap(({legendName}) =>
+    legendName === null ? [] : [splitCardName(legendName).shortName],
+  );
+  const legends = legendNames.length === 0 ? '' : ` (${legendNames.join(' & ')})`;
+  return `${getSideName(side)}${legends} ${isWinner ? 'won ' : ''}${side.score}`;
+}
+
+/** The winner first, then by score. */
+export function rankSides(sides: readonly Side[], winnerSeat: number | null): Side[] {
+  return sortBy(sides, side => (hasSeat(side, winnerSeat) ? Infinity : side.score), 'descending');
+}
+
+function hasSeat(side: Side, seat: number | null): boolean {
+  return side.players.some(player => player.seat === seat);
+}
+
+interface ResultRowProps {
+  /** From `rankSides`. */
+  sides: readonly Side[];
+  hasWinner: boolean;
+  caption: string;
+  /** Marks a result without a winner, such as "Draw". */
+  status?: string;
+  onPress: () => void;
+}
+
+/** The leading side on the left, the others on the right, and their scores between them. */
+export function ResultRow({
+  sides,
+  hasWinner,
+  caption,
+  status,
+  onPress,
+}: ResultRowProps): ReactElement {
+  const avatarSize = useSafeAreaFrame().width < NARROW_SCREEN_WIDTH ? 34 : 44;
+  const [leader, ...others] = sides;
+  const otherPlayers = others.flatMap(side => side.players);
+  const descriptions = sides.map(side => describeSide(side, hasWinner && side === leader));
+  return (
+    <Touchable
+      aria-label={[...descriptions, status, caption].filter(Boolean).join(', ')}
+      onPress={onPress}
+      className="min-h-16 flex-row items-center gap-2 px-3 py-2.5">
+      <AvatarGroup players={leader.players} size={avatarSize} />
+      <PlayerNames players={leader.players} alignment="left" isWinner={hasWinner} />
+      <View className="items-center">
+        <AppText variant="figure" color={hasWinner ? 'text' : 'textMuted'}>
+          {leader.score}
+          <AppText variant="figure" color="textMuted">
+            {` – ${others.map(side => side.score).join('·')}`}
+          </AppText>
+        </AppText>
+        <AppText variant="caption" color="textMuted" style={{fontSize: 12}}>
+          {caption}
+        </AppText>
+        {status ? (
+          <View className="pt-1">
+            <Badge label={status} />
+          </View>
+        ) : null}
+      </View>
+      <PlayerNames players={otherPlayers} alignment="right" />
+      <AvatarGroup players={otherPlayers} size={avatarSize} />
+    </Touchable>
+  );
+}
+
+/** The mark of a game or match that has no winner. */
+export function getStatusLabel(result: Pick<Game, 'status' | 'winnerSeat'>): string | undefined {
+  const labels = {finished: 'Draw', abandoned: 'Abandoned', inProgress: 'Unfinished'};
+  return result.winnerSeat === null ? labels[result.status] : undefined;
+}
