@@ -1,6 +1,7 @@
 import type {AppServices} from '../services/AppServices';
 import type {Database} from '../services/storage/database';
 import {type CardSyncStore, createCardSyncStore} from './cardSyncStore';
+import {createHistoryStore, type HistoryStore} from './historyStore';
 import {createSettingsStore, type SettingsStore} from './settingsStore';
 import {createStoreContext} from './storeContext';
 
@@ -8,6 +9,7 @@ import {createStoreContext} from './storeContext';
 export interface Stores {
   database: Database;
   cardSync: CardSyncStore;
+  history: HistoryStore;
   settings: SettingsStore;
 }
 
@@ -16,6 +18,7 @@ export function createStores(services: AppServices): Stores {
   return {
     database: context.database,
     cardSync: createCardSyncStore(context),
+    history: createHistoryStore(context),
     settings: createSettingsStore(context),
   };
 }

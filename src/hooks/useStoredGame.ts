@@ -1,0 +1,35 @@
+import {useMemo} from 'react';
+import type {ActiveGame, Game, ScoreEvent} from '../domain/games/game';
+import {useCollection, useCollectionSelector} from './useCollection';
+
+/** `undefined` while loading, `null` if no record matches. */
+function findRecord<Item>(
+  records: Item[] | undefined,
+  isMatch: (record: Item) => boolean,
+): Item | null | undefined {
+  return records && (records.find(isMatch) ?? null);
+}
+
+function useUnarchivedGame(gameId: string): ActiveGame | null | undefined {
+  return useCollectionSelector('activeGames', activeGames =>
+    findRecord(activeGames, ({game}) => game.id === gameId),
+  );
+}
+
+/** A game from `activeGames` or `games`: `undefined` while loading, `null` if it does not exist. */
+export function useStoredGame(gameId: string): Game | null | undefined {
+  const unarchivedGame = useUnarchivedGame(gameId);
+  const games = useCollection('games');
+  const archivedGame = useMemo(() => findRecord(games, ({id}) => id === gameId), [games, gameId]);
+  return unarchivedGame === null ? archivedGame : unarchivedGame?.game;
+}
+
+/** The events of a game, oldest first, or `undefined` until they have loaded. */
+export function useGameEvents(gameId: string): ScoreEvent[] | undefined {
+  const unarchivedGame = useUnarchivedGame(gameId);
+  const events = useCollection('events');
+  return useMemo(
+    () => unarchivedGame?.events ?? events?.filter(event => event.gameId === gameId),
+    [unarchivedGame, events, gameId],
+  );
+}
