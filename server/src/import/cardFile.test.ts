@@ -16,6 +16,12 @@ describe('a card list', () => {
     expect(parseCards([buildCard({copyLimit: null})], {})).toMatchObject([{copyLimit: null}]);
   });
 
+  it('gets plain spaces and apostrophes in names', () => {
+    expect(parseCards([buildCard({name: 'Reaver’s\u00a0Row'})], {})).toMatchObject([
+      {name: "Reaver's Row"},
+    ]);
+  });
+
   it('is sorted by id', () => {
     const cards = parseCards([buildCard({id: 'tst-002'}), buildCard({id: 'tst-001'})], {});
 
@@ -27,6 +33,7 @@ describe('a card list', () => {
     ['cost', '2'],
     ['name', ' '],
     ['colors', 'Fury'],
+    ['setCode', 'tst'],
     ['imageUrl', '/images/tst-001.webp'],
   ])('is refused with %s %j', (field, value) => {
     expect(() => parseCards([buildCard({[field]: value})], {})).toThrow(

@@ -15,6 +15,7 @@ export async function readJsonFile(filePath: string): Promise<unknown> {
     const decoder = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', {fatal: true});
     return JSON.parse(decoder.decode(bytes));
   } catch (error) {
-    throw new OperatorError(`Cannot read ${filePath} as UTF-8 JSON: ${getErrorMessage(error)}`);
+    const reason = getErrorMessage(error).replace(/\s+/g, ' ');
+    throw new OperatorError(`Cannot read ${filePath} as UTF-8 JSON: ${reason}`);
   }
 }
