@@ -1,9 +1,7 @@
-import {randomUUID} from 'node:crypto';
-import {dropDatabase, loadDevEnvironment, replaceDatabaseName} from './database.js';
+import {createTemporaryDatabaseUrl, dropDatabase} from './database.js';
 
 // Runs the dev server on a database of its own, for end-to-end tests and screenshots.
-const databaseName = `runetally_${randomUUID().replaceAll('-', '')}`;
-const databaseUrl = replaceDatabaseName(loadDevEnvironment().DATABASE_URL, databaseName);
+const databaseUrl = createTemporaryDatabaseUrl();
 process.env.DATABASE_URL = databaseUrl;
 console.log(`Database: ${databaseUrl}`);
 
