@@ -1,0 +1,40 @@
+import {type NavigationAction, usePreventRemove} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {ConfirmDialog} from './ConfirmDialog';
+
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  title: string;
+  message: string;
+  onDiscard?: () => void;
+}
+
+/** Asks before any kind of back navigation leaves a screen with unsaved input. */
+export function DiscardGuard({
+  hasChanges,
+  title,
+  message,
+  onDiscard,
+}: DiscardGuardProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
+
+  return (
+    blockedAction && (
+      <ConfirmDialog
+        title={title}
+        message={message}
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(blockedAction);
+        }}
+        onClose={() => setBlockedAction(null)}
+      />
+    )
+  );
+}
