@@ -1,6 +1,7 @@
 import type {AppServices} from '../services/AppServices';
 import type {Database} from '../services/storage/database';
 import {type CardSyncStore, createCardSyncStore} from './cardSyncStore';
+import {createGameStore, type GameStore} from './gameStore';
 import {createHistoryStore, type HistoryStore} from './historyStore';
 import {createSettingsStore, type SettingsStore} from './settingsStore';
 import {createStoreContext} from './storeContext';
@@ -10,6 +11,7 @@ export interface Stores {
   database: Database;
   cardSync: CardSyncStore;
   history: HistoryStore;
+  game: GameStore;
   settings: SettingsStore;
 }
 
@@ -19,12 +21,14 @@ export function createStores(services: AppServices): Stores {
     database: context.database,
     cardSync: createCardSyncStore(context),
     history: createHistoryStore(context),
+    game: createGameStore(context),
     settings: createSettingsStore(context),
   };
 }
 
 /** Starts the work that runs in the background. Returns the function that stops it. */
 export function startStores(stores: Stores): () => void {
+  void stores.game.start();
   const stopFunctions = [stores.database.close, stores.cardSync.start()];
   return () => stopFunctions.forEach(stop => stop());
 }

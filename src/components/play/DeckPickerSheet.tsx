@@ -1,0 +1,64 @@
+import {BottomSheetFlatList} from '@gorhom/bottom-sheet';
+import {type ReactElement, useMemo} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {sortBy} from '../../domain/common/lists';
+import type {Deck} from '../../domain/decks/deck';
+import {useCatalog} from '../../hooks/useCatalog';
+import {SCREEN_MARGIN} from '../../theme/tokens';
+import {Avatar} from '../common/Avatar';
+import {ListGroupItem} from '../common/ListGroup';
+import {OptionRow} from '../common/OptionRow';
+import {Sheet} from '../common/Sheet';
+
+interface DeckPickerSheetProps {
+  playerName: string;
+  decks: readonly Deck[];
+  deckId: string | null;
+  onChange: (deck: Deck | null) => void;
+  /** Also called after a choice. */
+  onClose: () => void;
+}
+
+export function DeckPickerSheet({
+  playerName,
+  decks,
+  deckId,
+  onChange,
+  onClose,
+}: DeckPickerSheetProps): ReactElement {
+  const catalog = useCatalog();
+  const insets = useSafeAreaInsets();
+  const options = useMemo(
+    () => [null, ...sortBy(decks, deck => deck.updatedAt, 'descending')],
+    [decks],
+  );
+
+  function renderOption({item: deck, index}: {item: Deck | null; index: number}): ReactElement {
+    const legend = catalog?.cardsById.get(deck?.legendId ?? '');
+    return (
+      <ListGroupItem isFirst={index === 0} isLast={index === options.length - 1}>
+        <OptionRow
+          title={deck?.name ?? 'No deck'}
+          subtitle={legend?.name}
+          leading={deck && <Avatar card={legend} name={deck.name} />}
+          isSelected={(deck?.id ?? null) === deckId}
+          onPress={() => {
+            onChange(deck);
+            onClose();
+          }}
+        />
+      </ListGroupItem>
+    );
+  }
+
+  return (
+    <Sheet title={`Deck for ${playerName}`} isFullHeight onClose={onClose}>
+      <BottomSheetFlatList
+        data={options}
+        keyExtractor={(deck: Deck | null) => deck?.id ?? 'none'}
+        contentContainerStyle={{paddingBottom: insets.bottom + SCREEN_MARGIN}}
+        renderItem={renderOption}
+      />
+    </Sheet>
+  );
+}
