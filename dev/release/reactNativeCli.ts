@@ -4,7 +4,7 @@ export const PLATFORMS = ['android', 'ios'] as const;
 
 export type PlatformName = (typeof PLATFORMS)[number];
 
-/** Returns the command's standard output. On failure, prints it and exits the process. */
+/** Returns the command's standard output. A failure exits the process; the CLI prints its cause. */
 export function runReactNativeCli(cliArguments: string[]): string {
   const {status, stdout} = spawnSync(
     process.execPath,
@@ -12,7 +12,6 @@ export function runReactNativeCli(cliArguments: string[]): string {
     {encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit']},
   );
   if (status !== 0) {
-    console.error(stdout);
     process.exit(1);
   }
   return stdout;
