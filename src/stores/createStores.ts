@@ -5,6 +5,7 @@ import {createGameStore, type GameStore} from './gameStore';
 import {createHistoryStore, type HistoryStore} from './historyStore';
 import {createSettingsStore, type SettingsStore} from './settingsStore';
 import {createStoreContext} from './storeContext';
+import {createToolsStore, type ToolsStore} from './toolsStore';
 
 /** Stored records live in `database`. Each area's store holds its actions and transient state. */
 export interface Stores {
@@ -13,6 +14,7 @@ export interface Stores {
   history: HistoryStore;
   game: GameStore;
   settings: SettingsStore;
+  tools: ToolsStore;
 }
 
 export function createStores(services: AppServices): Stores {
@@ -23,6 +25,7 @@ export function createStores(services: AppServices): Stores {
     history: createHistoryStore(context),
     game: createGameStore(context),
     settings: createSettingsStore(context),
+    tools: createToolsStore(context),
   };
 }
 
