@@ -1,6 +1,7 @@
 import type {AppServices} from '../services/AppServices';
 import type {Database} from '../services/storage/database';
 import {type CardSyncStore, createCardSyncStore} from './cardSyncStore';
+import {createDeckStore, type DeckStore} from './deckStore';
 import {createGameStore, type GameStore} from './gameStore';
 import {createHistoryStore, type HistoryStore} from './historyStore';
 import {createSettingsStore, type SettingsStore} from './settingsStore';
@@ -13,6 +14,7 @@ export interface Stores {
   cardSync: CardSyncStore;
   history: HistoryStore;
   game: GameStore;
+  decks: DeckStore;
   settings: SettingsStore;
   tools: ToolsStore;
 }
@@ -24,6 +26,7 @@ export function createStores(services: AppServices): Stores {
     cardSync: createCardSyncStore(context),
     history: createHistoryStore(context),
     game: createGameStore(context),
+    decks: createDeckStore(context),
     settings: createSettingsStore(context),
     tools: createToolsStore(context),
   };
@@ -33,5 +36,6 @@ export function createStores(services: AppServices): Stores {
 export function startStores(stores: Stores): () => void {
   void stores.game.start();
   const stopFunctions = [stores.database.close, stores.cardSync.start()];
+  const stopFunctions = [stores.database.close, stores.cardSync.start(), stores.decks.start()];
   return () => stopFunctions.forEach(stop => stop());
 }

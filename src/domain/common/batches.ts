@@ -1,4 +1,4 @@
-const BATCH_SIZE = 200;
+const DEFAULT_BATCH_SIZE = 200;
 
 /** Lets the app draw a frame and handle touches. */
 export function yieldToEventLoop(): Promise<void> {
@@ -10,10 +10,11 @@ export async function mapInBatches<Item, Value>(
   items: readonly Item[],
   mapItem: (item: Item, index: number) => Value,
   onProgress: (fraction: number) => void = () => {},
+  batchSize = DEFAULT_BATCH_SIZE,
 ): Promise<Value[]> {
   const values: Value[] = [];
   for (const [index, item] of items.entries()) {
-    if (index > 0 && index % BATCH_SIZE === 0) {
+    if (index > 0 && index % batchSize === 0) {
       onProgress(index / items.length);
       await yieldToEventLoop();
     }

@@ -1,6 +1,6 @@
 import type {Card} from '../cards/card';
 import {type Catalog, getBasePrinting} from '../cards/catalog';
-import {groupBy, sumBy} from '../common/lists';
+import {groupBy, sortBy, sumBy} from '../common/lists';
 import type {DeckList} from './deck';
 import {DECK_STEPS, type DeckStep} from './steps';
 
@@ -66,4 +66,12 @@ export function countStepCopies(deck: ResolvedDeck, step: DeckStep): number {
 
 export function findLegend({legendId}: DeckList, catalog: Catalog): Card | undefined {
   return legendId === null ? undefined : catalog.cardsById.get(legendId);
+}
+
+/** By cost, then by name. Unknown cards are first, because they need the player's attention. */
+export function sortDeckCards(deckCards: readonly DeckCard[]): DeckCard[] {
+  return sortBy(
+    sortBy(deckCards, ({name}) => name),
+    ({card}) => (card ? (card.cost ?? 0) : -1),
+  );
 }

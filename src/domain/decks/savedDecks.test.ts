@@ -20,15 +20,15 @@ it("gives a deck with a blank name its Legend's", () => {
 it('marks a deck invalid when its card leaves the catalog, and changes nothing else', () => {
   const smallerCatalog = buildCatalog(TEST_CARDS.filter(({id}) => id !== 'ogn-102'));
 
-  expect(refreshValidity([buildDeck()], smallerCatalog)).toEqual([
+  expect(refreshValidity(buildDeck(), smallerCatalog)).toEqual(
     buildDeck({isValid: false, errors: ['Unknown card (ogn-102) is not in the card data']}),
-  ]);
+  );
 });
 
-it('returns the same list when no verdict changes', () => {
-  const decks = [buildDeck()];
+it('returns the same deck when its verdict stands', () => {
+  const deck = buildDeck();
 
-  expect(refreshValidity(decks, catalog)).toBe(decks);
+  expect(refreshValidity(deck, catalog)).toBe(deck);
 });
 
 it('finds the decks that use any printing of a card', () => {

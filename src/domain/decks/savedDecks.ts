@@ -1,5 +1,7 @@
 import type {Card} from '../cards/card';
 import {type Catalog, getPrintings} from '../cards/catalog';
+import {sortBy} from '../common/lists';
+import {memoizeByObject} from '../common/memoize';
 import type {Deck, DeckDraft, DeckList} from './deck';
 import {getDefaultDeckName, normalizeDeckName} from './deckName';
 import {countCopies} from './resolveDeck';
@@ -27,16 +29,18 @@ export function createDeck(
   return {id, name, format, legendId, championId, entries, ...timestamps, ...validity};
 }
 
-/** Returns `decks` itself when no verdict changes, so that nothing is written or rendered again. */
-export function refreshValidity(decks: Deck[], catalog: Catalog): Deck[] {
-  const refreshedDecks = decks.map(deck => {
-    const validity = getValidity(deck, catalog);
-    const isCurrent =
-      validity.isValid === deck.isValid && validity.errors.join('\n') === deck.errors.join('\n');
-    return isCurrent ? deck : {...deck, ...validity};
-  });
-  return refreshedDecks.some((deck, index) => deck !== decks[index]) ? refreshedDecks : decks;
+/** Returns `deck` itself when its verdict stands, so that it is not written or rendered again. */
+export function refreshValidity(deck: Deck, catalog: Catalog): Deck {
+  const validity = getValidity(deck, catalog);
+  const isCurrent =
+    validity.isValid === deck.isValid && validity.errors.join('\n') === deck.errors.join('\n');
+  return isCurrent ? deck : {...deck, ...validity};
 }
+
+/** The most recently updated deck is first. */
+export const sortDecks = memoizeByObject((decks: readonly Deck[]) =>
+  sortBy(decks, ({updatedAt}) => updatedAt, 'descending'),
+);
 
 /** The decks that contain any printing of `card`. */
 export function findDeckUsages(decks: readonly Deck[], card: Card, catalog: Catalog): DeckUsage[] {

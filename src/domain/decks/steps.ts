@@ -39,3 +39,8 @@ export function getSectionForType(type: CardType): 'legend' | Exclude<DeckSectio
       return 'main';
   }
 }
+
+/** Whether `step` holds entries with quantities, not one card. */
+export function isSection(step: DeckStep): step is DeckSection {
+  return step !== 'legend' && step !== 'champion';
+}

@@ -1,0 +1,41 @@
+import {useMemo} from 'react';
+import type {Catalog} from '../domain/cards/catalog';
+import {getOwnedCounts} from '../domain/collection/owned';
+import {memoizeByObject} from '../domain/common/memoize';
+import type {Deck, DeckDraft, DeckList} from '../domain/decks/deck';
+import {type DeckOwnership, getDeckOwnership} from '../domain/decks/ownership';
+import {resolveDeck} from '../domain/decks/resolveDeck';
+import {sortDecks} from '../domain/decks/savedDecks';
+import {useCollectionSelector} from './useCollection';
+
+const getCachedOwnedCounts = memoizeByObject(getOwnedCounts);
+
+/** The most recently updated deck is first; `undefined` while loading. */
+export function useSortedDecks(): Deck[] | undefined {
+  return useCollectionSelector('decks', decks => decks && sortDecks(decks));
+}
+
+/** `undefined` while loading; `null` when no deck has `deckId`. */
+export function useDeck(deckId: string | undefined): Deck | null | undefined {
+  return useCollectionSelector(
+    'decks',
+    decks => decks && (decks.find(({id}) => id === deckId) ?? null),
+  );
+}
+
+/** `undefined` while loading; `null` when the deck has no unsaved changes. */
+export function useStoredDraft(deckId: string | undefined): DeckDraft | null | undefined {
+  return useCollectionSelector(
+    'deckDrafts',
+    drafts => drafts && (drafts.find(({id}) => id === deckId) ?? null),
+  );
+}
+
+/** `undefined` while the collection is loading. */
+export function useDeckOwnership(deckList: DeckList, catalog: Catalog): DeckOwnership | undefined {
+  const ownedCounts = useCollectionSelector('owned', owned => owned && getCachedOwnedCounts(owned));
+  return useMemo(
+    () => ownedCounts && getDeckOwnership(resolveDeck(deckList, catalog), catalog, ownedCounts),
+    [deckList, catalog, ownedCounts],
+  );
+}

@@ -1,0 +1,123 @@
+import type {Card} from '../domain/cards/card';
+import type {Catalog} from '../domain/cards/catalog';
+import {upsertRecord} from '../domain/common/lists';
+import type {Deck, DeckDraft, DeckList} from '../domain/decks/deck';
+import {createEmptyDraft} from '../domain/decks/deckDraft';
+import {
+  getDefaultDeckName,
+  getDuplicateDeckName,
+  getUniqueDeckName,
+  normalizeDeckName,
+} from '../domain/decks/deckName';
+import {createDeck} from '../domain/decks/savedDecks';
+import {getSettings} from '../domain/settings/settings';
+import {watchDeckValidity} from './deckValidity';
+import {selectCatalog} from './selectors';
+import type {StoreContext} from './storeContext';
+
+export type DeckChanges = Partial<Pick<Deck, 'name' | 'format'>>;
+
+/** An action that saves a deck validates it, and so requires card data. */
+export interface DeckStore {
+  /** Resolves to the new deck's id. A blank `name` becomes the Legend's; one in use gets a number. */
+  addDeck(deckList: DeckList, name?: string): Promise<string>;
+  /** Resolves to the new deck's id. */
+  duplicateDeck(deck: Deck): Promise<string>;
+  updateDeck(deckId: string, changes: DeckChanges): Promise<void>;
+  deleteDeck(deckId: string): Promise<void>;
+  /** An empty draft in the format chosen last. It is not stored. */
+  createDraft(): DeckDraft;
+  saveDraft(draft: DeckDraft): Promise<void>;
+  discardDraft(draftId: string): Promise<void>;
+  /** Creates or replaces the deck with the id of `draft`, and deletes the stored draft. */
+  finishDraft(draft: DeckDraft): Promise<void>;
+  start(): () => void;
+}
+
+function requireCatalog(cards: Card[]): Catalog {
+  const catalog = selectCatalog(cards);
+  if (!catalog) {
+    throw new Error('Saving a deck requires card data, but the cards collection is empty');
+  }
+  return catalog;
+}
+
+function omitRecord<Item extends {id: string}>(records: Item[], omittedId: string): Item[] {
+  return records.some(({id}) => id === omittedId)
+    ? records.filter(({id}) => id !== omittedId)
+    : records;
+}
+
+export function createDeckStore({database, createId, getTimestamp}: StoreContext): DeckStore {
+  function upsertDeck(decks: Deck[], draft: DeckDraft, cards: Card[]): Deck[] {
+    const updatedAt = getTimestamp();
+    const createdAt = decks.find(({id}) => id === draft.id)?.createdAt ?? updatedAt;
+    return upsertRecord(decks, createDeck(draft, requireCatalog(cards), {createdAt, updatedAt}));
+  }
+
+  async function insertDeck(
+    deckList: DeckList,
+    getName: (existingNames: string[], catalog: Catalog) => string,
+  ): Promise<string> {
+    const id = createId();
+    await database.update(['cards', 'decks'], ({cards, decks}) => {
+      const existingNames = decks.map(deck => deck.name);
+      const name = getName(existingNames, requireCatalog(cards));
+      return {decks: upsertDeck(decks, {...deckList, id, name}, cards)};
+    });
+    return id;
+  }
+
+  return {
+    addDeck: (deckList, name = '') =>
+      insertDeck(deckList, (existingNames, catalog) =>
+        getUniqueDeckName(
+          normalizeDeckName(name) || getDefaultDeckName(deckList, catalog),
+          existingNames,
+        ),
+      ),
+
+    duplicateDeck: deck =>
+      insertDeck(deck, existingNames => getDuplicateDeckName(deck.name, existingNames)),
+
+    updateDeck: (deckId, changes) =>
+      database.update(['cards', 'decks', 'deckDrafts'], ({cards, decks, deckDrafts}) => {
+        const deck = decks.find(({id}) => id === deckId);
+        // Without the change, finishing an open draft would revert it.
+        const draft = deckDrafts.find(({id}) => id === deckId);
+        return {
+          decks: deck && upsertDeck(decks, {...deck, ...changes}, cards),
+          deckDrafts: draft && upsertRecord(deckDrafts, {...draft, ...changes}),
+        };
+      }),
+
+    deleteDeck: deckId =>
+      database.update(['decks', 'deckDrafts'], ({decks, deckDrafts}) => ({
+        decks: omitRecord(decks, deckId),
+        deckDrafts: omitRecord(deckDrafts, deckId),
+      })),
+
+    createDraft() {
+      const {lastDeckFormat} = getSettings(database.state.getState().collections.settings);
+      return createEmptyDraft(createId(), lastDeckFormat);
+    },
+
+    saveDraft: draft =>
+      database.update(['deckDrafts'], ({deckDrafts}) => ({
+        deckDrafts: upsertRecord(deckDrafts, draft),
+      })),
+
+    discardDraft: draftId =>
+      database.update(['deckDrafts'], ({deckDrafts}) => ({
+        deckDrafts: omitRecord(deckDrafts, draftId),
+      })),
+
+    finishDraft: draft =>
+      database.update(['cards', 'decks', 'deckDrafts'], ({cards, decks, deckDrafts}) => ({
+        decks: upsertDeck(decks, draft, cards),
+        deckDrafts: omitRecord(deckDrafts, draft.id),
+      })),
+
+    start: () => watchDeckValidity(database),
+  };
+}
