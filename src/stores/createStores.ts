@@ -35,7 +35,6 @@ export function createStores(services: AppServices): Stores {
 /** Starts the work that runs in the background. Returns the function that stops it. */
 export function startStores(stores: Stores): () => void {
   void stores.game.start();
-  const stopFunctions = [stores.database.close, stores.cardSync.start()];
   const stopFunctions = [stores.database.close, stores.cardSync.start(), stores.decks.start()];
   return () => stopFunctions.forEach(stop => stop());
 }
