@@ -16,6 +16,22 @@ export const feedbackSchema = z.object({
 
 export type Feedback = z.infer<typeof feedbackSchema>;
 
+// With the `u` flag, the range matches only a surrogate without its pair.
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+
+/** Removes outer white space, and the characters that the server refuses. */
+export function normalizeMessage(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+}
+
+export function setFeedbackStatus(
+  items: readonly Feedback[],
+  id: string,
+  status: Feedback['status'],
+): Feedback[] {
+  return items.map(item => (item.id === id ? {...item, status} : item));
+}
+
 /** The reason why `message` cannot be sent, or `null`. */
 export function getMessageError(message: string): string | null {
   const characterCount = countCharacters(message);
