@@ -7,12 +7,14 @@ import {buildCatalog, type Catalog} from '../../src/domain/cards/catalog';
 import {decodeText} from '../../src/domain/common/decodeText';
 import {getSizeLimitMessage, type ImportFileType} from '../../src/domain/common/importLimits';
 import type {FileInspector} from './fileInspector';
+import {inspectBackup} from './inspectBackup';
 import {inspectCollection} from './inspectCollection';
 import {inspectDeck} from './inspectDeck';
 
 const INSPECTORS: [ImportFileType, FileInspector][] = [
   ['deck', inspectDeck],
   ['collection', inspectCollection],
+  ['backup', inspectBackup],
 ];
 
 const FILE_TYPES = INSPECTORS.map(([fileType]) => fileType).join('|');

@@ -38,7 +38,7 @@ const gamePlayerSchema = z.object({
   xp: z.int().nonnegative().nullable(),
 });
 
-export const gameSchema = z.object({
+const gameFieldsSchema = z.object({
   id: idSchema,
   playerCount: z.int().min(MIN_PLAYER_COUNT).max(MAX_PLAYER_COUNT),
   targetScore: targetScoreSchema,
@@ -59,6 +59,29 @@ export const gameSchema = z.object({
   players: z.array(gamePlayerSchema),
 });
 
+/** Whether `players` fills the seats in order, and every other seat field is one of them. */
+function hasValidSeats(game: z.infer<typeof gameFieldsSchema>): boolean {
+  const {players, playerCount, winnerSeat, firstSeat, isTeamGame} = game;
+  return (
+    players.length === playerCount &&
+    players.every(({seat}, index) => seat === index) &&
+    (winnerSeat ?? 0) < playerCount &&
+    (firstSeat ?? 0) < playerCount &&
+    (!isTeamGame || playerCount === MAX_PLAYER_COUNT)
+  );
+}
+
+function hasValidOutcome({status, endedAt, winnerSeat}: z.infer<typeof gameFieldsSchema>): boolean {
+  return (
+    (status === 'inProgress') === (endedAt === null) &&
+    (status === 'finished' || winnerSeat === null)
+  );
+}
+
+export const gameSchema = gameFieldsSchema
+  .refine(hasValidSeats, 'a seat does not match playerCount')
+  .refine(hasValidOutcome, 'endedAt or winnerSeat does not match status');
+
 export const scoreEventSchema = z.object({
   id: idSchema,
   gameId: idSchema,
@@ -71,8 +94,17 @@ export const scoreEventSchema = z.object({
   undoneEventId: idSchema.optional(),
 });
 
+export function isEventOfGame(event: ScoreEvent, game: Game | undefined): boolean {
+  return event.gameId === game?.id && event.seat < game.playerCount;
+}
+
 /** A game with its events, as stored until it moves to history. */
-export const activeGameSchema = z.object({game: gameSchema, events: z.array(scoreEventSchema)});
+export const activeGameSchema = z
+  .object({game: gameSchema, events: z.array(scoreEventSchema)})
+  .refine(
+    ({game, events}) => events.every(event => isEventOfGame(event, game)),
+    'gameId or seat of an event does not match the game',
+  );
 
 export type ActiveGame = z.infer<typeof activeGameSchema>;
 export type Game = z.infer<typeof gameSchema>;

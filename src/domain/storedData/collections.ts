@@ -33,3 +33,6 @@ export type CollectionName = keyof typeof RECORD_SCHEMAS;
 export type StoredData = {[Name in CollectionName]: z.infer<(typeof RECORD_SCHEMAS)[Name]>[]};
 
 export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
+
+/** In UTF-16 units of JSON. A record is never split, so it must fit in a readable page. */
+export const MAX_RECORD_LENGTH = 250_000;

@@ -1,0 +1,72 @@
+import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
+import {format} from 'date-fns/format';
+import {applyBackup} from '../domain/backup/applyBackup';
+import {type Backup, BACKUP_COLLECTION_NAMES} from '../domain/backup/backup';
+import {createRestorePoint} from '../domain/backup/restorePoint';
+import {serializeBackup} from '../domain/backup/serializeBackup';
+import {getSizeLimitMessage} from '../domain/common/importLimits';
+import type {Result} from '../domain/common/result';
+import {COLLECTION_NAMES} from '../domain/storedData/collections';
+import type {OutputFile, ProgressListener} from '../services/AppServices';
+import {readCorruptValues} from '../services/storage/corruptValues';
+import type {StoreContext} from './storeContext';
+
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+export interface BackupStore {
+  /** Refuses to create a file that is too large to import. */
+  createBackupFile(onProgress?: ProgressListener): Promise<Result<OutputFile>>;
+  /**
+   * Replaces the data, and keeps the previous data as the restore point, in one write.
+   * Resolves to whether that write succeeded.
+   */
+  importBackup(backup: Backup, onProgress?: ProgressListener): Promise<boolean>;
+  /** The raw text of the values that failed to parse, or `null` if there are none. */
+  createCorruptDataFile(): Promise<OutputFile | null>;
+}
+
+function getBackupLimitMessage(text: string): string | null {
+  // Encoding is slow, so only a text that could pass the limit is measured.
+  return (
+    getSizeLimitMessage('backup', text.length * MAX_BYTES_PER_CODE_UNIT) &&
+    getSizeLimitMessage('backup', utf8fromStringLoose(text).length, 'backup')
+  );
+}
+
+export function createBackupStore({database, services, getTimestamp}: StoreContext): BackupStore {
+  function createJsonFile(baseName: string, text: string): OutputFile {
+    const date = format(services.getCurrentTime(), 'yyyy-MM-dd');
+    return {name: `${baseName}-${date}.json`, mimeType: 'application/json', text};
+  }
+
+  async function loadCurrentBackup(): Promise<Backup> {
+    return {exportedAt: getTimestamp(), data: await database.load(BACKUP_COLLECTION_NAMES)};
+  }
+
+  return {
+    async createBackupFile(onProgress) {
+      const text = await serializeBackup(await loadCurrentBackup(), onProgress);
+      const limitMessage = getBackupLimitMessage(text);
+      return limitMessage
+        ? {ok: false, message: limitMessage}
+        : {ok: true, value: createJsonFile('runetally-backup', text)};
+    },
+
+    async importBackup(backup, onProgress) {
+      const restorePoint = await createRestorePoint(await loadCurrentBackup(), onProgress);
+      await database.update(COLLECTION_NAMES, current => ({
+        ...applyBackup(current, backup.data),
+        restorePoint,
+      }));
+      return database.flush();
+    },
+
+    async createCorruptDataFile() {
+      await database.flush();
+      const corruptValues = await readCorruptValues(services.storage);
+      return Object.keys(corruptValues).length === 0
+        ? null
+        : createJsonFile('runetally-damaged-data', JSON.stringify(corruptValues, null, 2));
+    },
+  };
+}
