@@ -83,6 +83,7 @@ export function createBrowserServices(storage: KeyValueStorage): AppServices {
     keepAwake: {setEnabled: () => {}},
     haptics: {trigger: () => {}},
     CachedImage: BrowserImage,
+    setSystemTheme: () => {},
     getCurrentTime: () => new Date(),
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
   };

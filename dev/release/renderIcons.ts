@@ -79,6 +79,13 @@ function describeLaunchLogo(outputPath: string, scale: number): IconImage {
   };
 }
 
+const ABOUT_SCREEN_IMAGE: IconImage = {
+  outputPath: 'assets/icon/about.png',
+  pixelSize: 264,
+  layers: ['background', 'foreground'],
+  cropSize: VISIBLE_SIZE,
+};
+
 function composeSvg({layers, pixelSize, cropSize, cornerRadius = 0}: IconImage): string {
   const offset = (LAYER_SIZE - cropSize) / 2;
   const content = layers.map(layer => readFileSync(`assets/icon/${layer}.svg`, 'utf8')).join('');
@@ -92,7 +99,7 @@ function composeSvg({layers, pixelSize, cropSize, cornerRadius = 0}: IconImage):
 }
 
 async function renderIcons(): Promise<void> {
-  for (const image of [...listAndroidImages(), ...listIosImages()]) {
+  for (const image of [...listAndroidImages(), ...listIosImages(), ABOUT_SCREEN_IMAGE]) {
     mkdirSync(path.dirname(image.outputPath), {recursive: true});
     await sharp(Buffer.from(composeSvg(image)))
       .flatten(image.isOpaque ?? false)

@@ -2,6 +2,9 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {type ReactElement, useMemo} from 'react';
 import {useThemeColors, useThemeScheme} from '../context/ThemeContext';
+import {AboutScreen} from '../screens/settings/AboutScreen';
+import {BackupScreen} from '../screens/settings/BackupScreen';
+import {FeedbackScreen} from '../screens/settings/FeedbackScreen';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './routes';
 
@@ -37,6 +40,9 @@ export function RootNavigator(): ReactElement {
         {/* Stats */}
 
         {/* Settings */}
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Feedback" component={FeedbackScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

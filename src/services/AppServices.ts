@@ -1,6 +1,7 @@
 import type {CreateAxiosDefaults} from 'axios';
 import type {ComponentType} from 'react';
 import type {RandomSource} from '../domain/common/random';
+import type {Settings} from '../domain/settings/settings';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -82,6 +83,8 @@ export interface AppServices {
   keepAwake: KeepAwakeService;
   haptics: HapticsService;
   CachedImage: ComponentType<CachedImageProps>;
+  /** Sets the theme of what the system draws for the app: keyboard, pickers, navigation bar. */
+  setSystemTheme(theme: Settings['theme']): void;
   getCurrentTime(): Date;
   getRandomBytes: RandomSource;
 }

@@ -80,6 +80,7 @@ export class FakeDevice {
       keepAwake: {setEnabled: isEnabled => (this.isKeptAwake = isEnabled)},
       haptics: {trigger: kind => this.haptics.push(kind)},
       CachedImage: () => null,
+      setSystemTheme: () => {},
       getCurrentTime: () => this.currentTime,
       getRandomBytes: this.getRandomBytes,
     };

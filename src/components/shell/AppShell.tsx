@@ -1,7 +1,7 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {StatusBar, useColorScheme, View} from 'react-native';
 import {useStore} from 'zustand';
-import {useStores} from '../../context/AppContext';
+import {useServices, useStores} from '../../context/AppContext';
 import {ThemeScope} from '../../context/ThemeContext';
 import {useCollectionSelector} from '../../hooks/useCollection';
 import {useSetting} from '../../hooks/useSetting';
@@ -24,6 +24,9 @@ export function AppShell({children}: AppShellProps): ReactElement {
   const themeSetting = useSetting('theme');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = themeSetting === 'system' ? systemScheme : themeSetting;
+
+  const {setSystemTheme} = useServices();
+  useEffect(() => setSystemTheme(themeSetting), [setSystemTheme, themeSetting]);
 
   return (
     <ThemeScope scheme={scheme} className="flex-1">

@@ -1,7 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {CardDataPanel} from '../../components/cardData/CardDataPanel';
-import {AppText} from '../../components/common/AppText';
 import {ListGroup} from '../../components/common/ListGroup';
 import {ListRow} from '../../components/common/ListRow';
 import {Screen, ScreenScrollView} from '../../components/common/Screen';
@@ -9,7 +7,7 @@ import {TabHeader} from '../../components/common/ScreenHeader';
 import {Section} from '../../components/common/Section';
 import {SegmentedControl} from '../../components/common/SegmentedControl';
 import {SwitchRow} from '../../components/common/SwitchRow';
-import {LEGAL_NOTICES} from '../../components/settings/legalNotices';
+import {LegalNotices} from '../../components/settings/LegalNotices';
 import {useServices, useStores} from '../../context/AppContext';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useSetting} from '../../hooks/useSetting';
@@ -61,7 +59,7 @@ export function SettingsScreen(): ReactElement {
             <ListRow
               icon="backup-restore"
               title="Backup"
-              subtitle="Export or import your games, decks and collection"
+              subtitle="Export or import all your data"
               onPress={() => navigation.navigate('Backup')}
             />
           </ListGroup>
@@ -82,13 +80,7 @@ export function SettingsScreen(): ReactElement {
             />
           </ListGroup>
         </Section>
-        <View className="gap-2 px-1 pt-1">
-          {LEGAL_NOTICES.map(notice => (
-            <AppText key={notice} variant="caption" color="textMuted">
-              {notice}
-            </AppText>
-          ))}
-        </View>
+        <LegalNotices />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Appearance} from 'react-native';
 import {getVersion} from 'react-native-device-info';
 import type {AppServices} from '../AppServices';
 import {CachedImage} from './CachedImage';
@@ -33,6 +34,7 @@ export function createNativeServices(): AppServices {
     keepAwake,
     haptics,
     CachedImage,
+    setSystemTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     getCurrentTime: () => new Date(),
     getRandomBytes,
   };

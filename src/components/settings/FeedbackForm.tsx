@@ -1,0 +1,87 @@
+import {type ReactElement, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
+import {useServices, useStores} from '../../context/AppContext';
+import {countCharacters} from '../../domain/common/fields';
+import {
+  type Feedback,
+  getMessageError,
+  MAX_MESSAGE_LENGTH,
+  normalizeMessage,
+} from '../../domain/feedback/feedback';
+import {AppText} from '../common/AppText';
+import {Button} from '../common/Button';
+import {DiscardGuard} from '../common/DiscardGuard';
+import {SegmentedControl} from '../common/SegmentedControl';
+import {TextField} from '../common/TextField';
+
+const CATEGORY_OPTIONS = [
+  {value: 'bug', label: 'Bug'},
+  {value: 'idea', label: 'Idea'},
+] as const;
+
+const PLACEHOLDERS = {
+  bug: 'What happened, and what did you expect?',
+  idea: 'What would make Runetally better?',
+};
+
+export function FeedbackForm(): ReactElement {
+  const {appVersion} = useServices();
+  const {submitFeedback} = useStores().feedback;
+  const [category, setCategory] = useState<Feedback['category']>('bug');
+  const [text, setText] = useState('');
+  const [isErrorVisible, setIsErrorVisible] = useState(false);
+  const isSubmitted = useRef(false);
+
+  const message = normalizeMessage(text);
+  const characterCount = countCharacters(message);
+  const error = getMessageError(message);
+
+  function handleTextChange(changedText: string): void {
+    isSubmitted.current = false;
+    setText(changedText);
+  }
+
+  function handleSend(): void {
+    if (isSubmitted.current) {
+      return;
+    }
+    setIsErrorVisible(error !== null);
+    if (error === null) {
+      isSubmitted.current = true;
+      void submitFeedback({category, message});
+      setText('');
+      Keyboard.dismiss();
+    }
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        value={category}
+        onChange={setCategory}
+      />
+      <TextField
+        label="Message"
+        placeholder={PLACEHOLDERS[category]}
+        multiline
+        value={text}
+        onChangeText={handleTextChange}
+        error={isErrorVisible || characterCount > MAX_MESSAGE_LENGTH ? error : null}
+        hint={`${characterCount}/${MAX_MESSAGE_LENGTH}`}
+        style={{maxHeight: 160}}
+      />
+      <Button label="Send" icon="send" onPress={handleSend} />
+      <AppText variant="caption" color="textMuted">
+        Only your message and the app version ({appVersion}) are sent. Without a connection, it
+        waits here and goes out by itself later.
+      </AppText>
+      <DiscardGuard
+        hasChanges={message !== ''}
+        title="Discard your message?"
+        message="It has not been sent."
+      />
+    </>
+  );
+}

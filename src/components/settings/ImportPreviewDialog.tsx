@@ -1,0 +1,71 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {Backup} from '../../domain/backup/backup';
+import {type DataSummary, summarizeData} from '../../domain/backup/dataSummary';
+import {formatDate} from '../../domain/common/dates';
+import type {BackupSource} from '../../hooks/useBackupTransfer';
+import {AppText} from '../common/AppText';
+import {Button} from '../common/Button';
+import {Dialog} from '../common/Dialog';
+
+export const SUMMARY_FIELDS = [
+  {key: 'gameCount', label: 'Games'},
+  {key: 'deckCount', label: 'Decks'},
+  {key: 'ownedCopyCount', label: 'Cards owned'},
+] as const;
+
+interface ImportPreviewDialogProps {
+  backup: Backup;
+  source: BackupSource;
+  currentSummary: DataSummary;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function ImportPreviewDialog({
+  backup,
+  source,
+  currentSummary,
+  onConfirm,
+  onClose,
+}: ImportPreviewDialogProps): ReactElement {
+  const importedSummary = summarizeData(backup.data);
+  return (
+    <Dialog
+      title={source === 'file' ? 'Import this backup?' : 'Restore previous data?'}
+      message={`It is from ${formatDate(backup.exportedAt)}, and replaces your games, decks, collection and settings. You can switch back until the next import.`}
+      onClose={onClose}>
+      <View className="mb-2 gap-1 rounded-xl bg-surfaceRaised p-3">
+        <View aria-hidden className="flex-row justify-end">
+          {['Now', 'After'].map(heading => (
+            <AppText key={heading} variant="caption" color="textMuted" className="w-16 text-right">
+              {heading}
+            </AppText>
+          ))}
+        </View>
+        {SUMMARY_FIELDS.map(({key, label}) => (
+          <View
+            key={key}
+            accessible
+            aria-label={`${label}: ${currentSummary[key]} now, ${importedSummary[key]} after`}
+            className="flex-row items-center">
+            <AppText variant="label" className="flex-1">
+              {label}
+            </AppText>
+            <AppText variant="figure" color="textMuted" className="w-16 text-right">
+              {currentSummary[key]}
+            </AppText>
+            <AppText
+              variant="figure"
+              color={importedSummary[key] < currentSummary[key] ? 'error' : 'text'}
+              className="w-16 text-right">
+              {importedSummary[key]}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <Button label="Replace my data" onPress={onConfirm} />
+      <Button label="Cancel" variant="secondary" onPress={onClose} />
+    </Dialog>
+  );
+}

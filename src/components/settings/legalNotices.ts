@@ -1,5 +1,0 @@
-/** Riot's policy for fan projects prescribes this wording. */
-export const LEGAL_NOTICES = [
-  'Runetally was created under Riot Games\' "Legal Jibber Jabber" policy using assets owned by Riot Games. Riot Games does not endorse or sponsor this project.',
-  "Runetally isn't endorsed by Riot Games and doesn't reflect the views or opinions of Riot Games or anyone officially involved in producing or managing Riot Games properties. Riot Games, and all associated properties are trademarks or registered trademarks of Riot Games, Inc.",
-];

@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {ListGroup} from '../../components/common/ListGroup';
+import {Screen, ScreenScrollView} from '../../components/common/Screen';
+import {ScreenHeader} from '../../components/common/ScreenHeader';
+import {Section} from '../../components/common/Section';
+import {FeedbackForm} from '../../components/settings/FeedbackForm';
+import {FeedbackItem} from '../../components/settings/FeedbackItem';
+import {useCollection} from '../../hooks/useCollection';
+
+export function FeedbackScreen(): ReactElement {
+  const items = useCollection('feedback') ?? [];
+  return (
+    <Screen>
+      <ScreenHeader title="Feedback" />
+      <ScreenScrollView>
+        <FeedbackForm />
+        {items.length > 0 && (
+          <Section title="Your feedback">
+            <ListGroup>
+              {[...items].reverse().map(item => (
+                <FeedbackItem key={item.id} item={item} />
+              ))}
+            </ListGroup>
+          </Section>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
