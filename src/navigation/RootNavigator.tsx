@@ -2,6 +2,9 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {type ReactElement, useMemo} from 'react';
 import {useThemeColors, useThemeScheme} from '../context/ThemeContext';
+import {CardDetailScreen} from '../screens/cards/CardDetailScreen';
+import {CollectionImportScreen} from '../screens/cards/CollectionImportScreen';
+import {QuickAddScreen} from '../screens/cards/QuickAddScreen';
 import {AboutScreen} from '../screens/settings/AboutScreen';
 import {BackupScreen} from '../screens/settings/BackupScreen';
 import {FeedbackScreen} from '../screens/settings/FeedbackScreen';
@@ -32,6 +35,13 @@ export function RootNavigator(): ReactElement {
         {/* Ended games */}
 
         {/* Cards */}
+        <Stack.Screen
+          name="CardDetail"
+          component={CardDetailScreen}
+          options={{fullScreenGestureEnabled: false}}
+        />
+        <Stack.Screen name="QuickAdd" component={QuickAddScreen} />
+        <Stack.Screen name="CollectionImport" component={CollectionImportScreen} />
 
         {/* Decks */}
 

@@ -28,6 +28,8 @@ export type RootStackParamList = {
 
   // Cards
   CardDetail: {cardId: string; resultIds?: string[]};
+  QuickAdd: {setCode?: string} | undefined;
+  CollectionImport: undefined;
 
   // Decks
   DeckDetail: {deckId: string};

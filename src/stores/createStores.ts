@@ -2,6 +2,7 @@ import type {AppServices} from '../services/AppServices';
 import type {Database} from '../services/storage/database';
 import {type BackupStore, createBackupStore} from './backupStore';
 import {type CardSyncStore, createCardSyncStore} from './cardSyncStore';
+import {type CollectionStore, createCollectionStore} from './collectionStore';
 import {createDeckStore, type DeckStore} from './deckStore';
 import {createFeedbackStore, type FeedbackStore} from './feedbackStore';
 import {createGameStore, type GameStore} from './gameStore';
@@ -16,6 +17,7 @@ export interface Stores {
   backup: BackupStore;
   cardSync: CardSyncStore;
   feedback: FeedbackStore;
+  collection: CollectionStore;
   history: HistoryStore;
   game: GameStore;
   decks: DeckStore;
@@ -30,6 +32,7 @@ export function createStores(services: AppServices): Stores {
     backup: createBackupStore(context),
     cardSync: createCardSyncStore(context),
     feedback: createFeedbackStore(context),
+    collection: createCollectionStore(context),
     history: createHistoryStore(context),
     game: createGameStore(context),
     decks: createDeckStore(context),

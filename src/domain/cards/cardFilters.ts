@@ -1,4 +1,12 @@
-import type {Card, CardRarity, CardType} from './card';
+import {createRange} from '../common/lists';
+import {
+  type Card,
+  CARD_COLORS,
+  CARD_RARITIES,
+  CARD_TYPES,
+  type CardRarity,
+  type CardType,
+} from './card';
 
 /** Stands for a card with no color in `CardFilters.colors`. */
 export const COLORLESS = 'Colorless';
@@ -6,12 +14,15 @@ export const COLORLESS = 'Colorless';
 export const MAX_COST_FILTER = 7;
 
 /** A card passes when it matches one value of each non-empty list. */
-export interface CardFilters {
+export interface FilterValues {
   colors: readonly string[];
   rarities: readonly CardRarity[];
   types: readonly CardType[];
   setCodes: readonly string[];
   costs: readonly number[];
+}
+
+export interface CardFilters extends FilterValues {
   ownership: 'all' | 'owned' | 'missing';
 }
 
@@ -54,4 +65,18 @@ export function matchesFilters(card: Card, filters: CardFilters, ownedCount: num
 export function countActiveFilters({ownership, ...valueLists}: CardFilters): number {
   const listCount = Object.values(valueLists).filter(values => values.length > 0).length;
   return listCount + (ownership === 'all' ? 0 : 1);
+}
+
+/** The values that at least one of `cards` matches, in display order. */
+export function getFilterOptions(cards: readonly Card[]): FilterValues {
+  const colors = new Set([...CARD_COLORS, ...cards.flatMap(card => card.colors), COLORLESS]);
+  return {
+    colors: [...colors].filter(color => cards.some(card => matchesColors(card, [color]))),
+    rarities: CARD_RARITIES.filter(rarity => cards.some(card => card.rarity === rarity)),
+    types: CARD_TYPES.filter(type => cards.some(card => card.type === type)),
+    setCodes: [...new Set(cards.map(card => card.setCode))],
+    costs: createRange(MAX_COST_FILTER + 1).filter(cost =>
+      cards.some(card => matchesCosts(card, [cost])),
+    ),
+  };
 }

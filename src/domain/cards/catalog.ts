@@ -67,3 +67,7 @@ export function getBasePrinting(catalog: Catalog, card: Card): Card {
 export function findCardByName(catalog: Catalog, name: string): Card | undefined {
   return catalog.printingsByNameKey.get(getNameKey(name))?.[0];
 }
+
+export function getSetName(catalog: Catalog, setCode: string): string {
+  return catalog.sets.find(set => set.code === setCode)?.name ?? setCode;
+}

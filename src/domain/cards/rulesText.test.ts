@@ -1,4 +1,4 @@
-import {describeRulesTokens, tokenizeRulesText} from './rulesText';
+import {describeRulesTokens, groupTokensByWord, tokenizeRulesText} from './rulesText';
 
 describe('tokenizeRulesText', () => {
   it.each([
@@ -36,5 +36,13 @@ describe('describeRulesTokens', () => {
     const [tokens] = tokenizeRulesText('[Equip] {energy:1}{rune:calm}: +2 {might}.');
 
     expect(describeRulesTokens(tokens)).toBe('Equip 1 energy Calm rune: +2 might.');
+  });
+});
+
+describe('groupTokensByWord', () => {
+  it('keeps a symbol with its punctuation', () => {
+    const [tokens] = tokenizeRulesText('Give +2 {might}.');
+
+    expect(groupTokensByWord(tokens).map(describeRulesTokens)).toEqual(['Give', '+2', 'might.']);
   });
 });

@@ -57,6 +57,26 @@ export function tokenizeRulesText(text: string): RulesToken[][] {
     .map(tokenizeLine);
 }
 
+/** Splits a paragraph at its spaces, so that punctuation wraps with the symbol before it. */
+export function groupTokensByWord(tokens: RulesToken[]): RulesToken[][] {
+  const words: RulesToken[][] = [[]];
+  for (const token of tokens) {
+    if (token.kind !== 'text') {
+      words[words.length - 1].push(token);
+      continue;
+    }
+    token.text.split(/\s/).forEach((text, index) => {
+      if (index > 0) {
+        words.push([]);
+      }
+      if (text !== '') {
+        words[words.length - 1].push({...token, text});
+      }
+    });
+  }
+  return words.filter(word => word.length > 0);
+}
+
 function describeToken(token: RulesToken): string {
   switch (token.kind) {
     case 'text':

@@ -1,4 +1,5 @@
 import {sortBy} from '../common/lists';
+import {memoizeByObject} from '../common/memoize';
 import {foldText} from '../common/text';
 import {type Card, CARD_RARITIES} from './card';
 import type {Catalog} from './catalog';
@@ -44,11 +45,5 @@ function buildSearchIndex(catalog: Catalog): SearchIndex {
   };
 }
 
-const indexesByCatalog = new WeakMap<Catalog, SearchIndex>();
-
 /** Built once per catalog, and shared by every screen that searches it. */
-export function getSearchIndex(catalog: Catalog): SearchIndex {
-  const index = indexesByCatalog.get(catalog) ?? buildSearchIndex(catalog);
-  indexesByCatalog.set(catalog, index);
-  return index;
-}
+export const getSearchIndex = memoizeByObject(buildSearchIndex);

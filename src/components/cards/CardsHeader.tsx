@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Chip} from '../common/Chip';
+import {Icon} from '../common/Icon';
+import {TabHeader} from '../common/ScreenHeader';
+import {SegmentedControl} from '../common/SegmentedControl';
+
+const VIEW_OPTIONS = [
+  {value: 'browse', label: 'Browse'},
+  {value: 'collection', label: 'Collection'},
+] as const;
+
+export type CardsView = (typeof VIEW_OPTIONS)[number]['value'];
+
+interface CardsHeaderProps {
+  view: CardsView;
+  onChangeView: (view: CardsView) => void;
+  onQuickAdd: () => void;
+}
+
+export function CardsHeader({view, onChangeView, onQuickAdd}: CardsHeaderProps): ReactElement {
+  return (
+    <View>
+      <TabHeader
+        isFullWidth
+        title="Cards"
+        trailing={
+          <Chip
+            label="Quick add"
+            leading={<Icon name="plus-box-multiple" size={18} />}
+            onPress={onQuickAdd}
+          />
+        }
+      />
+      <View className="px-4 pb-3">
+        <SegmentedControl
+          role="tab"
+          label="Cards view"
+          options={VIEW_OPTIONS}
+          value={view}
+          onChange={onChangeView}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {Size} from '../theme/artCrop';
+import {SCREEN_MARGIN} from '../theme/tokens';
+
+/** The size of the screen inside its safe area and side margins. It needs no layout pass. */
+export function useContentFrame(): Size {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  return {
+    width: frame.width - insets.left - insets.right - 2 * SCREEN_MARGIN,
+    height: frame.height - insets.top - insets.bottom,
+  };
+}
