@@ -8,6 +8,9 @@ import {QuickAddScreen} from '../screens/cards/QuickAddScreen';
 import {AboutScreen} from '../screens/settings/AboutScreen';
 import {BackupScreen} from '../screens/settings/BackupScreen';
 import {FeedbackScreen} from '../screens/settings/FeedbackScreen';
+import {GameListScreen} from '../screens/stats/GameListScreen';
+import {LegendMatchupsScreen} from '../screens/stats/LegendMatchupsScreen';
+import {PlayerDetailScreen} from '../screens/stats/PlayerDetailScreen';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './routes';
 
@@ -48,6 +51,9 @@ export function RootNavigator(): ReactElement {
         {/* Deck import and export */}
 
         {/* Stats */}
+        <Stack.Screen name="LegendMatchups" component={LegendMatchupsScreen} />
+        <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
+        <Stack.Screen name="GameList" component={GameListScreen} />
 
         {/* Settings */}
         <Stack.Screen name="Backup" component={BackupScreen} />

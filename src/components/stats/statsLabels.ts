@@ -1,5 +1,5 @@
 import {splitCardName} from '../../domain/cards/card';
-import type {Period, PlayerCountFilter} from '../../domain/stats/filters';
+import type {Period, PlayerCountFilter, StatsFilters} from '../../domain/stats/filters';
 import {getLegendLabel, type LegendName} from '../../domain/stats/leaderboard';
 import {formatTally, formatWinRate, type Tally} from '../../domain/stats/tally';
 
@@ -27,4 +27,12 @@ export function getShortLegendLabel(legendName: LegendName): string {
 /** For screen readers: "16–8, 66.7%". */
 export function describeTally(tally: Tally): string {
   return `${formatTally(tally)}, ${formatWinRate(tally)}`;
+}
+
+/** The labels of the filters that differ from the default. */
+export function listFilterLabels({playerCount, period}: StatsFilters): string[] {
+  return [
+    ...(playerCount === 'all' ? [] : [PLAYER_COUNT_LABELS[playerCount]]),
+    ...(period === 'allTime' ? [] : [PERIOD_LABELS[period]]),
+  ];
 }

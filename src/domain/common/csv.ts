@@ -2,7 +2,11 @@ import Papa from 'papaparse';
 
 const FORMULA_PREFIX = /^\s*[=+\-@]|^[\t\r]/;
 
-/** CSV text in which no text cell starts a spreadsheet formula. */
+/** CSV lines in which no text cell starts a spreadsheet formula. */
+export function formatCsvRows(rows: (string | number)[][]): string {
+  return Papa.unparse(rows, {escapeFormulae: FORMULA_PREFIX}) + '\r\n';
+}
+
 export function formatCsv(header: string[], rows: (string | number)[][]): string {
-  return Papa.unparse([header, ...rows], {escapeFormulae: FORMULA_PREFIX}) + '\r\n';
+  return formatCsvRows([header, ...rows]);
 }

@@ -2,13 +2,13 @@ import Papa from 'papaparse';
 import {buildFinishedGame, type GameOverrides} from '../../../test/fixtures/games';
 import {formatGamesCsv} from './gamesCsv';
 
-function exportRow(overrides: GameOverrides) {
-  const csv = formatGamesCsv([buildFinishedGame(overrides)], [{id: 'deck-1', name: 'Burn'}]);
+async function exportRow(overrides: GameOverrides) {
+  const csv = await formatGamesCsv([buildFinishedGame(overrides)], [{id: 'deck-1', name: 'Burn'}]);
   return Papa.parse<Record<string, string>>(csv, {header: true}).data[0];
 }
 
-it('writes a game with its players in local time', () => {
-  const row = exportRow({
+it('writes a game with its players in local time', async () => {
+  const row = await exportRow({
     startedAt: new Date(2026, 2, 1, 23, 50).toISOString(),
     names: ['Sam', 'Mara'],
     scores: [8, 6],
@@ -28,25 +28,25 @@ it('writes a game with its players in local time', () => {
   });
 });
 
-it('names both winners of a team game', () => {
-  expect(exportRow({names: ['A', 'B', 'C', 'D'], isTeamGame: true, winnerSeat: 2}).Winner).toBe(
-    'C & D',
-  );
+it('names both winners of a team game', async () => {
+  expect(
+    (await exportRow({names: ['A', 'B', 'C', 'D'], isTeamGame: true, winnerSeat: 2})).Winner,
+  ).toBe('C & D');
 });
 
 it.each([
   ['finished', 'Draw'],
   ['abandoned', 'Abandoned'],
-] as const)('labels a game with status %s and no winner as %s', (status, expectedLabel) => {
-  expect(exportRow({status, winnerSeat: null}).Result).toBe(expectedLabel);
+] as const)('labels a game with status %s and no winner as %s', async (status, expectedLabel) => {
+  expect((await exportRow({status, winnerSeat: null})).Result).toBe(expectedLabel);
 });
 
-it('writes a name that starts a formula as text', () => {
-  expect(exportRow({names: ['=1+1']})).toMatchObject({Winner: "'=1+1", 'P1 name': "'=1+1"});
+it('writes a name that starts a formula as text', async () => {
+  expect(await exportRow({names: ['=1+1']})).toMatchObject({Winner: "'=1+1", 'P1 name': "'=1+1"});
 });
 
-it('keeps a game whose deck was deleted', () => {
-  expect(exportRow({players: [{deckId: 'deleted'}]})).toMatchObject({
+it('keeps a game whose deck was deleted', async () => {
+  expect(await exportRow({players: [{deckId: 'deleted'}]})).toMatchObject({
     'P1 name': 'Player 1',
     'P1 deck': '',
   });

@@ -1,5 +1,6 @@
 import {lightFormat} from 'date-fns/lightFormat';
-import {formatCsv} from '../common/csv';
+import {mapInBatches} from '../common/batches';
+import {formatCsvRows} from '../common/csv';
 import {createRange, sortBy} from '../common/lists';
 import type {Deck} from '../decks/deck';
 import {MAX_PLAYER_COUNT, type EndReason, type Game, type GamePlayer} from '../games/game';
@@ -25,6 +26,9 @@ const HEADER = [
   'Game ID',
   'Match ID',
 ];
+
+// Without it, Excel reads the accents in names in a legacy encoding.
+const BYTE_ORDER_MARK = '\uFEFF';
 
 const END_REASON_LABELS: Record<EndReason, string> = {
   targetScore: 'Target score',
@@ -57,10 +61,10 @@ function formatSideAt(game: Game, seat: number | null): string {
 }
 
 /** One row per ended game, oldest first. */
-export function formatGamesCsv(
+export async function formatGamesCsv(
   games: readonly Game[],
   decks: readonly Pick<Deck, 'id' | 'name'>[],
-): string {
+): Promise<string> {
   const deckNamesById = new Map<string | null, string>(decks.map(deck => [deck.id, deck.name]));
 
   function getPlayerCells(player: GamePlayer | undefined): (string | number)[] {
@@ -72,20 +76,25 @@ export function formatGamesCsv(
     return [name, legendName ?? '', deckName, score, points.conquer, points.hold, points.other];
   }
 
-  const rows = sortBy(games, game => game.startedAt).map(game => [
-    formatTimestamp(game.startedAt),
-    formatTimestamp(game.endedAt),
-    game.playerCount,
-    getModeLabel(game),
-    game.targetScore,
-    getResultLabel(game),
-    formatSideAt(game, game.winnerSeat),
-    game.endReason === null ? '' : END_REASON_LABELS[game.endReason],
-    formatSideAt(game, game.firstSeat),
-    ...SEATS.flatMap(seat => getPlayerCells(game.players[seat])),
-    game.note,
-    game.id,
-    game.matchId ?? '',
-  ]);
-  return formatCsv(HEADER, rows);
+  function getGameCells(game: Game): (string | number)[] {
+    return [
+      formatTimestamp(game.startedAt),
+      formatTimestamp(game.endedAt),
+      game.playerCount,
+      getModeLabel(game),
+      game.targetScore,
+      getResultLabel(game),
+      formatSideAt(game, game.winnerSeat),
+      game.endReason === null ? '' : END_REASON_LABELS[game.endReason],
+      formatSideAt(game, game.firstSeat),
+      ...SEATS.flatMap(seat => getPlayerCells(game.players[seat])),
+      game.note,
+      game.id,
+      game.matchId ?? '',
+    ];
+  }
+
+  const sortedGames = sortBy(games, game => game.startedAt);
+  const lines = await mapInBatches(sortedGames, game => formatCsvRows([getGameCells(game)]));
+  return BYTE_ORDER_MARK + formatCsvRows([HEADER]) + lines.join('');
 }

@@ -3,7 +3,7 @@ import {groupBy, sortBy} from '../common/lists';
 import type {Game} from '../games/game';
 import type {Match} from '../games/match';
 import {matchesPlayerCount, type PlayerCountFilter} from './filters';
-import type {LegendName} from './leaderboard';
+import {type LegendName, sortLegendNames} from './leaderboard';
 
 /** A single game, or a best of three with its games. */
 export interface HistoryEntry {
@@ -85,5 +85,5 @@ export function listLegendNames(games: readonly Game[]): LegendName[] {
       legendNames.add(player.legendName);
     }
   }
-  return sortBy([...legendNames], name => (name === null ? '1' : `0${name.toLowerCase()}`));
+  return sortLegendNames([...legendNames]);
 }

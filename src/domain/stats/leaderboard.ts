@@ -6,6 +6,8 @@ import {getTotalCount, getWinRate, isSmallSample, tallyGames, type Tally} from '
 /** Identifies a Legend across printings. `null` groups the players without one. */
 export type LegendName = GamePlayer['legendName'];
 
+export type LegendMatchups = MatchupTable<LegendName, LegendName>;
+
 export interface LegendRow {
   legendName: LegendName;
   tally: Tally;
@@ -36,6 +38,11 @@ export function getLegendLabel(legendName: LegendName): string {
   return legendName ?? 'Unassigned';
 }
 
+/** By name, with "Unassigned" last. */
+export function sortLegendNames(legendNames: readonly LegendName[]): LegendName[] {
+  return sortBy(legendNames, name => (name === null ? '1' : `0${name.toLowerCase()}`));
+}
+
 /** Keeps "Unassigned" last, and the order of rows that tie. */
 export function sortLegendRows(rows: readonly LegendRow[], sort: LeaderboardSort): LegendRow[] {
   const sortedRows = sortBy(rows, SORT_KEY_GETTERS[sort.column], sort.direction);
@@ -55,8 +62,21 @@ export function buildLeaderboard(games: readonly Game[]): LegendRow[] {
   return buildLegendRows(tallyGames(games, getLegendName));
 }
 
-export function buildMatchupGrid(games: readonly Game[]): MatchupTable<LegendName, LegendName> {
+export function buildMatchupGrid(games: readonly Game[]): LegendMatchups {
   return tallyMatchups(games, getLegendName, getLegendName);
+}
+
+/** The Legend's record against each other Legend that it met, most games first. */
+export function listOpponentRows(table: LegendMatchups, legendName: LegendName): LegendRow[] {
+  return buildLegendRows(table.get(legendName) ?? new Map()).filter(
+    row => row.legendName !== legendName,
+  );
+}
+
+/** The order of the grid: `legendName`, its opponents, then the Legends that it has not met. */
+export function listGridLegends(table: LegendMatchups, legendName: LegendName): LegendName[] {
+  const opponentNames = listOpponentRows(table, legendName).map(row => row.legendName);
+  return [...new Set([legendName, ...opponentNames, ...sortLegendNames([...table.keys()])])];
 }
 
 /** The Legend with the best win rate. A small sample is chosen only if no other Legend has won. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {generateGameHistory} from '../../../test/fixtures/gameHistory';
 import {buildFinishedGame, type GameOverrides} from '../../../test/fixtures/games';
-import {buildMatchupGrid} from './leaderboard';
+import {buildMatchupGrid, listGridLegends} from './leaderboard';
 import {getMirrorGameCount} from './matchups';
 import {formatTally} from './tally';
 
@@ -91,4 +91,16 @@ it('holds the reverse tally in the opposite cell for any history', () => {
     }),
     {seed: 1, numRuns: 30},
   );
+});
+
+it('orders the grid as the Legend, its most played opponents, then the rest', () => {
+  const games = [
+    ['C', 'D'],
+    ['C', 'E'],
+    ['C', 'E'],
+    ['C', 'C'],
+    [null, 'A'],
+  ].map(legendNames => buildFinishedGame({legendNames}));
+
+  expect(listGridLegends(buildMatchupGrid(games), 'C')).toEqual(['C', 'E', 'D', 'A', null]);
 });

@@ -89,7 +89,9 @@ it("tallies the player's own decks", () => {
 it('leaves a teammate out of head to head', () => {
   const games = buildGames({names: ['Sam', 'Mara', 'Ines', 'Theo'], isTeamGame: true});
 
-  expect(tallyHeadToHead(getSam(games)).map(row => row.playerKey)).toEqual(['ines', 'theo']);
+  expect(
+    tallyHeadToHead(getSam(games), buildPlayerRows(games)).map(row => row.opponent.playerKey),
+  ).toEqual(['ines', 'theo']);
 });
 
 describe('tallyPlayerMonths', () => {

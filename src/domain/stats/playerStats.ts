@@ -121,13 +121,16 @@ export function tallyOpposingLegends({games, playerKey}: PlayerRow): LegendRow[]
   return buildLegendRows(tallyOpponents(games, {playerKey}, getLegendName));
 }
 
-export function tallyHeadToHead({
-  games,
-  playerKey,
-}: PlayerRow): {playerKey: string; tally: Tally}[] {
+/** The player's record against each other one of `players` whom they met, most games first. */
+export function tallyHeadToHead(
+  {games, playerKey}: PlayerRow,
+  players: readonly PlayerRow[],
+): {opponent: PlayerRow; tally: Tally}[] {
+  const tallies = tallyOpponents(games, {playerKey}, getKey);
   return sortByTotalCount(
-    [...tallyOpponents(games, {playerKey}, getKey)]
-      .filter(([opponentKey]) => opponentKey !== playerKey)
-      .map(([opponentKey, tally]) => ({playerKey: opponentKey, tally})),
+    players.flatMap(opponent => {
+      const tally = tallies.get(opponent.playerKey);
+      return tally && opponent.playerKey !== playerKey ? [{opponent, tally}] : [];
+    }),
   );
 }

@@ -1,0 +1,120 @@
+import type {Page} from 'playwright-core';
+import {generateGameHistory} from '../../../test/fixtures/gameHistory';
+import {buildFinishedGame, type GameOverrides} from '../../../test/fixtures/games';
+import {openTab, press} from '../../automation/controls';
+import {buildDemoData} from '../../demo/demoData';
+import {listBasePrintings} from '../../demo/demoDecks';
+import type {Scene, SceneContext} from '../scene';
+
+const LEADERBOARD_ROW = /: \d+ games?, /;
+const LONG_NAMES = ['Maximiliana Wolfhart', 'Bartholomew Winchell', 'Ines', 'Theo'];
+
+const UNUSUAL_GAMES: GameOverrides[] = [
+  {scores: [8, 6]},
+  {scores: [6, 6], winnerSeat: null},
+  {scores: [3, 1], winnerSeat: null, status: 'abandoned'},
+  {scores: [4, 8, 7], winnerSeat: 1},
+  {scores: [12, 10, 15, 11], winnerSeat: 2},
+  {scores: [11, 11, 9, 9], isTeamGame: true},
+];
+
+function scrollToHeading(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('heading', {name}).evaluate(heading => heading.scrollIntoView());
+}
+
+async function captureViews({page, capture}: SceneContext): Promise<void> {
+  await openTab(page, 'Stats');
+  await capture('history');
+  await openTab(page, 'Players');
+  await capture('players');
+  await openTab(page, 'Leaderboard');
+  await capture('leaderboard');
+}
+
+async function captureViewsAndMatchups(context: SceneContext): Promise<void> {
+  await captureViews(context);
+  await press(context.page, LEADERBOARD_ROW);
+  await context.capture('matchups');
+}
+
+export const SCENES: Scene[] = [
+  {name: 'stats-0-games', run: captureViews},
+  {
+    name: 'stats-3-games',
+    getData: (catalog, now) => buildDemoData(catalog, now, 3),
+    run: captureViewsAndMatchups,
+  },
+  {
+    name: 'stats-500-games',
+    getData: (catalog, now) => buildDemoData(catalog, now, 500),
+    async run(context) {
+      const {page, capture} = context;
+      await captureViewsAndMatchups(context);
+      await scrollToHeading(page, /^How .* scores$/);
+      await capture('matchups-scoring');
+      await press(page, / against .*: \d+–/);
+      await capture('game-list');
+      await press(page, 'Go back');
+      await press(page, 'Go back');
+      await openTab(page, 'Players');
+      await press(page, /^Sam: /);
+      await capture('player');
+      await scrollToHeading(page, 'Playing against');
+      await capture('player-decks');
+    },
+  },
+  {
+    name: 'stats-all-legends',
+    getData: (catalog, now) =>
+      generateGameHistory({
+        gameCount: 2000,
+        legends: listBasePrintings(catalog).filter(card => card.type === 'Legend'),
+        endDate: now,
+      }),
+    async run({page, capture}) {
+      await openTab(page, 'Stats');
+      await press(page, 'Legend: All Legends');
+      await capture('legend-filter');
+      await press(page, 'Close Legend');
+      await openTab(page, 'Players');
+      await press(page, /^Sam: /);
+      await capture('player');
+      await press(page, 'Go back');
+      await openTab(page, 'Leaderboard');
+      await press(page, 'Sort by Games');
+      await press(page, LEADERBOARD_ROW);
+      await page.getByLabel('Matchup rows').evaluate(rows => (rows.scrollTop = 500));
+      await page.getByLabel('Matchup columns').evaluate(columns => (columns.scrollLeft = 700));
+      await capture('matchups-scrolled');
+    },
+  },
+  {
+    name: 'stats-without-art',
+    getData: (_, now) => ({
+      games: UNUSUAL_GAMES.map((overrides, index) =>
+        buildFinishedGame({
+          id: `game-${index}`,
+          startedAt: new Date(now.getTime() - (index + 1) * 3_600_000).toISOString(),
+          names: LONG_NAMES.slice(0, overrides.scores?.length),
+          legendNames: ['Heimerdinger Prime, Inventor of Everything', 'Vexa, Ember Queen'],
+          ...overrides,
+        }),
+      ),
+    }),
+    async run(context) {
+      const {page, capture} = context;
+      await captureViewsAndMatchups(context);
+      await press(page, 'Go back');
+      await press(page, 'Period: All time');
+      await capture('period');
+      await press(page, 'Last 7 days', 'radio');
+      await openTab(page, 'History');
+      await press(page, 'Edit list');
+      await capture('editing');
+      await press(page, 'Players: All games');
+      await press(page, '3 players', 'radio');
+      await press(page, /^Delete game/);
+      await capture('no-results');
+    },
+  },
+];

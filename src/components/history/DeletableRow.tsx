@@ -1,0 +1,64 @@
+import {type ReactElement, type ReactNode, useLayoutEffect, useRef} from 'react';
+import {View} from 'react-native';
+import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {AppText} from '../common/AppText';
+import {Icon} from '../common/Icon';
+import {IconButton} from '../common/IconButton';
+
+/** A shorter swipe springs back. */
+const DELETE_THRESHOLD = 120;
+
+function renderSwipeBackground(): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className="flex-1 flex-row items-center justify-end gap-1.5 bg-errorContainer px-5">
+      <Icon name="trash-can-outline" color="error" />
+      <AppText variant="bodyStrong" color="error">
+        Delete
+      </AppText>
+    </View>
+  );
+}
+
+interface DeletableRowProps {
+  /** Identifies the content. A list reuses the row for other content, which must start closed. */
+  contentId: string;
+  deleteLabel: string;
+  /** Shows a delete button, the alternative to the swipe. */
+  isEditing: boolean;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+export function DeletableRow({
+  contentId,
+  deleteLabel,
+  isEditing,
+  onDelete,
+  children,
+}: DeletableRowProps): ReactElement {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  useLayoutEffect(() => swipeableRef.current?.reset(), [contentId]);
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      rightThreshold={DELETE_THRESHOLD}
+      overshootRight={false}
+      renderRightActions={renderSwipeBackground}
+      onSwipeableOpen={onDelete}>
+      <View className="flex-row items-center bg-surface">
+        <View className="flex-1">{children}</View>
+        {isEditing && (
+          <IconButton
+            icon="trash-can-outline"
+            label={deleteLabel}
+            color="error"
+            onPress={onDelete}
+            className="-ml-2"
+          />
+        )}
+      </View>
+    </Swipeable>
+  );
+}

@@ -1,0 +1,107 @@
+import {format} from 'date-fns/format';
+import {type ReactElement, useMemo, useState} from 'react';
+import {useServices} from '../../context/AppContext';
+import {formatRelativeDay} from '../../domain/common/dates';
+import {getSideName, getSides} from '../../domain/games/sides';
+import {groupEntriesByDay, type HistoryEntry} from '../../domain/stats/historyEntries';
+import {useDeleteGames} from '../../hooks/useDeleteGames';
+import {ListGroupItem} from '../common/ListGroup';
+import {SectionHeader} from '../common/Section';
+import {ScreenList} from '../stats/ScreenList';
+import {DeletableRow} from './DeletableRow';
+import {GameRow} from './GameRow';
+import {MatchRow} from './MatchRow';
+
+// FlashList lays out every item that it is given, so a long history is handed over page by page.
+const PAGE_SIZE = 100;
+
+type HistoryItem =
+  | {type: 'day'; key: string; startedAt: string}
+  | {type: 'game' | 'match'; key: string; entry: HistoryEntry; isFirst: boolean; isLast: boolean};
+
+function buildItems(entries: readonly HistoryEntry[]): HistoryItem[] {
+  return groupEntriesByDay(entries).flatMap<HistoryItem>(day => [
+    {type: 'day', key: day.startedAt, startedAt: day.startedAt},
+    ...day.entries.map((entry, index) => ({
+      type: entry.match ? ('match' as const) : ('game' as const),
+      key: entry.id,
+      entry,
+      isFirst: index === 0,
+      isLast: index === day.entries.length - 1,
+    })),
+  ]);
+}
+
+function formatDayTitle(timestamp: string, now: Date): string {
+  const relativeDay = formatRelativeDay(timestamp, now);
+  if (relativeDay === 'Today' || relativeDay === 'Yesterday') {
+    return relativeDay;
+  }
+  const isThisYear = new Date(timestamp).getFullYear() === now.getFullYear();
+  return format(timestamp, isThisYear ? 'EEEE, MMM d' : 'EEEE, MMM d, yyyy');
+}
+
+interface EntryRowProps {
+  entry: HistoryEntry;
+  isEditing: boolean;
+}
+
+function EntryRow({entry: {id, match, games}, isEditing}: EntryRowProps): ReactElement {
+  const deleteGames = useDeleteGames();
+  const names = getSides(games[0]).map(getSideName).join(' vs ');
+  return (
+    <DeletableRow
+      contentId={id}
+      deleteLabel={`Delete ${match ? 'match' : 'game'}: ${names}`}
+      isEditing={isEditing}
+      onDelete={() => deleteGames(games.map(game => game.id))}>
+      {match ? (
+        <MatchRow match={match} games={games} />
+      ) : (
+        <GameRow game={games[0]} caption="time" />
+      )}
+    </DeletableRow>
+  );
+}
+
+interface HistoryListProps {
+  /** Newest first. */
+  entries: readonly HistoryEntry[];
+  isEditing: boolean;
+  header?: ReactElement;
+  emptyState?: ReactElement;
+}
+
+/** Games and matches under a heading for each day. */
+export function HistoryList({
+  entries,
+  isEditing,
+  header,
+  emptyState,
+}: HistoryListProps): ReactElement {
+  const {getCurrentTime} = useServices();
+  const [entryCount, setEntryCount] = useState(PAGE_SIZE);
+  const items = useMemo(() => buildItems(entries.slice(0, entryCount)), [entries, entryCount]);
+  return (
+    <ScreenList
+      data={items}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      onEndReached={
+        entryCount < entries.length ? () => setEntryCount(entryCount + PAGE_SIZE) : undefined
+      }
+      onEndReachedThreshold={3}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      renderItem={({item}) =>
+        item.type === 'day' ? (
+          <SectionHeader title={formatDayTitle(item.startedAt, getCurrentTime())} />
+        ) : (
+          <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+            <EntryRow entry={item.entry} isEditing={isEditing} />
+          </ListGroupItem>
+        )
+      }
+    />
+  );
+}

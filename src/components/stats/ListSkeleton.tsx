@@ -1,0 +1,13 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {CONTENT_COLUMN_STYLE} from '../common/Screen';
+import {SkeletonList} from '../common/Skeleton';
+
+/** Stands in for a screen's content while history loads. */
+export function ListSkeleton(): ReactElement {
+  return (
+    <View className="flex-1 overflow-hidden pt-1" style={CONTENT_COLUMN_STYLE}>
+      <SkeletonList label="Loading games" rowCount={6} />
+    </View>
+  );
+}

@@ -1,0 +1,159 @@
+import {type ReactElement, useMemo} from 'react';
+import {View} from 'react-native';
+import type {GameQuery} from '../../domain/stats/gameQuery';
+import {getLegendLabel} from '../../domain/stats/leaderboard';
+import {
+  type PlayerRow,
+  tallyHeadToHead,
+  tallyOpposingLegends,
+  tallyPlayerDecks,
+  tallyPlayerLegends,
+  tallyPlayerMatches,
+  tallyPlayerMonths,
+} from '../../domain/stats/playerStats';
+import {formatTally, getTotalCount} from '../../domain/stats/tally';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useCatalog} from '../../hooks/useCatalog';
+import {useCollection} from '../../hooks/useCollection';
+import {usePlayerRows} from '../../hooks/usePlayerRows';
+import {Avatar} from '../common/Avatar';
+import {Section} from '../common/Section';
+import {StatTile} from '../common/StatTile';
+import {ExpandableList} from './ExpandableList';
+import {LegendTallyList} from './LegendTallyList';
+import {MonthChart} from './MonthChart';
+import {PlayerAvatar} from './PlayerAvatar';
+import {TallyRow} from './TallyRow';
+
+// Each section tallies its own figures, so that React can draw a frame between two of them.
+interface PlayerSectionProps {
+  player: PlayerRow;
+}
+
+function useOpenGames({
+  latest,
+  playerKey,
+}: PlayerRow): (subtitle: string, query: Partial<GameQuery>) => void {
+  const navigation = useAppNavigation();
+  return (subtitle, {subject, opponent}) =>
+    navigation.push('GameList', {
+      title: latest.name,
+      subtitle,
+      query: {subject: {...subject, playerKey}, opponent},
+    });
+}
+
+export function PlayerRecordTiles({player}: PlayerSectionProps): ReactElement {
+  const matches = useCollection('matches');
+  const matchTally = useMemo(() => tallyPlayerMatches(player, matches ?? []), [player, matches]);
+  return (
+    <View className="flex-row gap-2">
+      <StatTile label="Games" value={String(getTotalCount(player.tally))} />
+      <StatTile label="Record" value={formatTally(player.tally)} />
+      {getTotalCount(matchTally) > 0 && (
+        <StatTile label="Matches" value={formatTally(matchTally)} />
+      )}
+    </View>
+  );
+}
+
+export function PlayerMonthsSection({player}: PlayerSectionProps): ReactElement {
+  const months = useMemo(() => tallyPlayerMonths(player), [player]);
+  return (
+    <Section title="Win % by month">
+      <MonthChart months={months} />
+    </Section>
+  );
+}
+
+export function PlayerLegendsSection({player}: PlayerSectionProps): ReactElement {
+  const openGames = useOpenGames(player);
+  const rows = useMemo(() => tallyPlayerLegends(player), [player]);
+  return (
+    <Section title="Playing as">
+      <LegendTallyList
+        rows={rows}
+        onPress={legendName =>
+          openGames(`as ${getLegendLabel(legendName)}`, {subject: {legendName}})
+        }
+      />
+    </Section>
+  );
+}
+
+export function OpposingLegendsSection({player}: PlayerSectionProps): ReactElement {
+  const openGames = useOpenGames(player);
+  const rows = useMemo(() => tallyOpposingLegends(player), [player]);
+  return (
+    <Section title="Playing against">
+      <LegendTallyList
+        rows={rows}
+        isOpposing
+        onPress={legendName =>
+          openGames(`vs ${getLegendLabel(legendName)}`, {opponent: {legendName}})
+        }
+      />
+    </Section>
+  );
+}
+
+export function PlayerDecksSection({player}: PlayerSectionProps): ReactElement | null {
+  const openGames = useOpenGames(player);
+  const decks = useCollection('decks');
+  const catalog = useCatalog();
+  const rows = useMemo(() => tallyPlayerDecks(player), [player]);
+  if (!decks || rows.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="By deck">
+      <ExpandableList
+        label="decks"
+        rows={rows}
+        renderRow={({deckId, tally}) => {
+          const deck = decks.find(({id}) => id === deckId);
+          const name = deck?.name ?? 'Deleted deck';
+          return (
+            <TallyRow
+              key={deckId}
+              title={name}
+              tally={tally}
+              leading={
+                <Avatar card={catalog?.cardsById.get(deck?.legendId ?? '')} name={name} size={40} />
+              }
+              onPress={() => openGames(`with ${name}`, {subject: {deckId}})}
+            />
+          );
+        }}
+      />
+    </Section>
+  );
+}
+
+export function HeadToHeadSection({player}: PlayerSectionProps): ReactElement | null {
+  const openGames = useOpenGames(player);
+  const players = usePlayerRows();
+  const rows = useMemo(() => tallyHeadToHead(player, players ?? []), [player, players]);
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Head to head">
+      <ExpandableList
+        label="opponents"
+        rows={rows}
+        renderRow={({opponent, tally}) => (
+          <TallyRow
+            key={opponent.playerKey}
+            title={`vs ${opponent.latest.name}`}
+            tally={tally}
+            leading={<PlayerAvatar player={opponent} size={40} />}
+            onPress={() =>
+              openGames(`vs ${opponent.latest.name}`, {opponent: {playerKey: opponent.playerKey}})
+            }
+          />
+        )}
+      />
+    </Section>
+  );
+}

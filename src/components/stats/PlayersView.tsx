@@ -1,0 +1,80 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {formatCount} from '../../domain/common/text';
+import type {PlayerRow} from '../../domain/stats/playerStats';
+import {formatTally, formatWinRate, isSmallSample} from '../../domain/stats/tally';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {usePlayerRows} from '../../hooks/usePlayerRows';
+import {AppText} from '../common/AppText';
+import {Icon} from '../common/Icon';
+import {ListGroupItem} from '../common/ListGroup';
+import {SectionHeader} from '../common/Section';
+import {Touchable} from '../common/Touchable';
+import {ListSkeleton} from './ListSkeleton';
+import {NoGamesState} from './NoGamesState';
+import {PlayerAvatar} from './PlayerAvatar';
+import {RecentForm} from './RecentForm';
+import {ScreenList} from './ScreenList';
+import {describeTally} from './statsLabels';
+
+interface PlayerListRowProps {
+  player: PlayerRow;
+}
+
+function PlayerListRow({player}: PlayerListRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const {latest, tally, recentForm} = player;
+  return (
+    <Touchable
+      aria-label={`${latest.name}: ${describeTally(tally)}`}
+      onPress={() => navigation.navigate('PlayerDetail', {playerName: latest.name})}
+      className="flex-row items-center gap-3 py-3 pl-3 pr-1.5">
+      <PlayerAvatar player={player} size={48} />
+      <View className="flex-1 gap-1.5">
+        <AppText variant="subheading" numberOfLines={1}>
+          {latest.name}
+        </AppText>
+        <RecentForm outcomes={recentForm} />
+      </View>
+      <View className="-mr-2 items-end">
+        <AppText variant="figure" color={isSmallSample(tally) ? 'textMuted' : 'text'}>
+          {formatWinRate(tally)}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {formatTally(tally)}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" color="textMuted" />
+    </Touchable>
+  );
+}
+
+export function PlayersView(): ReactElement {
+  const players = usePlayerRows();
+  if (!players) {
+    return <ListSkeleton />;
+  }
+  if (players.length === 0) {
+    return (
+      <NoGamesState
+        icon="account-group"
+        title="No players yet"
+        message="Finish a game to see each player's record, form and rivals."
+      />
+    );
+  }
+  return (
+    <ScreenList
+      data={players}
+      keyExtractor={player => player.playerKey}
+      ListHeaderComponent={
+        <SectionHeader title={`${formatCount(players.length, 'player')} · most games first`} />
+      }
+      renderItem={({item, index}) => (
+        <ListGroupItem isFirst={index === 0} isLast={index === players.length - 1}>
+          <PlayerListRow player={item} />
+        </ListGroupItem>
+      )}
+    />
+  );
+}

@@ -1,0 +1,123 @@
+import {type ReactElement, useCallback, useMemo} from 'react';
+import {View} from 'react-native';
+import {AppText} from '../../components/common/AppText';
+import {Screen, ScreenScrollView} from '../../components/common/Screen';
+import {ScreenHeader} from '../../components/common/ScreenHeader';
+import {Section} from '../../components/common/Section';
+import {StatTile} from '../../components/common/StatTile';
+import {LatestGamesSection} from '../../components/stats/LatestGamesSection';
+import {LegendTallyList} from '../../components/stats/LegendTallyList';
+import {ListSkeleton} from '../../components/stats/ListSkeleton';
+import {MatchupGrid} from '../../components/stats/MatchupGrid';
+import {NoGamesLeftState} from '../../components/stats/NoGamesState';
+import {PointShares} from '../../components/stats/PointShares';
+import {getShortLegendLabel, listFilterLabels} from '../../components/stats/statsLabels';
+import {splitCardName} from '../../domain/cards/card';
+import type {Game} from '../../domain/games/game';
+import {
+  buildMatchupGrid,
+  getLegendLabel,
+  type LegendName,
+  listGridLegends,
+  listOpponentRows,
+} from '../../domain/stats/leaderboard';
+import {buildLegendStats} from '../../domain/stats/legendStats';
+import {formatTally, getTotalCount, type Tally} from '../../domain/stats/tally';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useFilteredGames} from '../../hooks/useFilteredGames';
+import type {RootScreenProps, RootStackParamList} from '../../navigation/routes';
+
+type LegendMatchupsProps = RootStackParamList['LegendMatchups'] & {games: readonly Game[]};
+
+function formatTurnTally(tally: Tally): string {
+  return getTotalCount(tally) === 0 ? '–' : formatTally(tally);
+}
+
+function LegendMatchups({games, legendName, filters}: LegendMatchupsProps): ReactElement {
+  const navigation = useAppNavigation();
+  const table = useMemo(() => buildMatchupGrid(games), [games]);
+  const stats = useMemo(() => buildLegendStats(games, legendName), [games, legendName]);
+  const opponentRows = listOpponentRows(table, legendName);
+
+  const selectLegend = useCallback(
+    (selectedName: LegendName) => navigation.setParams({legendName: selectedName}),
+    [navigation],
+  );
+  const openMatchup = useCallback(
+    (rowName: LegendName, columnName: LegendName) =>
+      navigation.push('GameList', {
+        title: getLegendLabel(rowName),
+        subtitle: `vs ${getLegendLabel(columnName)}`,
+        query: {subject: {legendName: rowName}, opponent: {legendName: columnName}},
+        filters,
+      }),
+    [navigation, filters],
+  );
+
+  if (stats.games.length === 0) {
+    return <NoGamesLeftState />;
+  }
+  return (
+    // The key returns both the page and the grid to their start for another Legend.
+    <ScreenScrollView key={String(legendName)}>
+      <View className="flex-row gap-2">
+        <StatTile label="Record" value={formatTally(stats.tally)} />
+        <StatTile label="Going first" value={formatTurnTally(stats.goingFirst)} />
+        <StatTile label="Going second" value={formatTurnTally(stats.goingSecond)} />
+      </View>
+      <Section title="Row against column">
+        <MatchupGrid
+          legendNames={listGridLegends(table, legendName)}
+          table={table}
+          onLegendPress={selectLegend}
+          onCellPress={openMatchup}
+        />
+      </Section>
+      <Section title={`How ${getShortLegendLabel(legendName)} scores`}>
+        <PointShares points={stats.points} />
+      </Section>
+      {opponentRows.length > 1 && (
+        <Section title="Most played matchups">
+          <LegendTallyList
+            rows={opponentRows}
+            isOpposing
+            onPress={opponentName => openMatchup(legendName, opponentName)}
+          />
+        </Section>
+      )}
+      <LatestGamesSection
+        games={stats.games}
+        onSeeAll={() =>
+          navigation.push('GameList', {
+            title: getLegendLabel(legendName),
+            query: {subject: {legendName}},
+            filters,
+          })
+        }
+      />
+      <AppText variant="caption" color="textMuted" className="px-1">
+        Records read wins–losses–draws. Going first and second count 1v1 and 2v2 games where you
+        noted who started.
+      </AppText>
+    </ScreenScrollView>
+  );
+}
+
+export function LegendMatchupsScreen({route}: RootScreenProps<'LegendMatchups'>): ReactElement {
+  const {legendName, filters} = route.params;
+  const games = useFilteredGames(filters);
+  const {shortName, title} = splitCardName(getLegendLabel(legendName));
+  return (
+    <Screen>
+      <ScreenHeader
+        title={`${shortName} matchups`}
+        subtitle={[title, ...listFilterLabels(filters)].filter(Boolean).join(' · ')}
+      />
+      {games ? (
+        <LegendMatchups games={games} legendName={legendName} filters={filters} />
+      ) : (
+        <ListSkeleton />
+      )}
+    </Screen>
+  );
+}
