@@ -5,6 +5,11 @@ import {useThemeColors, useThemeScheme} from '../context/ThemeContext';
 import {CardDetailScreen} from '../screens/cards/CardDetailScreen';
 import {CollectionImportScreen} from '../screens/cards/CollectionImportScreen';
 import {QuickAddScreen} from '../screens/cards/QuickAddScreen';
+import {EditGameScreen} from '../screens/records/EditGameScreen';
+import {GameDetailScreen} from '../screens/records/GameDetailScreen';
+import {GameSummaryScreen} from '../screens/records/GameSummaryScreen';
+import {LogGameScreen} from '../screens/records/LogGameScreen';
+import {MatchSummaryScreen} from '../screens/records/MatchSummaryScreen';
 import {AboutScreen} from '../screens/settings/AboutScreen';
 import {BackupScreen} from '../screens/settings/BackupScreen';
 import {FeedbackScreen} from '../screens/settings/FeedbackScreen';
@@ -36,6 +41,11 @@ export function RootNavigator(): ReactElement {
         {/* Play */}
 
         {/* Ended games */}
+        <Stack.Screen name="GameSummary" component={GameSummaryScreen} />
+        <Stack.Screen name="GameDetail" component={GameDetailScreen} />
+        <Stack.Screen name="MatchSummary" component={MatchSummaryScreen} />
+        <Stack.Screen name="LogGame" component={LogGameScreen} />
+        <Stack.Screen name="EditGame" component={EditGameScreen} />
 
         {/* Cards */}
         <Stack.Screen

@@ -1,4 +1,5 @@
 import {yieldToEventLoop} from '../domain/common/batches';
+import {createOutcome} from '../domain/games/ending';
 import type {EndReason, Game} from '../domain/games/game';
 import {updateStoredGame, type GameRecords} from '../domain/games/history';
 import {deleteGames, restoreGames} from '../domain/games/historyDeletion';
@@ -17,6 +18,7 @@ export interface HistoryStore {
   /** Returns the function that reverses the deletion. */
   deleteGames(gameIds: readonly string[]): () => Promise<void>;
   correctGame(gameId: string, correction: GameCorrection): Promise<void>;
+  /** For a finished game. */
   setEndReason(gameId: string, endReason: EndReason | null): Promise<void>;
   logPastGame(input: PastGameInput): Promise<void>;
 }
@@ -62,7 +64,8 @@ export function createHistoryStore({database, createId}: StoreContext): HistoryS
   return {
     deleteGames: deleteReversibly,
     correctGame: (gameId, correction) => updateGame(gameId, game => correctGame(game, correction)),
-    setEndReason: (gameId, endReason) => updateGame(gameId, game => ({...game, endReason})),
+    setEndReason: (gameId, endReason) =>
+      updateGame(gameId, game => ({...game, ...createOutcome(game, game.winnerSeat, endReason)})),
     logPastGame: input =>
       database.update(['games'], ({games}) => ({
         games: [...games, createPastGame(input, createId())],

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Game} from '../../domain/games/game';
 import type {Match} from '../../domain/games/match';
-import {getMatchResult} from '../../domain/games/matchResult';
-import {getSide, getSides, isWinningSeat, type Side} from '../../domain/games/sides';
+import {getMatchResult, getMatchSides} from '../../domain/games/matchResult';
+import {getSide, isWinningSeat, type Side} from '../../domain/games/sides';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
@@ -54,13 +54,7 @@ interface MatchRowProps {
 export function MatchRow({match, games}: MatchRowProps): ReactElement {
   const navigation = useAppNavigation();
   const result = getMatchResult(match, games);
-  const sides = rankSides(
-    getSides(games[games.length - 1]).map((side, index) => ({
-      ...side,
-      score: result.winCounts[index],
-    })),
-    result.winnerSeat,
-  );
+  const sides = rankSides(getMatchSides(result), result.winnerSeat);
   return (
     <View>
       <ResultRow

@@ -9,6 +9,7 @@ interface ExpandableListProps<Row> {
   /** Names the rows for screen readers, such as "opponents". */
   label: string;
   rows: readonly Row[];
+  initialRowCount?: number;
   renderRow: (row: Row) => ReactElement;
 }
 
@@ -16,9 +17,10 @@ interface ExpandableListProps<Row> {
 export function ExpandableList<Row>({
   label,
   rows,
+  initialRowCount = INITIAL_ROW_COUNT,
   renderRow,
 }: ExpandableListProps<Row>): ReactElement {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [rowCount, setRowCount] = useState(initialRowCount);
   return (
     <ListGroup>
       {rows.slice(0, rowCount).map(renderRow)}

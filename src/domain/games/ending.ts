@@ -8,6 +8,13 @@ export interface GameOutcome {
   endReason: EndReason | null;
 }
 
+export const END_REASON_LABELS: Record<EndReason, string> = {
+  targetScore: 'Target score',
+  concession: 'Concession',
+  time: 'Time',
+  cardEffect: 'Card effect',
+};
+
 export const NO_RESULT: GameOutcome = {status: 'abandoned', winnerSeat: null, endReason: null};
 
 /** A win or a draw. Without a given `endReason`, a winner at the target has won by points. */

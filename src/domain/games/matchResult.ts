@@ -61,6 +61,14 @@ export function getMatchResult(match: Match, allGames: readonly Game[]): MatchRe
   return {status, winnerSeat, winCounts, games};
 }
 
+/** The sides of the latest game, each with its game wins as `score`. */
+export function getMatchSides({games, winCounts}: MatchResult): Side[] {
+  return getSides(games[games.length - 1]).map((side, index) => ({
+    ...side,
+    score: winCounts[index],
+  }));
+}
+
 /** The game that the next one follows, while an unfinished match has no game in progress. */
 export function findGameToFollow({status, games}: MatchResult): Game | undefined {
   const isBetweenGames = status === 'inProgress' && games.every(game => game.endedAt !== null);

@@ -3,7 +3,8 @@ import {mapInBatches} from '../common/batches';
 import {formatCsvRows} from '../common/csv';
 import {createRange, sortBy} from '../common/lists';
 import type {Deck} from '../decks/deck';
-import {MAX_PLAYER_COUNT, type EndReason, type Game, type GamePlayer} from '../games/game';
+import {END_REASON_LABELS} from '../games/ending';
+import {MAX_PLAYER_COUNT, type Game, type GamePlayer} from '../games/game';
 import {getSide, getSideName} from '../games/sides';
 
 const GAME_COLUMNS = [
@@ -29,13 +30,6 @@ const HEADER = [
 
 // Without it, Excel reads the accents in names in a legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
-
-const END_REASON_LABELS: Record<EndReason, string> = {
-  targetScore: 'Target score',
-  concession: 'Concession',
-  time: 'Time',
-  cardEffect: 'Card effect',
-};
 
 /** Local time, in the form that spreadsheets read as a date. */
 function formatTimestamp(timestamp: string | null): string {

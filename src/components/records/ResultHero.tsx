@@ -1,0 +1,111 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {ThemeScope} from '../../context/ThemeContext';
+import type {Game, GamePlayer} from '../../domain/games/game';
+import {getSideName, type Side} from '../../domain/games/sides';
+import {useLegendCard} from '../../hooks/useLegendCard';
+import {FIXED_COLORS} from '../../theme/tokens';
+import {AppText} from '../common/AppText';
+import {ArtBackdrop} from '../common/ArtBackdrop';
+import {Gradient, type GradientStop} from '../common/Gradient';
+import {Icon} from '../common/Icon';
+import {rankSides} from '../history/ResultRow';
+import {Confetti} from './Confetti';
+
+const SCRIM_STOPS: GradientStop[] = [
+  {offset: 0.3, color: FIXED_COLORS.black, opacity: 0},
+  {offset: 0.68, color: FIXED_COLORS.black, opacity: 0.72},
+  {offset: 1, color: FIXED_COLORS.black, opacity: 0.94},
+];
+const MAX_LARGE_TITLE_LENGTH = 14;
+
+const STATUSES_WITHOUT_WINNER = {
+  finished: {title: 'Draw', icon: 'scale-balance'},
+  abandoned: {title: 'Abandoned', icon: 'flag-off-outline'},
+  inProgress: {title: 'Not decided yet', icon: 'timer-sand'},
+} as const;
+
+function PlayerArt({player}: {player: GamePlayer}): ReactElement {
+  return (
+    <View className="flex-1">
+      <ArtBackdrop card={useLegendCard(player)} seat={player.seat} />
+    </View>
+  );
+}
+
+function getWinnerTitle(winner: Side): string {
+  return `${getSideName(winner)} ${winner.players.length === 1 ? 'wins' : 'win'}`;
+}
+
+interface ResultHeroProps {
+  /** A game or a match. */
+  result: Pick<Game, 'status' | 'winnerSeat'>;
+  /** With points for a game, and with game wins for a match. */
+  sides: readonly Side[];
+  overline: string;
+  isCelebrating?: boolean;
+}
+
+/** The result on the winner's Legend art, or on everyone's. It fills its parent. */
+export function ResultHero({
+  result,
+  sides,
+  overline,
+  isCelebrating = false,
+}: ResultHeroProps): ReactElement {
+  const [leader, ...others] = rankSides(sides, result.winnerSeat);
+  const hasWinner = result.winnerSeat !== null;
+  const players = hasWinner ? leader.players : [leader, ...others].flatMap(side => side.players);
+  const {title, icon} = hasWinner
+    ? {title: getWinnerTitle(leader), icon: 'crown' as const}
+    : STATUSES_WITHOUT_WINNER[result.status];
+  const subtitle = hasWinner
+    ? players.flatMap(player => player.legendName ?? []).join(' & ')
+    : [leader, ...others].map(getSideName).join(' vs ');
+  const accentColor = hasWinner ? 'winner' : 'text';
+
+  return (
+    <ThemeScope scheme="dark" className="grow justify-end overflow-hidden rounded-[22px] bg-black">
+      <View
+        className="absolute inset-0 flex-row gap-0.5"
+        style={{opacity: result.status === 'abandoned' ? 0.55 : 1}}>
+        {players.map(player => (
+          <PlayerArt key={player.seat} player={player} />
+        ))}
+      </View>
+      <Gradient direction="down" stops={SCRIM_STOPS} />
+      {hasWinner && isCelebrating && <Confetti />}
+      <View className="flex-row items-end gap-3 p-4">
+        <View className="flex-1">
+          <View className="flex-row items-center gap-1.5">
+            <Icon name={icon} size={hasWinner ? 26 : 18} color={accentColor} />
+            <AppText variant="overline" color={accentColor} numberOfLines={1} className="shrink">
+              {overline}
+            </AppText>
+          </View>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.15}
+            style={{fontSize: title.length > MAX_LARGE_TITLE_LENGTH ? 24 : 38}}>
+            {title}
+          </AppText>
+          {subtitle !== '' && (
+            <AppText variant="caption" numberOfLines={1} style={{fontSize: 14}}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {others.length === 1 && (
+          <AppText variant="title" allowFontScaling={false} style={{fontSize: 46}}>
+            {leader.score}–{others[0].score}
+          </AppText>
+        )}
+      </View>
+      {hasWinner && (
+        <View className="pointer-events-none absolute inset-0 rounded-[22px] border-2 border-winner" />
+      )}
+    </ThemeScope>
+  );
+}

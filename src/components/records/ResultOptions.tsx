@@ -1,0 +1,47 @@
+import type {ReactElement, ReactNode} from 'react';
+import type {Game} from '../../domain/games/game';
+import type {GameResult} from '../../domain/games/historyEdits';
+import {getSideName, getSides} from '../../domain/games/sides';
+import {ListGroup} from '../common/ListGroup';
+import {OptionRow} from '../common/OptionRow';
+import {Section} from '../common/Section';
+import {AvatarGroup} from '../history/AvatarGroup';
+
+interface ResultOptionsProps {
+  game: Game;
+  result: GameResult | null;
+  onChange: (result: number | 'draw') => void;
+  /** A further `OptionRow`. */
+  children?: ReactNode;
+}
+
+/** Chooses the winning side, or a draw. */
+export function ResultOptions({
+  game,
+  result,
+  onChange,
+  children,
+}: ResultOptionsProps): ReactElement {
+  return (
+    <Section title="Result">
+      <ListGroup>
+        {getSides(game).map(side => (
+          <OptionRow
+            key={side.seat}
+            title={`${getSideName(side)} won`}
+            leading={<AvatarGroup players={side.players} size={36} />}
+            isSelected={result === side.seat}
+            onPress={() => onChange(side.seat)}
+          />
+        ))}
+        <OptionRow
+          title="Draw"
+          icon="scale-balance"
+          isSelected={result === 'draw'}
+          onPress={() => onChange('draw')}
+        />
+        {children}
+      </ListGroup>
+    </Section>
+  );
+}

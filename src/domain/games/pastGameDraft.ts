@@ -1,0 +1,76 @@
+import {createRange} from '../common/lists';
+import {MAX_PLAYER_COUNT, type Game} from './game';
+import type {PastGameInput} from './historyEdits';
+import {changeSeating, type Seating} from './seating';
+import {createGame, DEFAULT_GAME_SETUP} from './setup';
+import {getLead, getSides, updateSide} from './sides';
+
+/** A past game while it is being entered. */
+export interface PastGameDraft extends Omit<PastGameInput, 'result'> {
+  /** `null` follows the scores. */
+  chosenResult: PastGameInput['result'] | null;
+}
+
+const INITIAL_SCORES = createRange(MAX_PLAYER_COUNT).map(() => 0);
+
+export function createPastGameDraft(playedAt: string): PastGameDraft {
+  const {players, isTeamGame, targetScore} = DEFAULT_GAME_SETUP;
+  return {
+    players,
+    isTeamGame,
+    targetScore,
+    scores: INITIAL_SCORES,
+    chosenResult: null,
+    firstSeat: null,
+    playedAt,
+    note: '',
+  };
+}
+
+/** The draft's players and scores as an unstored game, for the rules that take one. */
+export function previewDraft(draft: PastGameDraft): Game {
+  const game = createGame({...draft, matchId: null}, {id: 'draft', at: draft.playedAt});
+  return getSides(game).reduce(
+    (current, {seat}, index) => updateSide(current, seat, {score: draft.scores[index]}),
+    game,
+  );
+}
+
+/** The chosen result, else the side in the lead. `null` while the top score is tied. */
+export function getDraftResult(draft: PastGameDraft): PastGameDraft['chosenResult'] {
+  const game = previewDraft(draft);
+  const leader = getSides(game).find(({seat}) => getLead(game, seat) > 0);
+  return draft.chosenResult ?? leader?.seat ?? null;
+}
+
+export function setDraftScore(
+  draft: PastGameDraft,
+  sideIndex: number,
+  score: number,
+): PastGameDraft {
+  return {
+    ...draft,
+    scores: draft.scores.map((current, index) => (index === sideIndex ? score : current)),
+  };
+}
+
+/** A winner who is chosen before any score is entered gets the target score. */
+export function chooseDraftResult(
+  draft: PastGameDraft,
+  chosenResult: PastGameInput['result'],
+): PastGameDraft {
+  const sides = getSides(previewDraft(draft));
+  const winnerIndex = sides.findIndex(({seat}) => seat === chosenResult);
+  const hasScores = sides.some(({score}) => score > 0);
+  const scoredDraft =
+    hasScores || winnerIndex === -1 ? draft : setDraftScore(draft, winnerIndex, draft.targetScore);
+  return {...scoredDraft, chosenResult};
+}
+
+/** Other sides make the chosen result and first player meaningless, so both are cleared. */
+export function changeDraftSeating(draft: PastGameDraft, seating: Seating): PastGameDraft {
+  const fields = changeSeating(draft, seating);
+  const hasSameSides =
+    fields.isTeamGame === draft.isTeamGame && fields.players.length === draft.players.length;
+  return hasSameSides ? draft : {...draft, ...fields, chosenResult: null, firstSeat: null};
+}
