@@ -1,14 +1,11 @@
 import {useMemo} from 'react';
 import type {Catalog} from '../domain/cards/catalog';
-import {getOwnedCounts} from '../domain/collection/owned';
-import {memoizeByObject} from '../domain/common/memoize';
 import type {Deck, DeckDraft, DeckList} from '../domain/decks/deck';
 import {type DeckOwnership, getDeckOwnership} from '../domain/decks/ownership';
 import {resolveDeck} from '../domain/decks/resolveDeck';
 import {sortDecks} from '../domain/decks/savedDecks';
 import {useCollectionSelector} from './useCollection';
-
-const getCachedOwnedCounts = memoizeByObject(getOwnedCounts);
+import {useOwnedCounts} from './useOwnedCounts';
 
 /** The most recently updated deck is first; `undefined` while loading. */
 export function useSortedDecks(): Deck[] | undefined {
@@ -33,7 +30,7 @@ export function useStoredDraft(deckId: string | undefined): DeckDraft | null | u
 
 /** `undefined` while the collection is loading. */
 export function useDeckOwnership(deckList: DeckList, catalog: Catalog): DeckOwnership | undefined {
-  const ownedCounts = useCollectionSelector('owned', owned => owned && getCachedOwnedCounts(owned));
+  const ownedCounts = useOwnedCounts();
   return useMemo(
     () => ownedCounts && getDeckOwnership(resolveDeck(deckList, catalog), catalog, ownedCounts),
     [deckList, catalog, ownedCounts],

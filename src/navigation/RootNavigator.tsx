@@ -5,6 +5,10 @@ import {useThemeColors, useThemeScheme} from '../context/ThemeContext';
 import {CardDetailScreen} from '../screens/cards/CardDetailScreen';
 import {CollectionImportScreen} from '../screens/cards/CollectionImportScreen';
 import {QuickAddScreen} from '../screens/cards/QuickAddScreen';
+import {DeckDetailScreen} from '../screens/decks/DeckDetailScreen';
+import {DeckWizardScreen} from '../screens/decks/DeckWizardScreen';
+import {MissingCardsScreen} from '../screens/decks/MissingCardsScreen';
+import {SampleHandScreen} from '../screens/decks/SampleHandScreen';
 import {EditGameScreen} from '../screens/records/EditGameScreen';
 import {GameDetailScreen} from '../screens/records/GameDetailScreen';
 import {GameSummaryScreen} from '../screens/records/GameSummaryScreen';
@@ -57,6 +61,10 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="CollectionImport" component={CollectionImportScreen} />
 
         {/* Decks */}
+        <Stack.Screen name="DeckDetail" component={DeckDetailScreen} />
+        <Stack.Screen name="DeckWizard" component={DeckWizardScreen} />
+        <Stack.Screen name="MissingCards" component={MissingCardsScreen} />
+        <Stack.Screen name="SampleHand" component={SampleHandScreen} />
 
         {/* Deck import and export */}
 

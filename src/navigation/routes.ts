@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {DeckStep} from '../domain/decks/steps';
 import type {StatsFilters} from '../domain/stats/filters';
 import type {GameQuery} from '../domain/stats/gameQuery';
 import type {LegendName} from '../domain/stats/leaderboard';
@@ -33,7 +34,10 @@ export type RootStackParamList = {
 
   // Decks
   DeckDetail: {deckId: string};
-  DeckWizard: {deckId?: string} | undefined;
+  /** `deckId` names a deck or a draft. Without it the wizard starts a new deck. */
+  DeckWizard: {deckId?: string; step?: DeckStep} | undefined;
+  MissingCards: {deckId: string};
+  SampleHand: {deckId: string};
 
   // Deck import and export
   DeckImport: undefined;

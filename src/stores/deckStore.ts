@@ -1,21 +1,14 @@
 import type {Card} from '../domain/cards/card';
 import type {Catalog} from '../domain/cards/catalog';
 import {upsertRecord} from '../domain/common/lists';
-import type {Deck, DeckDraft, DeckList} from '../domain/decks/deck';
+import type {Deck, DeckDraft, DeckList, DeckSettings} from '../domain/decks/deck';
 import {createEmptyDraft} from '../domain/decks/deckDraft';
-import {
-  getDefaultDeckName,
-  getDuplicateDeckName,
-  getUniqueDeckName,
-  normalizeDeckName,
-} from '../domain/decks/deckName';
+import {getDraftName, getDuplicateDeckName, getUniqueDeckName} from '../domain/decks/deckName';
 import {createDeck} from '../domain/decks/savedDecks';
-import {getSettings} from '../domain/settings/settings';
+import {getSettings, mergeSettings} from '../domain/settings/settings';
 import {watchDeckValidity} from './deckValidity';
 import {selectCatalog} from './selectors';
 import type {StoreContext} from './storeContext';
-
-export type DeckChanges = Partial<Pick<Deck, 'name' | 'format'>>;
 
 /** An action that saves a deck validates it, and so requires card data. */
 export interface DeckStore {
@@ -23,10 +16,10 @@ export interface DeckStore {
   addDeck(deckList: DeckList, name?: string): Promise<string>;
   /** Resolves to the new deck's id. */
   duplicateDeck(deck: Deck): Promise<string>;
-  updateDeck(deckId: string, changes: DeckChanges): Promise<void>;
+  updateDeck(deckId: string, changes: Partial<DeckSettings>): Promise<void>;
   deleteDeck(deckId: string): Promise<void>;
   /** An empty draft in the format chosen last. It is not stored. */
-  createDraft(): DeckDraft;
+  createDraft(id?: string): DeckDraft;
   saveDraft(draft: DeckDraft): Promise<void>;
   discardDraft(draftId: string): Promise<void>;
   /** Creates or replaces the deck with the id of `draft`, and deletes the stored draft. */
@@ -71,25 +64,29 @@ export function createDeckStore({database, createId, getTimestamp}: StoreContext
   return {
     addDeck: (deckList, name = '') =>
       insertDeck(deckList, (existingNames, catalog) =>
-        getUniqueDeckName(
-          normalizeDeckName(name) || getDefaultDeckName(deckList, catalog),
-          existingNames,
-        ),
+        getUniqueDeckName(getDraftName({...deckList, name}, catalog), existingNames),
       ),
 
     duplicateDeck: deck =>
       insertDeck(deck, existingNames => getDuplicateDeckName(deck.name, existingNames)),
 
     updateDeck: (deckId, changes) =>
-      database.update(['cards', 'decks', 'deckDrafts'], ({cards, decks, deckDrafts}) => {
-        const deck = decks.find(({id}) => id === deckId);
-        // Without the change, finishing an open draft would revert it.
-        const draft = deckDrafts.find(({id}) => id === deckId);
-        return {
-          decks: deck && upsertDeck(decks, {...deck, ...changes}, cards),
-          deckDrafts: draft && upsertRecord(deckDrafts, {...draft, ...changes}),
-        };
-      }),
+      database.update(
+        ['cards', 'decks', 'deckDrafts', 'settings'],
+        ({cards, decks, deckDrafts, settings}) => {
+          const deck = decks.find(({id}) => id === deckId);
+          // Without the change, finishing an open draft would revert it.
+          const draft = deckDrafts.find(({id}) => id === deckId);
+          return {
+            decks: deck && upsertDeck(decks, {...deck, ...changes}, cards),
+            deckDrafts: draft && upsertRecord(deckDrafts, {...draft, ...changes}),
+            settings:
+              changes.format && changes.format !== deck?.format
+                ? mergeSettings(settings, {lastDeckFormat: changes.format})
+                : settings,
+          };
+        },
+      ),
 
     deleteDeck: deckId =>
       database.update(['decks', 'deckDrafts'], ({decks, deckDrafts}) => ({
@@ -97,9 +94,9 @@ export function createDeckStore({database, createId, getTimestamp}: StoreContext
         deckDrafts: omitRecord(deckDrafts, deckId),
       })),
 
-    createDraft() {
+    createDraft(id = createId()) {
       const {lastDeckFormat} = getSettings(database.state.getState().collections.settings);
-      return createEmptyDraft(createId(), lastDeckFormat);
+      return createEmptyDraft(id, lastDeckFormat);
     },
 
     saveDraft: draft =>

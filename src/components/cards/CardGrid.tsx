@@ -28,6 +28,8 @@ interface CardGridProps {
   /** The grid returns to its top when this changes, such as the query. */
   scrollKey?: unknown;
   minTileWidth?: number;
+  /** `false` shows battlefields upright, for a grid that has no other cards. */
+  isPortraitSlot?: boolean;
 }
 
 /** A virtualized grid that spans the screen. It gives `controls` and `header` the screen margins. */
@@ -41,6 +43,7 @@ export function CardGrid({
   emptyState,
   scrollKey,
   minTileWidth,
+  isPortraitSlot = true,
 }: CardGridProps): ReactElement {
   const {columnCount, tileWidth} = useGridLayout(minTileWidth);
   const areControlsFixed = useContentFrame().height >= MIN_HEIGHT_FOR_FIXED_CONTROLS;
@@ -56,12 +59,12 @@ export function CardGrid({
         <Touchable
           aria-label={`${actionLabel ?? ''} ${card.name}, ${getCardCode(card)}`.trim()}
           onPress={() => onPressCard(card)}>
-          <CardImage card={card} width={tileWidth} isPortraitSlot />
+          <CardImage card={card} width={tileWidth} isPortraitSlot={isPortraitSlot} />
         </Touchable>
         {renderFooter(card)}
       </View>
     ),
-    [actionLabel, onPressCard, renderFooter, tileWidth],
+    [actionLabel, isPortraitSlot, onPressCard, renderFooter, tileWidth],
   );
 
   return (

@@ -2,12 +2,18 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {AppText} from './AppText';
+import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {CONTENT_COLUMN_STYLE} from './Screen';
+import {Touchable} from './Touchable';
+
+const TITLE_CLASS = 'max-w-[60%] shrink items-center';
 
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
+  /** Makes the title a button, with a pencil after `subtitle`. */
+  editAction?: {label: string; onPress: () => void};
   /** `close` for a task that the player leaves, `back` for a page. */
   leaveIcon?: 'back' | 'close';
   trailing?: ReactNode;
@@ -17,10 +23,26 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  editAction,
   leaveIcon = 'back',
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useAppNavigation();
+  const titleLines = (
+    <>
+      <AppText role="heading" variant="subheading" numberOfLines={1}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <View className="max-w-full flex-row items-center gap-1">
+          <AppText variant="caption" color="textMuted" numberOfLines={1} className="shrink">
+            {subtitle}
+          </AppText>
+          {editAction && <Icon name="pencil" size={14} color="primary" />}
+        </View>
+      ) : null}
+    </>
+  );
   return (
     <View className="min-h-14 flex-row items-center gap-1 px-1.5">
       <View className="min-w-11 grow basis-0 flex-row">
@@ -30,16 +52,17 @@ export function ScreenHeader({
           onPress={() => navigation.goBack()}
         />
       </View>
-      <View className="max-w-[60%] shrink items-center">
-        <AppText role="heading" variant="subheading" numberOfLines={1}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
+      {editAction ? (
+        <Touchable
+          aria-label={editAction.label}
+          accessibilityHint={subtitle}
+          onPress={editAction.onPress}
+          className={`min-h-11 justify-center ${TITLE_CLASS}`}>
+          {titleLines}
+        </Touchable>
+      ) : (
+        <View className={TITLE_CLASS}>{titleLines}</View>
+      )}
       <View className="min-w-11 grow basis-0 flex-row items-center justify-end">{trailing}</View>
     </View>
   );

@@ -58,6 +58,10 @@ export function getPrintings(catalog: Catalog, card: Card): Card[] {
   return catalog.printingsById.get(card.id) ?? [card];
 }
 
+export function getPrintingIds(catalog: Catalog, card: Card): string[] {
+  return getPrintings(catalog, card).map(({id}) => id);
+}
+
 /** The lowest plain collector number in the earliest set that has the name of `card`. */
 export function getBasePrinting(catalog: Catalog, card: Card): Card {
   return getPrintings(catalog, card)[0];

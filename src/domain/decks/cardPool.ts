@@ -1,4 +1,7 @@
 import type {Card} from '../cards/card';
+import type {Catalog} from '../cards/catalog';
+import type {DeckList} from './deck';
+import {type DeckCard, findLegend, resolveDeck} from './resolveDeck';
 import {type DeckStep, STEP_CARD_TYPES} from './steps';
 import {fitsLegendColors, sharesChampionTag} from './validation/cardRules';
 
@@ -13,5 +16,17 @@ export function isInCardPool(card: Card, step: DeckStep, legend: Card | undefine
   const requiresChampionTag = step === 'champion' || card.isSignature;
   return (
     fitsLegendColors(card, legend) && (!requiresChampionTag || sharesChampionTag(card, legend))
+  );
+}
+
+/** The cards of `step` that are unknown or outside its pool. */
+export function listIneligibleCards(
+  deckList: DeckList,
+  step: DeckStep,
+  catalog: Catalog,
+): DeckCard[] {
+  const legend = findLegend(deckList, catalog);
+  return resolveDeck(deckList, catalog)[step].filter(
+    ({card}) => !card || !isInCardPool(card, step, legend),
   );
 }

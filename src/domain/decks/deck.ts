@@ -42,5 +42,6 @@ export type Deck = z.infer<typeof deckSchema>;
 export type DeckDraft = z.infer<typeof deckDraftSchema>;
 export type DeckEntry = z.infer<typeof deckEntrySchema>;
 export type DeckList = z.infer<typeof deckListSchema>;
+export type DeckSettings = Pick<Deck, 'name' | 'format'>;
 export type DeckFormat = DeckList['format'];
 export type DeckSection = DeckEntry['section'];

@@ -1,6 +1,6 @@
 import type {Catalog} from '../cards/catalog';
 import {truncateText} from '../common/fields';
-import {type DeckList, MAX_DECK_NAME_LENGTH} from './deck';
+import {type DeckDraft, type DeckList, MAX_DECK_NAME_LENGTH} from './deck';
 import {findLegend} from './resolveDeck';
 
 const NAME_WITHOUT_LEGEND = 'New deck';
@@ -13,6 +13,11 @@ export function normalizeDeckName(text: string): string {
 
 export function getDefaultDeckName(deckList: DeckList, catalog: Catalog): string {
   return normalizeDeckName(findLegend(deckList, catalog)?.name ?? NAME_WITHOUT_LEGEND);
+}
+
+/** The name that `draft` is saved under: a blank one becomes the Legend's. */
+export function getDraftName(draft: Omit<DeckDraft, 'id'>, catalog: Catalog): string {
+  return normalizeDeckName(draft.name) || getDefaultDeckName(draft, catalog);
 }
 
 function appendSuffix(name: string, suffix: string): string {

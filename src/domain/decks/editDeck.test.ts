@@ -1,29 +1,61 @@
-import {buildCard} from '../../../test/fixtures/cards';
+import {buildCard, TEST_CARDS} from '../../../test/fixtures/cards';
 import {buildDeck, buildEntry} from '../../../test/fixtures/decks';
-import {changeEntryQty, getMaxSectionQty, removeCard} from './editDeck';
+import {buildCatalog} from '../cards/catalog';
+import type {DeckEntry} from './deck';
+import {countCardCopies, getMaxSectionQty, removeCards, setCardQty, toggleCard} from './editDeck';
+import type {DeckStep} from './steps';
+
+const catalog = buildCatalog(TEST_CARDS);
+
+function buildTarget(cardId: string, step: DeckStep = 'main') {
+  return {card: catalog.cardsById.get(cardId)!, step, catalog};
+}
+
+function setFuryUnitQty(entries: DeckEntry[], qty: number) {
+  return setCardQty(buildDeck({entries}), buildTarget('ogn-101'), qty).entries;
+}
 
 it('adds an entry for a new card', () => {
-  expect(changeEntryQty([], 'main', ['ogn-101', 'ogn-101a'], 1)).toEqual([buildEntry('ogn-101')]);
+  expect(setFuryUnitQty([], 1)).toEqual([buildEntry('ogn-101')]);
 });
 
 it('adds a copy to the printing that the deck has', () => {
-  expect(changeEntryQty([buildEntry('ogn-101a')], 'main', ['ogn-101', 'ogn-101a'], 1)).toEqual([
-    buildEntry('ogn-101a', 2),
+  expect(setFuryUnitQty([buildEntry('ogn-101a')], 2)).toEqual([buildEntry('ogn-101a', 2)]);
+});
+
+it('keeps both printings while the qty allows it', () => {
+  expect(setFuryUnitQty([buildEntry('ogn-101a'), buildEntry('ogn-101', 2)], 2)).toEqual([
+    buildEntry('ogn-101a'),
+    buildEntry('ogn-101'),
   ]);
 });
 
-it('removes an entry that reaches 0', () => {
-  expect(changeEntryQty([buildEntry('ogn-101')], 'main', ['ogn-101'], -1)).toEqual([]);
+it('removes every printing at 0', () => {
+  expect(setFuryUnitQty([buildEntry('ogn-101a'), buildEntry('ogn-101')], 0)).toEqual([]);
 });
 
 it('leaves the same card in another section unchanged', () => {
-  const entries = [buildEntry('ogn-101', 2)];
-
-  expect(changeEntryQty(entries, 'side', ['ogn-101'], -1)).toEqual([buildEntry('ogn-101', 2)]);
+  expect(setFuryUnitQty([buildEntry('ogn-101', 2, 'side')], 0)).toEqual([
+    buildEntry('ogn-101', 2, 'side'),
+  ]);
 });
 
 it('stops at the largest qty that can be stored', () => {
-  expect(changeEntryQty([buildEntry('ogn-101', 99)], 'main', ['ogn-101'], 1)[0].qty).toBe(99);
+  expect(setFuryUnitQty([], 100)).toEqual([buildEntry('ogn-101', 99)]);
+});
+
+it('counts another printing of the Legend as chosen', () => {
+  expect(countCardCopies(buildDeck(), buildTarget('sfd-004', 'legend'))).toBe(1);
+});
+
+it('changes nothing but the Legend when another is chosen', () => {
+  expect(toggleCard(buildDeck(), buildTarget('ogn-002', 'legend'))).toEqual({legendId: 'ogn-002'});
+});
+
+it('toggles a chosen battlefield off', () => {
+  const deck = buildDeck({entries: [buildEntry('ogn-031', 2, 'battlefield')]});
+
+  expect(toggleCard(deck, buildTarget('ogn-031', 'battlefield'))).toEqual({entries: []});
 });
 
 it.each([
@@ -31,21 +63,16 @@ it.each([
   [{copyLimit: 1}, 1],
   [{copyLimit: null}, 99],
   [{type: 'Rune'}, 12],
-  [{type: 'Battlefield'}, 1],
 ] as const)('limits a section to the legal qty of %j', (overrides, expectedQty) => {
   expect(getMaxSectionQty(buildCard(overrides))).toBe(expectedQty);
 });
 
-it('removes a card from one section only', () => {
-  const deck = buildDeck({entries: [buildEntry('ogn-101', 2), buildEntry('ogn-101', 1, 'side')]});
+it('removes an unknown card from one section only', () => {
+  const deck = buildDeck({entries: [buildEntry('ogn-999', 2), buildEntry('ogn-999', 1, 'side')]});
 
-  expect(removeCard(deck, {cardId: 'ogn-101', step: 'side'})).toEqual({
-    entries: [buildEntry('ogn-101', 2)],
-  });
+  expect(removeCards(deck, 'side', ['ogn-999'])).toEqual({entries: [buildEntry('ogn-999', 2)]});
 });
 
 it('removes the Champion', () => {
-  expect(removeCard(buildDeck(), {cardId: 'ogn-011', step: 'champion'})).toEqual({
-    championId: null,
-  });
+  expect(removeCards(buildDeck(), 'champion', ['ogn-011'])).toEqual({championId: null});
 });

@@ -39,6 +39,11 @@ export function getDeckOwnership(
   return {missingCards, missingCount, ownedCount: totalCount - missingCount, totalCount};
 }
 
+/** Rounded down, so that 100 means that nothing is missing. */
+export function getOwnedPercent({ownedCount, totalCount}: DeckOwnership): number {
+  return Math.floor((ownedCount * 100) / Math.max(totalCount, 1));
+}
+
 /** One "qty name" line per name, which the bulk entry forms of card shops read. */
 export function formatMissingCards(missingCards: readonly DeckCard[]): string {
   return mergePrintings(missingCards)

@@ -1,10 +1,11 @@
 import type {Card} from '../cards/card';
-import {type Catalog, getPrintings} from '../cards/catalog';
+import {type Catalog, getPrintingIds} from '../cards/catalog';
 import {sortBy} from '../common/lists';
 import {memoizeByObject} from '../common/memoize';
+import {foldText} from '../common/text';
 import type {Deck, DeckDraft, DeckList} from './deck';
-import {getDefaultDeckName, normalizeDeckName} from './deckName';
-import {countCopies} from './resolveDeck';
+import {getDraftName} from './deckName';
+import {countCopies, findLegend} from './resolveDeck';
 import {validateDeck} from './validation/validateDeck';
 
 export interface DeckUsage {
@@ -17,14 +18,13 @@ function getValidity(deckList: DeckList, catalog: Catalog): Pick<Deck, 'isValid'
   return {isValid: errors.length === 0, errors};
 }
 
-/** The record to store for `draft`. A blank name becomes the Legend's. */
 export function createDeck(
   draft: DeckDraft,
   catalog: Catalog,
   timestamps: Pick<Deck, 'createdAt' | 'updatedAt'>,
 ): Deck {
   const {id, format, legendId, championId, entries} = draft;
-  const name = normalizeDeckName(draft.name) || getDefaultDeckName(draft, catalog);
+  const name = getDraftName(draft, catalog);
   const validity = getValidity(draft, catalog);
   return {id, name, format, legendId, championId, entries, ...timestamps, ...validity};
 }
@@ -42,9 +42,28 @@ export const sortDecks = memoizeByObject((decks: readonly Deck[]) =>
   sortBy(decks, ({updatedAt}) => updatedAt, 'descending'),
 );
 
+const getFoldedName = memoizeByObject(({name}: {name: string}) => foldText(name));
+
+/** The decks whose name, or whose Legend's name, contains `query`. */
+export function searchDecks(decks: Deck[], query: string, catalog: Catalog): Deck[] {
+  const plainQuery = query.trim().toLowerCase();
+  // Folding drops every non-Latin character, so such a query is compared as typed.
+  const foldedQuery = foldText(query) || plainQuery;
+  if (plainQuery === '') {
+    return decks;
+  }
+  return decks.filter(
+    deck =>
+      deck.name.toLowerCase().includes(plainQuery) ||
+      [deck, findLegend(deck, catalog)].some(
+        item => item && getFoldedName(item).includes(foldedQuery),
+      ),
+  );
+}
+
 /** The decks that contain any printing of `card`. */
 export function findDeckUsages(decks: readonly Deck[], card: Card, catalog: Catalog): DeckUsage[] {
-  const printingIds = new Set<string | null>(getPrintings(catalog, card).map(({id}) => id));
+  const printingIds = new Set<string | null>(getPrintingIds(catalog, card));
   return decks.flatMap(deck => {
     const qty =
       [deck.legendId, deck.championId].filter(id => printingIds.has(id)).length +

@@ -1,5 +1,6 @@
 import {createRange} from '../../common/lists';
 import type {DeckFormat} from '../deck';
+import type {DeckStep} from '../steps';
 
 export const MAIN_DECK_SIZE = 40;
 export const RUNE_COUNT = 12;
@@ -8,7 +9,6 @@ export const MAX_SIGNATURE_COUNT = 3;
 
 export interface FormatRules {
   label: string;
-  /** Ascending. */
   sideDeckSizes: number[];
   sideDeckSizeLabel: string;
   allowsBannedCards: boolean;
@@ -28,3 +28,16 @@ export const FORMAT_RULES: Record<DeckFormat, FormatRules> = {
     allowsBannedCards: false,
   },
 };
+
+/** The most cards that `step` holds in a valid deck. */
+export function getStepCapacity(step: DeckStep, format: DeckFormat): number {
+  const capacities = {
+    legend: 1,
+    champion: 1,
+    main: MAIN_DECK_SIZE,
+    rune: RUNE_COUNT,
+    battlefield: BATTLEFIELD_COUNT,
+    side: Math.max(...FORMAT_RULES[format].sideDeckSizes),
+  };
+  return capacities[step];
+}

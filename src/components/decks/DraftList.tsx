@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import type {Catalog} from '../../domain/cards/catalog';
+import type {DeckDraft} from '../../domain/decks/deck';
+import {getDraftName} from '../../domain/decks/deckName';
+import {countStepCopies, findLegend, resolveDeck} from '../../domain/decks/resolveDeck';
+import {MAIN_DECK_SIZE} from '../../domain/decks/validation/formatRules';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {Avatar} from '../common/Avatar';
+import {ListGroup} from '../common/ListGroup';
+import {ListRow} from '../common/ListRow';
+
+interface DraftListProps {
+  drafts: readonly DeckDraft[];
+  catalog: Catalog;
+}
+
+/** Leads back to work that was open in the wizard when the app was closed. */
+export function DraftList({drafts, catalog}: DraftListProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  if (drafts.length === 0) {
+    return null;
+  }
+  return (
+    <ListGroup>
+      {drafts.map(draft => {
+        const name = getDraftName(draft, catalog);
+        const cardCount = countStepCopies(resolveDeck(draft, catalog), 'main');
+        return (
+          <ListRow
+            key={draft.id}
+            title={`Continue ${name}`}
+            subtitle={`Unsaved draft · ${cardCount}/${MAIN_DECK_SIZE} cards`}
+            leading={<Avatar card={findLegend(draft, catalog)} name={name} />}
+            onPress={() => navigation.navigate('DeckWizard', {deckId: draft.id})}
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}

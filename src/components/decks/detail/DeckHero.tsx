@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ThemeScope} from '../../../context/ThemeContext';
+import type {Card} from '../../../domain/cards/card';
+import type {Deck} from '../../../domain/decks/deck';
+import {FIXED_COLORS, MAX_CONTENT_WIDTH} from '../../../theme/tokens';
+import {AppText} from '../../common/AppText';
+import {ArtBackdrop} from '../../common/ArtBackdrop';
+import {Gradient, type GradientStop} from '../../common/Gradient';
+import {CONTENT_COLUMN_STYLE} from '../../common/Screen';
+import {DeckValidityBadge} from '../DeckValidityBadge';
+import {FadedArt} from '../FadedArt';
+import {LegendLine} from '../LegendLine';
+
+const MAX_HERO_HEIGHT = 300;
+const MIN_HERO_HEIGHT = 160;
+const HERO_SHARE_OF_SCREEN = 0.3;
+const SCRIM_STOPS: GradientStop[] = [
+  {offset: 0, color: FIXED_COLORS.black, opacity: 0.5},
+  {offset: 0.3, color: FIXED_COLORS.black, opacity: 0},
+  {offset: 0.5, color: FIXED_COLORS.black, opacity: 0.1},
+  {offset: 1, color: FIXED_COLORS.black, opacity: 0.92},
+];
+
+export function useHeroHeight(): number {
+  const {height} = useSafeAreaFrame();
+  return Math.min(MAX_HERO_HEIGHT, Math.max(MIN_HERO_HEIGHT, height * HERO_SHARE_OF_SCREEN));
+}
+
+interface DeckHeroProps {
+  deck: Deck;
+  legend: Card | undefined;
+}
+
+export function DeckHero({deck, legend}: DeckHeroProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isWide = useSafeAreaFrame().width >= MAX_CONTENT_WIDTH;
+  return (
+    <ThemeScope scheme="dark">
+      {isWide ? <FadedArt card={legend} /> : <ArtBackdrop card={legend} />}
+      <Gradient direction="down" stops={SCRIM_STOPS} />
+      <View
+        className="justify-end gap-1 pb-3"
+        style={[CONTENT_COLUMN_STYLE, {minHeight: useHeroHeight(), paddingTop: insets.top + 56}]}>
+        <AppText role="heading" variant="title" numberOfLines={2}>
+          {deck.name}
+        </AppText>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <LegendLine legend={legend} deckName={deck.name} />
+          <DeckValidityBadge isValid={deck.isValid} format={deck.format} />
+        </View>
+      </View>
+    </ThemeScope>
+  );
+}

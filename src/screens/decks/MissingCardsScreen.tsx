@@ -1,0 +1,110 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {AppText} from '../../components/common/AppText';
+import {Button} from '../../components/common/Button';
+import {EmptyState} from '../../components/common/EmptyState';
+import {ListGroup} from '../../components/common/ListGroup';
+import {Panel} from '../../components/common/Panel';
+import {ProgressBar} from '../../components/common/ProgressBar';
+import {Screen, ScreenFooter, ScreenScrollView} from '../../components/common/Screen';
+import {ScreenHeader} from '../../components/common/ScreenHeader';
+import {SkeletonList} from '../../components/common/Skeleton';
+import {DeckCardRow} from '../../components/decks/DeckCardRow';
+import {DeckGate} from '../../components/decks/DeckGate';
+import {getCardCode} from '../../domain/cards/card';
+import type {Catalog} from '../../domain/cards/catalog';
+import {formatCount} from '../../domain/common/text';
+import type {Deck} from '../../domain/decks/deck';
+import {type DeckOwnership, formatMissingCards} from '../../domain/decks/ownership';
+import {mergePrintings} from '../../domain/decks/resolveDeck';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useDeckOwnership} from '../../hooks/useDecks';
+import {useTextSharing} from '../../hooks/useTextSharing';
+import type {RootScreenProps} from '../../navigation/routes';
+
+const TITLE = 'Missing cards';
+
+function MissingCardList({ownership}: {ownership: DeckOwnership}): ReactElement {
+  const navigation = useAppNavigation();
+  const {missingCards, missingCount, ownedCount, totalCount} = ownership;
+  if (missingCount === 0) {
+    return (
+      <EmptyState
+        icon="check-decagram"
+        title="Nothing is missing"
+        message="Your collection has every card in this deck.">
+        <Button label="Back to the deck" variant="secondary" onPress={() => navigation.goBack()} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <Panel className="gap-2">
+        <AppText variant="figureLarge">
+          {formatCount(missingCount, 'copy', 'copies')} to find
+        </AppText>
+        <ProgressBar fraction={ownedCount / totalCount} />
+        <AppText variant="caption" color="textMuted">
+          You own {ownedCount} of {totalCount}. Any printing counts.
+        </AppText>
+      </Panel>
+      <ListGroup>
+        {mergePrintings(missingCards).map(deckCard => (
+          <DeckCardRow
+            key={deckCard.cardId}
+            deckCard={deckCard}
+            note={
+              deckCard.card && {text: `${getCardCode(deckCard.card)} · ${deckCard.card.rarity}`}
+            }
+            onPress={card => navigation.push('CardDetail', {cardId: card.id})}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+function MissingCards({deck, catalog}: {deck: Deck; catalog: Catalog}): ReactElement {
+  const {copyText, shareText} = useTextSharing();
+  const ownership = useDeckOwnership(deck, catalog);
+  const text = formatMissingCards(ownership?.missingCards ?? []);
+  return (
+    <Screen edges={['top']}>
+      <ScreenHeader title={TITLE} subtitle={deck.name} />
+      <ScreenScrollView>
+        {ownership ? (
+          <MissingCardList ownership={ownership} />
+        ) : (
+          <SkeletonList label="Loading your collection" />
+        )}
+      </ScreenScrollView>
+      {text !== '' && (
+        <ScreenFooter>
+          <View className="flex-row gap-2">
+            <Button
+              label="Copy"
+              icon="content-copy"
+              variant="secondary"
+              onPress={() => copyText(text)}
+              className="flex-1"
+            />
+            <Button
+              label="Share"
+              icon="share-variant"
+              onPress={() => shareText(`${TITLE}: ${deck.name}`, text)}
+              className="flex-1"
+            />
+          </View>
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+}
+
+export function MissingCardsScreen({route}: RootScreenProps<'MissingCards'>): ReactElement {
+  return (
+    <DeckGate deckId={route.params.deckId} title={TITLE}>
+      {(deck, catalog) => <MissingCards deck={deck} catalog={catalog} />}
+    </DeckGate>
+  );
+}
