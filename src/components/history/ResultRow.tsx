@@ -94,7 +94,7 @@ export function ResultRow({
       <View className="items-center">
         <AppText variant="figure" color={hasWinner ? 'text' : 'textMuted'}>
           {leader.score}
-          <AppText variant="figure" color="textMuted">
+          <AppText variant="figure" color="textMuted" style={others.length > 1 && {fontSize: 16}}>
             {` – ${others.map(side => side.score).join('·')}`}
           </AppText>
         </AppText>

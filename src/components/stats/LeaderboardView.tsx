@@ -34,7 +34,8 @@ const PLAYER_COUNTS = ['all', 'two', 'threeOrFour'] as const;
 const PERIODS = Object.keys(PERIOD_LABELS) as Period[];
 const FOOTNOTE =
   'Only finished games count. A game counts once for each Legend in it, so a mirror is one game ' +
-  `and one win. “Few games” marks a small sample of fewer than ${MIN_SAMPLE_SIZE}.`;
+  `and one win. “Few games” marks a small sample of fewer than ${MIN_SAMPLE_SIZE}, ` +
+  'which ranks below the others by win %.';
 
 interface LeaderboardViewProps {
   filters: StatsFilters;

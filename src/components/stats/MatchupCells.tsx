@@ -43,7 +43,7 @@ export const MatchupHeaderCell = memo(function MatchupHeaderCellView({
       style={{left, top, borderRadius: size * 0.22}}>
       <LegendAvatar legend={{legendName}} size={size} />
       <View
-        className={`absolute inset-x-0 bottom-0 px-0.5 ${isSelected ? 'bg-primary' : 'bg-black/70'}`}>
+        className={`absolute inset-x-0 bottom-0 px-1 ${isSelected ? 'bg-primary' : 'bg-black/70'}`}>
         <AppText
           variant="figure"
           color="onPrimary"

@@ -12,9 +12,9 @@ const MAX_MONTHS_WITH_NAMES = 6;
 
 /** From the top of a bar to its base. */
 const SEGMENTS = [
-  {outcome: 'loss', label: 'Losses', colorClass: 'bg-error'},
-  {outcome: 'draw', label: 'Draws', colorClass: 'bg-textMuted'},
-  {outcome: 'win', label: 'Wins', colorClass: 'bg-success'},
+  {outcome: 'loss', label: 'Losses', colorClass: 'bg-textMuted opacity-40'},
+  {outcome: 'draw', label: 'Draws', colorClass: 'bg-winner'},
+  {outcome: 'win', label: 'Wins', colorClass: 'bg-primary'},
 ] as const;
 
 interface MonthChartProps {
@@ -43,7 +43,7 @@ export function MonthChart({months}: MonthChartProps): ReactElement {
                 ? '–'
                 : `${Math.round(getWinRate(tally) * 100)}${isDense ? '' : '%'}`}
             </AppText>
-            <View className="w-3/5 gap-0.5 overflow-hidden rounded-md">
+            <View className="w-3/5 overflow-hidden rounded-md">
               {SEGMENTS.filter(({outcome}) => tally[outcome] > 0).map(({outcome, colorClass}) => (
                 <View
                   key={outcome}

@@ -101,13 +101,23 @@ describe('sortLegendRows', () => {
     ['legend', 'ascending', ['A', 'b', 'C', null]],
     ['games', 'descending', ['b', 'C', 'A', null]],
     ['wins', 'descending', ['C', 'b', 'A', null]],
-    ['winRate', 'descending', ['A', 'C', 'b', null]],
+    ['winRate', 'descending', ['C', 'b', 'A', null]],
     ['winRate', 'ascending', ['b', 'C', 'A', null]],
   ] as const)('sorts by %s %s with Unassigned last', (column, direction, expectedNames) => {
     expect(sortLegendRows(rows, {column, direction}).map(row => row.legendName)).toEqual(
       expectedNames,
     );
   });
+});
+
+it('ranks small samples by win rate among themselves, after the others', () => {
+  const rows = [buildRow('A', 1, 1), buildRow('B', 4, 0), buildRow('C', 1, 4)];
+
+  expect(sortLegendRows(rows, DEFAULT_LEADERBOARD_SORT).map(row => row.legendName)).toEqual([
+    'C',
+    'B',
+    'A',
+  ]);
 });
 
 describe('getNextSort', () => {

@@ -43,10 +43,20 @@ export function sortLegendNames(legendNames: readonly LegendName[]): LegendName[
   return sortBy(legendNames, name => (name === null ? '1' : `0${name.toLowerCase()}`));
 }
 
-/** Keeps "Unassigned" last, and the order of rows that tie. */
+function getSortGroup(row: LegendRow, column: LeaderboardSort['column']): number {
+  if (row.legendName === null) {
+    return 2;
+  }
+  return column === 'winRate' && isSmallSample(row.tally) ? 1 : 0;
+}
+
+/**
+ * Keeps "Unassigned" last, and the order of rows that tie. By win rate, small samples follow the
+ * others, since one won game would otherwise lead the table.
+ */
 export function sortLegendRows(rows: readonly LegendRow[], sort: LeaderboardSort): LegendRow[] {
   const sortedRows = sortBy(rows, SORT_KEY_GETTERS[sort.column], sort.direction);
-  return sortBy(sortedRows, row => (row.legendName === null ? 1 : 0));
+  return sortBy(sortedRows, row => getSortGroup(row, sort.column));
 }
 
 /** The most played Legend comes first. Ties are in name order. */
@@ -81,10 +91,9 @@ export function listGridLegends(table: LegendMatchups, legendName: LegendName): 
 
 /** The Legend with the best win rate. A small sample is chosen only if no other Legend has won. */
 export function findTopLegend(rows: readonly LegendRow[]): LegendRow | undefined {
-  const winningRows = sortLegendRows(rows, DEFAULT_LEADERBOARD_SORT).filter(
+  return sortLegendRows(rows, DEFAULT_LEADERBOARD_SORT).find(
     row => row.legendName !== null && row.tally.win > 0,
   );
-  return winningRows.find(row => !isSmallSample(row.tally)) ?? winningRows[0];
 }
 
 /** Choosing the sorted column again reverses it. */
