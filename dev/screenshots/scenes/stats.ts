@@ -1,6 +1,6 @@
 import type {Page} from 'playwright-core';
 import {generateGameHistory} from '../../../test/fixtures/gameHistory';
-import {buildFinishedGame, type GameOverrides} from '../../../test/fixtures/games';
+import {buildFinishedGame, buildMatch, type GameOverrides} from '../../../test/fixtures/games';
 import {openTab, press} from '../../automation/controls';
 import {buildDemoData} from '../../demo/demoData';
 import {listBasePrintings} from '../../demo/demoDecks';
@@ -10,7 +10,9 @@ const LEADERBOARD_ROW = /: \d+ games?, /;
 const LONG_NAMES = ['Maximiliana Wolfhart', 'Bartholomew Winchell', 'Ines', 'Theo'];
 
 const UNUSUAL_GAMES: GameOverrides[] = [
-  {scores: [8, 6]},
+  {scores: [8, 6], matchId: 'match-1'},
+  {scores: [5, 8], matchId: 'match-1', winnerSeat: 1},
+  {scores: [8, 7], matchId: 'match-1'},
   {scores: [6, 6], winnerSeat: null},
   {scores: [3, 1], winnerSeat: null, status: 'abandoned'},
   {scores: [4, 8, 7], winnerSeat: 1},
@@ -91,10 +93,11 @@ export const SCENES: Scene[] = [
   {
     name: 'stats-without-art',
     getData: (_, now) => ({
+      matches: [buildMatch()],
       games: UNUSUAL_GAMES.map((overrides, index) =>
         buildFinishedGame({
           id: `game-${index}`,
-          startedAt: new Date(now.getTime() - (index + 1) * 3_600_000).toISOString(),
+          startedAt: new Date(now.getTime() - (index + 1) * 1_200_000).toISOString(),
           names: LONG_NAMES.slice(0, overrides.scores?.length),
           legendNames: ['Heimerdinger Prime, Inventor of Everything', 'Vexa, Ember Queen'],
           ...overrides,

@@ -88,27 +88,29 @@ export function ResultRow({
     <Touchable
       aria-label={[...descriptions, status, caption].filter(Boolean).join(', ')}
       onPress={onPress}
-      className="min-h-16 flex-row items-center gap-2 px-3 py-2.5">
-      <AvatarGroup players={leader.players} size={avatarSize} />
-      <PlayerNames players={leader.players} alignment="left" isWinner={hasWinner} />
-      <View className="items-center">
-        <AppText variant="figure" color={hasWinner ? 'text' : 'textMuted'}>
-          {leader.score}
-          <AppText variant="figure" color="textMuted" style={others.length > 1 && {fontSize: 16}}>
-            {` – ${others.map(side => side.score).join('·')}`}
+      className="min-h-16 justify-center px-3 py-2.5">
+      <View className="flex-row items-center gap-2">
+        <AvatarGroup players={leader.players} size={avatarSize} />
+        <PlayerNames players={leader.players} alignment="left" isWinner={hasWinner} />
+        <View className="items-center">
+          <AppText variant="figure" color={hasWinner ? 'text' : 'textMuted'}>
+            {leader.score}
+            <AppText variant="figure" color="textMuted" style={others.length > 1 && {fontSize: 16}}>
+              {` – ${others.map(side => side.score).join('·')}`}
+            </AppText>
           </AppText>
-        </AppText>
-        <AppText variant="caption" color="textMuted" style={{fontSize: 12}}>
-          {caption}
-        </AppText>
-        {status ? (
-          <View className="pt-1">
-            <Badge label={status} />
-          </View>
-        ) : null}
+          <AppText variant="caption" color="textMuted" style={{fontSize: 12}}>
+            {caption}
+          </AppText>
+        </View>
+        <PlayerNames players={otherPlayers} alignment="right" />
+        <AvatarGroup players={otherPlayers} size={avatarSize} />
       </View>
-      <PlayerNames players={otherPlayers} alignment="right" />
-      <AvatarGroup players={otherPlayers} size={avatarSize} />
+      {status ? (
+        <View className="items-center pt-1">
+          <Badge label={status} />
+        </View>
+      ) : null}
     </Touchable>
   );
 }

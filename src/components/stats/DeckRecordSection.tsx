@@ -1,5 +1,4 @@
 import {type ReactElement, useDeferredValue, useMemo} from 'react';
-import {View} from 'react-native';
 import {buildDeckStats} from '../../domain/stats/deckStats';
 import {getLegendLabel} from '../../domain/stats/leaderboard';
 import {formatTally, formatWinRate, getTotalCount} from '../../domain/stats/tally';
@@ -10,8 +9,8 @@ import {ListGroup} from '../common/ListGroup';
 import {ListRow} from '../common/ListRow';
 import {Section} from '../common/Section';
 import {SkeletonList} from '../common/Skeleton';
-import {StatTile} from '../common/StatTile';
 import {LegendTallyList} from './LegendTallyList';
+import {StatTileRow} from './StatTileRow';
 
 const TITLE = 'Record';
 
@@ -57,11 +56,13 @@ export function DeckRecordSection({deckId}: DeckRecordSectionProps): ReactElemen
         label: 'See games',
         onPress: () => navigation.push('GameList', {title, query: {subject: {deckId}}}),
       }}>
-      <View className="flex-row gap-2">
-        <StatTile label="Games" value={String(getTotalCount(stats.tally))} />
-        <StatTile label="Record" value={formatTally(stats.tally)} />
-        <StatTile label="Win rate" value={formatWinRate(stats.tally)} />
-      </View>
+      <StatTileRow
+        tiles={[
+          {label: 'Games', value: String(getTotalCount(stats.tally))},
+          {label: 'Record', value: formatTally(stats.tally)},
+          {label: 'Win rate', value: formatWinRate(stats.tally)},
+        ]}
+      />
       <LegendTallyList
         rows={stats.matchups}
         isOpposing

@@ -32,7 +32,7 @@ function useTableLayout(): {widths: Record<Column, number | undefined>; isCompac
   const {width, fontScale} = useWindowDimensions();
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   return {
-    widths: {legend: undefined, games: 44 * scale, wins: 44 * scale, winRate: 66 * scale},
+    widths: {legend: undefined, games: 44 * scale, wins: 44 * scale, winRate: 70 * scale},
     isCompact: width / scale < COMPACT_TABLE_WIDTH,
   };
 }
@@ -129,18 +129,22 @@ export function LeaderboardRow({
           <ProgressBar fraction={getWinRate(tally)} />
         </View>
       </View>
-      <AppText className="text-right" style={{width: widths.games}}>
-        {getTotalCount(tally)}
-      </AppText>
-      <AppText className="text-right" style={{width: widths.wins}}>
-        {tally.win}
-      </AppText>
+      <View className="items-end" style={{width: widths.games}}>
+        <AppText>{getTotalCount(tally)}</AppText>
+      </View>
+      <View className="items-end" style={{width: widths.wins}}>
+        <AppText>{tally.win}</AppText>
+      </View>
       <View className="items-end" style={{width: widths.winRate}}>
         <AppText variant="figure" color={isSmall ? 'textMuted' : 'text'}>
           {formatWinRate(tally)}
         </AppText>
         {isSmall && (
-          <AppText variant="caption" color="textMuted" style={{fontSize: 12}}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            className="text-right"
+            style={{fontSize: 12}}>
             Few games
           </AppText>
         )}

@@ -8,10 +8,9 @@ import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {LegendAvatar} from '../common/LegendAvatar';
 import {Touchable} from '../common/Touchable';
+import {getFigureSize} from './figureSize';
 import {getShortLegendLabel} from './statsLabels';
 
-/** The average width of a digit in the display font, as a fraction of the font size. */
-const DIGIT_WIDTH = 0.52;
 const MAX_FIGURE_SIZE = 20;
 
 interface CellFrame {
@@ -123,7 +122,7 @@ export const MatchupCell = memo(function MatchupCellView({
       <AppText
         variant="figure"
         allowFontScaling={false}
-        style={{fontSize: Math.min(MAX_FIGURE_SIZE, size / (figure.length * DIGIT_WIDTH))}}>
+        style={{fontSize: getFigureSize(figure, size, MAX_FIGURE_SIZE)}}>
         {figure}
       </AppText>
       {note ? (

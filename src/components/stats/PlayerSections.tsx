@@ -1,5 +1,5 @@
 import {type ReactElement, useMemo} from 'react';
-import {View} from 'react-native';
+import {formatCount} from '../../domain/common/text';
 import type {GameQuery} from '../../domain/stats/gameQuery';
 import {getLegendLabel} from '../../domain/stats/leaderboard';
 import {
@@ -18,11 +18,11 @@ import {useCollection} from '../../hooks/useCollection';
 import {usePlayerRows} from '../../hooks/usePlayerRows';
 import {Avatar} from '../common/Avatar';
 import {Section} from '../common/Section';
-import {StatTile} from '../common/StatTile';
 import {ExpandableList} from './ExpandableList';
 import {LegendTallyList} from './LegendTallyList';
 import {MonthChart} from './MonthChart';
 import {PlayerAvatar} from './PlayerAvatar';
+import {StatTileRow} from './StatTileRow';
 import {TallyRow} from './TallyRow';
 
 // Each section tallies its own figures, so that React can draw a frame between two of them.
@@ -47,13 +47,15 @@ export function PlayerRecordTiles({player}: PlayerSectionProps): ReactElement {
   const matches = useCollection('matches');
   const matchTally = useMemo(() => tallyPlayerMatches(player, matches ?? []), [player, matches]);
   return (
-    <View className="flex-row gap-2">
-      <StatTile label="Games" value={String(getTotalCount(player.tally))} />
-      <StatTile label="Record" value={formatTally(player.tally)} />
-      {getTotalCount(matchTally) > 0 && (
-        <StatTile label="Matches" value={formatTally(matchTally)} />
-      )}
-    </View>
+    <StatTileRow
+      tiles={[
+        {label: formatCount(getTotalCount(player.tally), 'game'), value: formatTally(player.tally)},
+        {
+          label: formatCount(getTotalCount(matchTally), 'best-of-3 match', 'best-of-3 matches'),
+          value: formatTally(matchTally),
+        },
+      ]}
+    />
   );
 }
 

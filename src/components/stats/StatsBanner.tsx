@@ -11,7 +11,7 @@ import {Icon} from '../common/Icon';
 
 const SCRIM_STOPS = [
   {offset: 0, color: FIXED_COLORS.black},
-  {offset: 0.4, color: FIXED_COLORS.black, opacity: 0},
+  {offset: 0.45, color: FIXED_COLORS.black, opacity: 0},
 ];
 
 interface StatsBannerProps {
@@ -35,7 +35,7 @@ export function StatsBanner({
     <ThemeScope
       scheme="dark"
       className="min-h-32 justify-center overflow-hidden rounded-xl bg-black px-4 py-3">
-      <View className="absolute inset-y-0 right-0 w-[62%] max-w-80">
+      <View className="absolute inset-y-0 right-0 w-[58%] max-w-64">
         <ArtBackdrop card={card} />
         <View className="absolute inset-y-0 -left-px right-0">
           <Gradient direction="right" stops={SCRIM_STOPS} />

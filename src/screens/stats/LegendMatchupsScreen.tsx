@@ -1,16 +1,15 @@
 import {type ReactElement, useCallback, useMemo} from 'react';
-import {View} from 'react-native';
 import {AppText} from '../../components/common/AppText';
 import {Screen, ScreenScrollView} from '../../components/common/Screen';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {Section} from '../../components/common/Section';
-import {StatTile} from '../../components/common/StatTile';
 import {LatestGamesSection} from '../../components/stats/LatestGamesSection';
 import {LegendTallyList} from '../../components/stats/LegendTallyList';
 import {ListSkeleton} from '../../components/stats/ListSkeleton';
 import {MatchupGrid} from '../../components/stats/MatchupGrid';
 import {NoGamesLeftState} from '../../components/stats/NoGamesState';
 import {PointShares} from '../../components/stats/PointShares';
+import {StatTileRow} from '../../components/stats/StatTileRow';
 import {getShortLegendLabel, listFilterLabels} from '../../components/stats/statsLabels';
 import {splitCardName} from '../../domain/cards/card';
 import type {Game} from '../../domain/games/game';
@@ -60,11 +59,13 @@ function LegendMatchups({games, legendName, filters}: LegendMatchupsProps): Reac
   return (
     // The key returns both the page and the grid to their start for another Legend.
     <ScreenScrollView key={String(legendName)}>
-      <View className="flex-row gap-2">
-        <StatTile label="Record" value={formatTally(stats.tally)} />
-        <StatTile label="Going first" value={formatTurnTally(stats.goingFirst)} />
-        <StatTile label="Going second" value={formatTurnTally(stats.goingSecond)} />
-      </View>
+      <StatTileRow
+        tiles={[
+          {label: 'Record', value: formatTally(stats.tally)},
+          {label: 'Going first', value: formatTurnTally(stats.goingFirst)},
+          {label: 'Going second', value: formatTurnTally(stats.goingSecond)},
+        ]}
+      />
       <Section title="Row against column">
         <MatchupGrid
           legendNames={listGridLegends(table, legendName)}
