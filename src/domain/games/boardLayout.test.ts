@@ -68,7 +68,11 @@ describe.each(
 });
 
 it('wraps to 0 degrees after the fourth quarter turn', () => {
-  expect(addQuarterTurn(270)).toBe(0);
+  expect(addQuarterTurn(270, 90)).toBe(0);
+});
+
+it('wraps to 270 degrees on a counterclockwise turn from 0', () => {
+  expect(addQuarterTurn(0, -90)).toBe(270);
 });
 
 it('swaps width and height about the center for a quarter turn', () => {

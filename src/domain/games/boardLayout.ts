@@ -1,5 +1,6 @@
 import {createRange} from '../common/lists';
-import type {Orientation, Rotation} from './game';
+import type {Game, Orientation, Rotation} from './game';
+import {getSides, getSideSeat} from './sides';
 
 export interface Size {
   width: number;
@@ -83,10 +84,15 @@ export function getBoardLayout(sideCount: number, size: Size): BoardLayout {
     : getPortraitLayout(sideCount, size);
 }
 
-const NEXT_ROTATIONS: Record<Rotation, Rotation> = {0: 90, 90: 180, 180: 270, 270: 0};
+/** How the frame of the player at `seat` is turned, and so every prompt for that player. */
+export function getSeatRotation(game: Game, seat: number, layout: BoardLayout): Rotation {
+  const sideSeat = getSideSeat(game, seat);
+  const index = getSides(game).findIndex(side => side.seat === sideSeat);
+  return game.players[sideSeat].rotation[layout.orientation] ?? layout.frames[index].defaultRotation;
+}
 
-export function addQuarterTurn(rotation: Rotation): Rotation {
-  return NEXT_ROTATIONS[rotation];
+export function addQuarterTurn(rotation: Rotation, degrees: 90 | -90): Rotation {
+  return ((rotation + degrees + 360) % 360) as Rotation;
 }
 
 /** The rectangle that covers a container of `size` exactly once it is turned about its center. */

@@ -84,6 +84,11 @@ export function formatClockTime(secondCount: number): string {
     : `${Math.floor(minuteCount / 60)}:${padToTwoDigits(minuteCount % 60)}:${seconds}`;
 }
 
+/** Rounds up, so that it reads 0:00 only once time is called. */
+export function formatRemainingTime(clock: RoundClock, at: string): string {
+  return formatClockTime(Math.ceil(getRemainingMs(clock, at) / 1000));
+}
+
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }

@@ -1,6 +1,6 @@
 import type {ActiveGame, Game, RecordStamp, ScoreEvent} from './game';
 import {countPoints, getEffectiveEvents, getPointTrack} from './pointTrack';
-import {getLead, getSide, updateSide} from './sides';
+import {getSide, updateSide} from './sides';
 
 export type ScoreKind = Exclude<ScoreEvent['kind'], 'undo'>;
 
@@ -71,16 +71,3 @@ export function undoLastEvent(activeGame: ActiveGame, stamp: RecordStamp): Activ
   );
 }
 
-/** A side at the target wins only with a strict lead; otherwise play goes on. */
-export type TargetStanding = 'belowTarget' | 'leading' | 'tied' | 'trailing';
-
-export function getTargetStanding(game: Game, seat: number): TargetStanding {
-  if (getSide(game, seat).score < game.targetScore) {
-    return 'belowTarget';
-  }
-  const lead = getLead(game, seat);
-  if (lead === 0) {
-    return 'tied';
-  }
-  return lead > 0 ? 'leading' : 'trailing';
-}

@@ -50,3 +50,15 @@ export function updateSide(game: Game, seat: number, changes: Partial<GamePlayer
   );
   return {...game, players};
 }
+
+/** "Sam wins" or "Sam & Ines win". */
+export function formatWin(side: Side): string {
+  return `${getSideName(side)} ${side.players.length === 1 ? 'wins' : 'win'}`;
+}
+
+/** "8 – 6", starting with the side at `seat`. */
+export function formatScores(game: Game, seat: number): string {
+  const side = getSide(game, seat);
+  const otherSides = getSides(game).filter(other => other.seat !== side.seat);
+  return [side, ...otherSides].map(({score}) => score).join(' – ');
+}

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {type TextStyle, View} from 'react-native';
+import type {GamePlayer} from '../../domain/games/game';
+import {FIXED_COLORS} from '../../theme/tokens';
+import {AppText} from '../common/AppText';
+import {Touchable} from '../common/Touchable';
+import type {FrameMetrics} from './frameMetrics';
+
+// The frame's header has a fixed height.
+const MAX_LABEL_FONT_SCALE = 1.15;
+const ON_ART_STYLE: TextStyle = {color: FIXED_COLORS.white, textShadowColor: '#000000B3', textShadowRadius: 6};
+
+interface PlayerLabelProps {
+  player: GamePlayer;
+  isFirst: boolean;
+  metrics: FrameMetrics;
+  onPress: () => void;
+}
+
+/** A player's name and Legend. Pressing it edits the name. */
+export function PlayerLabel({player, isFirst, metrics, onPress}: PlayerLabelProps): ReactElement {
+  const {shape, scale, hasLegendLabel} = metrics;
+  return (
+    <Touchable aria-label={`Rename ${player.name}`} onPress={onPress} className="min-h-11 min-w-11 shrink">
+      <View className="flex-row items-center gap-1.5">
+        <AppText
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          className="shrink"
+          style={[ON_ART_STYLE, {fontSize: (shape === 'tall' ? 21 : 18) * scale}]}>
+          {player.name}
+        </AppText>
+        {isFirst && (
+          <View className="rounded-full bg-white px-1.5 py-px">
+            <AppText variant="captionStrong" allowFontScaling={false} style={{color: FIXED_COLORS.ink, fontSize: 12 * scale}}>
+              1st
+            </AppText>
+          </View>
+        )}
+      </View>
+      {hasLegendLabel && player.legendName !== null && (
+        <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={[ON_ART_STYLE, {fontSize: 14 * scale, opacity: 0.9}]}>
+          {player.legendName}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}

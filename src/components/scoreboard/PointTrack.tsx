@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useThemeColors} from "../../context/ThemeContext";
+import {createRange} from '../../domain/common/lists';
+import {countPoints, type PointKind} from '../../domain/games/pointTrack';
+import {POINT_STYLES} from '../../theme/domains';
+import {FIXED_COLORS} from '../../theme/tokens';
+import {Icon} from '../common/Icon';
+
+const MIN_PIP_SIZE = 11;
+const GAP_SHARE = 0.22;
+const MAX_PIP_COUNT = 20;
+
+interface PointTrackProps {
+  track: readonly PointKind[];
+  targetScore: number;
+  width: number;
+  maxPipSize: number;
+}
+
+/** One pip per point up to the target, filled by how it was scored. It wraps when they get too small. */
+export function PointTrack({track, targetScore, width, maxPipSize}: PointTrackProps): ReactElement {
+  const pipCount = Math.min(MAX_PIP_COUNT, Math.max(targetScore, track.length));
+  const size = Math.max(MIN_PIP_SIZE, Math.min(maxPipSize, Math.floor(width / pipCount / (1 + GAP_SHARE))));
+  const {conquer, hold, other} = countPoints(track);
+  const winnerColor = useThemeColors().winner;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Points: ${conquer} Conquer, ${hold} Hold, ${other} other`}
+      className="shrink flex-row flex-wrap"
+      style={{gap: size * GAP_SHARE}}>
+      {createRange(pipCount).map(index => {
+        const point = index < track.length ? POINT_STYLES[track[index]] : null;
+        const borderColor = index === targetScore - 1 ? winnerColor : "#FFFFFF66";
+        return (
+          <View
+            key={index}
+            className="items-center justify-center rounded-full"
+            style={{width: size, height: size, backgroundColor: point?.color ?? "#00000080", borderColor, borderWidth: point ? 0 : 1.5}}>
+            {point && <Icon name={point.icon} size={Math.round(size * 0.62)} tint={FIXED_COLORS.ink} />}
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {ScoreKind} from '../../domain/games/scoring';
+import {POINT_STYLES} from '../../theme/domains';
+import {FIXED_COLORS} from '../../theme/tokens';
+import {AppText} from '../common/AppText';
+import {Icon} from '../common/Icon';
+import {Touchable} from '../common/Touchable';
+import {type FrameMetrics, MIN_TOUCH_SIZE} from './frameMetrics';
+
+const MIN_INLINE_LABEL_WIDTH = 96;
+const MIN_STACKED_LABEL_WIDTH = 52;
+
+const MANUAL_BUTTONS = {
+  manualMinus: {label: 'Minus 1', icon: 'minus'},
+  manualPlus: {label: 'Plus 1', icon: 'plus'},
+} as const;
+
+interface ScoreButtonsProps {
+  sideName: string;
+  metrics: FrameMetrics;
+  onScore: (kind: ScoreKind) => void;
+}
+
+export function ScoreButtons({sideName, metrics, onScore}: ScoreButtonsProps): ReactElement {
+  const {shape, scale, gap, buttonHeight, buttonsWidth} = metrics;
+  const isGrid = shape === 'wide' || shape === 'narrow';
+  const halfWidth = (buttonsWidth - gap) / 2;
+  const manualWidth = isGrid ? halfWidth : Math.max(MIN_TOUCH_SIZE, buttonsWidth * 0.14);
+  const pointWidth = isGrid ? halfWidth : halfWidth - manualWidth - gap;
+  const isLabelInline = pointWidth >= MIN_INLINE_LABEL_WIDTH;
+  const buttonStyle = {height: buttonHeight, borderRadius: 14 * scale};
+
+  function renderPointButton(kind: 'conquer' | 'hold'): ReactElement {
+    const {label, color, icon} = POINT_STYLES[kind];
+    const inlineFontSize = Math.min(19 * scale, pointWidth * 0.16);
+    return (
+      <Touchable
+        aria-label={`${label} for ${sideName}`}
+        onPress={() => onScore(kind)}
+        className={`items-center justify-center ${isLabelInline ? 'flex-row gap-1.5' : ''}`}
+        style={{...buttonStyle, width: pointWidth, backgroundColor: color}}>
+        <Icon name={icon} size={isLabelInline ? inlineFontSize * 1.25 : 22} tint={FIXED_COLORS.ink} />
+        {pointWidth >= MIN_STACKED_LABEL_WIDTH && (
+          <AppText
+            variant="bodyStrong"
+            allowFontScaling={false}
+            style={{fontSize: isLabelInline ? inlineFontSize : 12, color: FIXED_COLORS.ink}}>
+            {label}
+          </AppText>
+        )}
+      </Touchable>
+    );
+  }
+
+  function renderManualButton(kind: keyof typeof MANUAL_BUTTONS): ReactElement {
+    const {label, icon} = MANUAL_BUTTONS[kind];
+    return (
+      <Touchable
+        aria-label={`${label} for ${sideName}`}
+        onPress={() => onScore(kind)}
+        className="items-center justify-center bg-[#3A3A3CCC]"
+        style={{...buttonStyle, width: manualWidth}}>
+        <Icon name={icon} size={24 * scale} />
+      </Touchable>
+    );
+  }
+
+  return isGrid ? (
+    <View style={{gap}}>
+      <View className="flex-row" style={{gap}}>
+        {renderPointButton('conquer')}
+        {renderPointButton('hold')}
+      </View>
+      <View className="flex-row" style={{gap}}>
+        {renderManualButton('manualMinus')}
+        {renderManualButton('manualPlus')}
+      </View>
+    </View>
+  ) : (
+    <View className="flex-row" style={{gap}}>
+      {renderManualButton('manualMinus')}
+      {renderPointButton('conquer')}
+      {renderPointButton('hold')}
+      {renderManualButton('manualPlus')}
+    </View>
+  );
+}
