@@ -9,6 +9,8 @@ import {DeckDetailScreen} from '../screens/decks/DeckDetailScreen';
 import {DeckWizardScreen} from '../screens/decks/DeckWizardScreen';
 import {MissingCardsScreen} from '../screens/decks/MissingCardsScreen';
 import {SampleHandScreen} from '../screens/decks/SampleHandScreen';
+import {NewGameScreen} from '../screens/play/NewGameScreen';
+import {ScoreboardScreen} from '../screens/play/ScoreboardScreen';
 import {EditGameScreen} from '../screens/records/EditGameScreen';
 import {GameDetailScreen} from '../screens/records/GameDetailScreen';
 import {GameSummaryScreen} from '../screens/records/GameSummaryScreen';
@@ -43,6 +45,13 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
 
         {/* Play */}
+        <Stack.Screen name="NewGame" component={NewGameScreen} />
+        <Stack.Screen
+          name="Scoreboard"
+          component={ScoreboardScreen}
+          // A hand that reaches across the table must not swipe the board away.
+          options={{gestureEnabled: false, animation: 'fade'}}
+        />
 
         {/* Ended games */}
         <Stack.Screen name="GameSummary" component={GameSummaryScreen} />

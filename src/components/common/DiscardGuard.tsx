@@ -19,7 +19,14 @@ export function DiscardGuard({
 }: DiscardGuardProps): ReactElement | null {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, ({data: {action}}) => {
+    // A screen replaces itself only to go forward with its input.
+    if (action.type === 'REPLACE') {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
 
   return (
     blockedAction && (

@@ -7,8 +7,9 @@ import {getPointTrack} from '../../domain/games/pointTrack';
 import {isTimeCalled} from '../../domain/games/roundClock';
 import {findUndoableEvent} from '../../domain/games/scoring';
 import {getSides} from '../../domain/games/sides';
+import {useBestOfThreeResult} from '../../hooks/useBestOfThreeResult';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
-import {useMatch, useMatchResult} from '../../hooks/useMatch';
+import {useMatch} from '../../hooks/useMatch';
 import {BoardPrompts} from './BoardPrompts';
 import {BoardToolbar} from './BoardToolbar';
 import {PlayerFrame} from './PlayerFrame';
@@ -24,7 +25,7 @@ interface BoardProps {
 export function Board({activeGame: {game, events}}: BoardProps): ReactElement {
   const {prompt, nameDraft, actions} = useBoardActions(game.id);
   const match = useMatch(game.matchId);
-  const matchResult = useMatchResult(match?.winsRequired === 2 ? match.id : null);
+  const matchResult = useBestOfThreeResult(game.matchId);
   const clock = match?.clock ?? null;
   const isTimeUp = useCurrentTime(at => clock !== null && isTimeCalled(clock, at));
 
@@ -41,7 +42,9 @@ export function Board({activeGame: {game, events}}: BoardProps): ReactElement {
 
   const screen = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const [left, right, top, bottom] = [insets.left, insets.right, insets.top, insets.bottom].map(inset => Math.max(inset, MIN_BOARD_MARGIN));
+  const [left, right, top, bottom] = [insets.left, insets.right, insets.top, insets.bottom].map(
+    inset => Math.max(inset, MIN_BOARD_MARGIN),
+  );
   const size = {width: screen.width - left - right, height: screen.height - top - bottom};
   const sides = getSides(game);
   const layout = getBoardLayout(sides.length, size);
@@ -67,7 +70,10 @@ export function Board({activeGame: {game, events}}: BoardProps): ReactElement {
           />
         );
       })}
-      <BoardToolbar position={layout.toolbar} canUndo={findUndoableEvent(events) !== undefined} actions={actions}>
+      <BoardToolbar
+        position={layout.toolbar}
+        canUndo={findUndoableEvent(events) !== undefined}
+        actions={actions}>
         <ToolbarClock
           game={game}
           clock={clock}
@@ -77,9 +83,16 @@ export function Board({activeGame: {game, events}}: BoardProps): ReactElement {
         />
       </BoardToolbar>
       {nameDraft && (
-        <Pressable aria-hidden focusable={false} onPress={() => actions.finishRenaming(nameDraft)} className="absolute inset-0 z-[1] bg-black/90" />
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={() => actions.finishRenaming(nameDraft)}
+          className="absolute inset-0 z-[1] bg-black/90"
+        />
       )}
-      {prompt && <BoardPrompts prompt={prompt} game={game} match={match} layout={layout} actions={actions} />}
+      {prompt && (
+        <BoardPrompts prompt={prompt} game={game} match={match} layout={layout} actions={actions} />
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
-import {createOutcome, NO_RESULT} from '../../domain/games/ending';
+import {createOutcome, END_REASON_LABELS, NO_RESULT} from '../../domain/games/ending';
 import type {EndReason, Game} from '../../domain/games/game';
 import {formatWin, getSides} from '../../domain/games/sides';
 import {AppText} from '../common/AppText';
@@ -11,11 +11,7 @@ import {ListRow} from '../common/ListRow';
 import {Sheet} from '../common/Sheet';
 import type {BoardActions} from './useBoardActions';
 
-const REASON_OPTIONS: {value: EndReason; label: string}[] = [
-  {value: 'concession', label: 'Concession'},
-  {value: 'time', label: 'Time'},
-  {value: 'cardEffect', label: 'Card effect'},
-];
+const END_REASONS: EndReason[] = ['concession', 'time', 'cardEffect'];
 
 interface EndGameSheetProps {
   game: Game;
@@ -33,8 +29,13 @@ export function EndGameSheet({game, isBestOfThree, actions}: EndGameSheetProps):
           {isBestOfThree && endReason === 'time' ? 'Time also ends the match' : 'Reason (optional)'}
         </AppText>
         <View className="flex-row flex-wrap gap-x-2">
-          {REASON_OPTIONS.map(({value, label}) => (
-            <Chip key={value} label={label} isSelected={value === endReason} onPress={() => setEndReason(value === endReason ? null : value)} />
+          {END_REASONS.map(value => (
+            <Chip
+              key={value}
+              label={END_REASON_LABELS[value]}
+              isSelected={value === endReason}
+              onPress={() => setEndReason(value === endReason ? null : value)}
+            />
           ))}
         </View>
       </View>
@@ -46,17 +47,28 @@ export function EndGameSheet({game, isBestOfThree, actions}: EndGameSheetProps):
             leading={side.players.map(player => (
               <LegendAvatar key={player.seat} legend={player} size={36} />
             ))}
-            trailing={<AppText variant="figureLarge" className="pr-1">{side.score}</AppText>}
+            trailing={
+              <AppText variant="figureLarge" className="pr-1">
+                {side.score}
+              </AppText>
+            }
             onPress={() => actions.endGame(createOutcome(game, side.seat, endReason))}
           />
         ))}
       </ListGroup>
       <ListGroup>
-        <ListRow icon="equal" title="Draw" trailing={null} onPress={() => actions.endGame(createOutcome(game, null, endReason))} />
+        <ListRow
+          icon="equal"
+          title="Draw"
+          trailing={null}
+          onPress={() => actions.endGame(createOutcome(game, null, endReason))}
+        />
         <ListRow
           icon="cancel"
           title="No result"
-          subtitle={isBestOfThree ? 'Also ends the match without a result' : 'Left out of the stats'}
+          subtitle={
+            isBestOfThree ? 'Also ends the match without a result' : 'Left out of the stats'
+          }
           isDestructive
           trailing={null}
           onPress={() => actions.endGame(NO_RESULT)}

@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/common/Button';
+import {DiscardGuard} from '../../components/common/DiscardGuard';
 import {ListGroup} from '../../components/common/ListGroup';
 import {Screen, ScreenFooter, ScreenScrollView} from '../../components/common/Screen';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
@@ -30,20 +31,35 @@ export function NewGameScreen({route}: RootScreenProps<'NewGame'>): ReactElement
     players: [applyDeckChoice(EMPTY_PLAYER_SETUP, deck, catalog), EMPTY_PLAYER_SETUP],
   }));
   const seating = getSeating(setup);
-  const updateSetup = (changes: Partial<GameSetup>): void => setSetup(current => ({...current, ...changes}));
+  const updateSetup = (changes: Partial<GameSetup>): void =>
+    setSetup(current => ({...current, ...changes}));
 
   return (
     <Screen edges={['top']}>
       <ScreenHeader title="New game" leaveIcon="close" />
       <ScreenScrollView>
         <Section title="Players">
-          <SeatingControl value={seating} onChange={value => setSetup(changeSetupSeating(setup, value))} />
-          <PlayerSetupList players={setup.players} isTeamGame={setup.isTeamGame} onChange={players => updateSetup({players})} />
+          <SeatingControl
+            value={seating}
+            onChange={value => setSetup(changeSetupSeating(setup, value))}
+          />
+          <PlayerSetupList
+            players={setup.players}
+            isTeamGame={setup.isTeamGame}
+            onChange={players => updateSetup({players})}
+          />
         </Section>
         <Section title="Game">
           <ListGroup>
-            <TargetScoreRow value={setup.targetScore} onChange={targetScore => updateSetup({targetScore})} />
-            <FirstPlayerField players={setup.players} value={setup.firstSeat} onChange={firstSeat => updateSetup({firstSeat})} />
+            <TargetScoreRow
+              value={setup.targetScore}
+              onChange={targetScore => updateSetup({targetScore})}
+            />
+            <FirstPlayerField
+              players={setup.players}
+              value={setup.firstSeat}
+              onChange={firstSeat => updateSetup({firstSeat})}
+            />
           </ListGroup>
         </Section>
         <Section title="Tournament">
@@ -65,7 +81,11 @@ export function NewGameScreen({route}: RootScreenProps<'NewGame'>): ReactElement
               onChange={isOn => updateSetup({roundMinutes: isOn ? DEFAULT_ROUND_MINUTES : null})}
             />
             {setup.roundMinutes !== null && (
-              <RoundLengthRow value={setup.roundMinutes} step={5} onChange={roundMinutes => updateSetup({roundMinutes})} />
+              <RoundLengthRow
+                value={setup.roundMinutes}
+                step={5}
+                onChange={roundMinutes => updateSetup({roundMinutes})}
+              />
             )}
           </ListGroup>
         </Section>
@@ -73,6 +93,11 @@ export function NewGameScreen({route}: RootScreenProps<'NewGame'>): ReactElement
       <ScreenFooter>
         <Button label="Start" icon="play" onPress={() => openGame(() => startGame(setup))} />
       </ScreenFooter>
+      <DiscardGuard
+        hasChanges={setup.players.some(({name}) => name !== '')}
+        title="Discard this game?"
+        message="The players that you entered will be lost."
+      />
     </Screen>
   );
 }

@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {formatDuration, formatRelativeDay} from '../../domain/common/dates';
+import type {Game} from '../../domain/games/game';
+import {getElapsedMs, MINUTE_MS} from '../../domain/games/roundClock';
+import {getSideName, getSides} from '../../domain/games/sides';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {FIXED_COLORS, THEME_COLORS} from '../../theme/tokens';
+import {AppText} from '../common/AppText';
+import {Icon} from '../common/Icon';
+import {Touchable} from '../common/Touchable';
+import {ScoreHero} from './ScoreHero';
+
+// A game that started longer ago was left, so its day says more than its duration.
+const MAX_DURATION_MS = 180 * MINUTE_MS;
+
+function formatAge({startedAt}: Game, at: string): string {
+  const elapsedMs = getElapsedMs(startedAt, at);
+  return elapsedMs > MAX_DURATION_MS
+    ? formatRelativeDay(startedAt, new Date(at))
+    : formatDuration(elapsedMs);
+}
+
+interface ResumeCardProps {
+  game: Game;
+  height: number;
+}
+
+export function ResumeCard({game, height}: ResumeCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  const age = useCurrentTime(at => formatAge(game, at));
+  const sides = getSides(game);
+  return (
+    <ScoreHero sides={sides} height={height}>
+      <Touchable
+        aria-label={`Resume ${sides.map(getSideName).join(' vs ')}`}
+        onPress={() => navigation.navigate('Scoreboard', {gameId: game.id})}
+        className="min-h-12 flex-row items-center justify-center gap-2 rounded-xl bg-white">
+        <Icon name="play" tint={FIXED_COLORS.ink} />
+        <AppText variant="subheading" style={{color: FIXED_COLORS.ink}}>
+          Resume
+        </AppText>
+        <AppText style={{color: THEME_COLORS.light.textMuted}}>· {age}</AppText>
+      </Touchable>
+    </ScoreHero>
+  );
+}

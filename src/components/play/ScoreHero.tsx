@@ -1,0 +1,77 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {ThemeScope} from '../../context/ThemeContext';
+import {getSideName, type Side} from '../../domain/games/sides';
+import {FIXED_COLORS} from '../../theme/tokens';
+import {AppText} from '../common/AppText';
+import {Gradient} from '../common/Gradient';
+import {PlayerBackdrop} from './PlayerBackdrop';
+
+const SCRIM_STOPS = [
+  {offset: 0.25, color: FIXED_COLORS.black, opacity: 0},
+  {offset: 0.62, color: FIXED_COLORS.black, opacity: 0.55},
+  {offset: 1, color: FIXED_COLORS.black, opacity: 1},
+];
+
+function OpposedScores({sides: [left, right]}: {sides: readonly Side[]}): ReactElement {
+  return (
+    <>
+      <AppText variant="subheading" numberOfLines={2} className="flex-1">
+        {getSideName(left)}
+      </AppText>
+      <AppText variant="title" maxFontSizeMultiplier={1} style={{fontSize: 52}}>
+        {left.score} – {right.score}
+      </AppText>
+      <AppText variant="subheading" numberOfLines={2} className="flex-1 text-right">
+        {getSideName(right)}
+      </AppText>
+    </>
+  );
+}
+
+function ColumnScore({side}: {side: Side}): ReactElement {
+  return (
+    <View className="flex-1 items-center pb-2">
+      <AppText variant="title" maxFontSizeMultiplier={1} style={{fontSize: 44}}>
+        {side.score}
+      </AppText>
+      <AppText variant="bodyStrong" numberOfLines={1} className="-mt-1 max-w-full">
+        {getSideName(side)}
+      </AppText>
+    </View>
+  );
+}
+
+interface ScoreHeroProps {
+  sides: readonly Side[];
+  /** Of the art; the card grows beyond it to fit `children`. */
+  height: number;
+  /** The action that continues the game or match. */
+  children: ReactNode;
+}
+
+/** A game or a match that is under way: Legend art under the scores. Dark in both themes. */
+export function ScoreHero({sides, height, children}: ScoreHeroProps): ReactElement {
+  return (
+    <ThemeScope scheme="dark" className="overflow-hidden rounded-xl bg-black">
+      <View className="absolute inset-x-0 top-0" style={{height}}>
+        <PlayerBackdrop players={sides.flatMap(side => side.players)} />
+        <Gradient direction="down" stops={SCRIM_STOPS} />
+      </View>
+      <View
+        accessible
+        aria-label={sides.map(side => `${getSideName(side)} ${side.score}`).join(', ')}
+        className="justify-end px-3.5"
+        style={{height: height * 0.78}}>
+        <View className="flex-row items-center gap-2">
+          {sides.length === 2 ? (
+            <OpposedScores sides={sides} />
+          ) : (
+            sides.map(side => <ColumnScore key={side.seat} side={side} />)
+          )}
+        </View>
+      </View>
+      <View className="px-3.5 pb-3.5">{children}</View>
+    </ThemeScope>
+  );
+}
