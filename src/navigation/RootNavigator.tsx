@@ -6,6 +6,8 @@ import {CardDetailScreen} from '../screens/cards/CardDetailScreen';
 import {CollectionImportScreen} from '../screens/cards/CollectionImportScreen';
 import {QuickAddScreen} from '../screens/cards/QuickAddScreen';
 import {DeckDetailScreen} from '../screens/decks/DeckDetailScreen';
+import {DeckExportScreen} from '../screens/decks/DeckExportScreen';
+import {DeckImportScreen} from '../screens/decks/DeckImportScreen';
 import {DeckWizardScreen} from '../screens/decks/DeckWizardScreen';
 import {MissingCardsScreen} from '../screens/decks/MissingCardsScreen';
 import {SampleHandScreen} from '../screens/decks/SampleHandScreen';
@@ -76,6 +78,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="SampleHand" component={SampleHandScreen} />
 
         {/* Deck import and export */}
+        <Stack.Screen name="DeckImport" component={DeckImportScreen} />
+        <Stack.Screen name="DeckExport" component={DeckExportScreen} />
 
         {/* Stats */}
         <Stack.Screen name="LegendMatchups" component={LegendMatchupsScreen} />

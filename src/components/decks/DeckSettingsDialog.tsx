@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import type {Catalog} from '../../domain/cards/catalog';
-import {DECK_FORMATS, type DeckDraft, type DeckSettings} from '../../domain/decks/deck';
+import {DECK_FORMATS, type DeckList, type DeckSettings} from '../../domain/decks/deck';
 import {getDefaultDeckName, normalizeDeckName} from '../../domain/decks/deckName';
 import {FORMAT_RULES} from '../../domain/decks/validation/formatRules';
 import {AppText} from '../common/AppText';
@@ -12,7 +12,7 @@ import {DeckNameField} from './DeckNameField';
 const FORMAT_OPTIONS = DECK_FORMATS.map(value => ({value, label: FORMAT_RULES[value].label}));
 
 interface DeckSettingsDialogProps {
-  deck: DeckDraft;
+  deck: DeckList & DeckSettings;
   catalog: Catalog;
   onSave: (settings: DeckSettings) => void;
   onClose: () => void;

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
 import {EmptyState} from '../../components/common/EmptyState';
 import {ListGroup} from '../../components/common/ListGroup';
 import {Panel} from '../../components/common/Panel';
 import {ProgressBar} from '../../components/common/ProgressBar';
-import {Screen, ScreenFooter, ScreenScrollView} from '../../components/common/Screen';
+import {Screen, ScreenScrollView} from '../../components/common/Screen';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {SkeletonList} from '../../components/common/Skeleton';
+import {TextSharingFooter} from '../../components/common/TextSharingFooter';
 import {DeckCardRow} from '../../components/decks/DeckCardRow';
 import {DeckGate} from '../../components/decks/DeckGate';
 import {getCardCode} from '../../domain/cards/card';
@@ -19,7 +19,6 @@ import {type DeckOwnership, formatMissingCards} from '../../domain/decks/ownersh
 import {mergePrintings} from '../../domain/decks/resolveDeck';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDeckOwnership} from '../../hooks/useDecks';
-import {useTextSharing} from '../../hooks/useTextSharing';
 import type {RootScreenProps} from '../../navigation/routes';
 
 const TITLE = 'Missing cards';
@@ -65,7 +64,6 @@ function MissingCardList({ownership}: {ownership: DeckOwnership}): ReactElement 
 }
 
 function MissingCards({deck, catalog}: {deck: Deck; catalog: Catalog}): ReactElement {
-  const {copyText, shareText} = useTextSharing();
   const ownership = useDeckOwnership(deck, catalog);
   const text = formatMissingCards(ownership?.missingCards ?? []);
   return (
@@ -78,25 +76,7 @@ function MissingCards({deck, catalog}: {deck: Deck; catalog: Catalog}): ReactEle
           <SkeletonList label="Loading your collection" />
         )}
       </ScreenScrollView>
-      {text !== '' && (
-        <ScreenFooter>
-          <View className="flex-row gap-2">
-            <Button
-              label="Copy"
-              icon="content-copy"
-              variant="secondary"
-              onPress={() => copyText(text)}
-              className="flex-1"
-            />
-            <Button
-              label="Share"
-              icon="share-variant"
-              onPress={() => shareText(`${TITLE}: ${deck.name}`, text)}
-              className="flex-1"
-            />
-          </View>
-        </ScreenFooter>
-      )}
+      {text !== '' && <TextSharingFooter title={`${TITLE}: ${deck.name}`} text={text} />}
     </Screen>
   );
 }

@@ -24,10 +24,15 @@ const MAX_LINE_COUNT = 500;
 /** Bounds the nearest-name search. Each fix that is applied admits the next line. */
 const MAX_SUGGESTION_COUNT = 25;
 
+/** Adding this to the corrections resolves each line with the name. */
+export interface NameSuggestion {
+  nameKey: string;
+  card: Card;
+}
+
 export interface UnmatchedLine extends SourceLine {
   reason: string;
-  /** Adding this to the corrections resolves the line. */
-  suggestion: {nameKey: string; card: Card} | null;
+  suggestion: NameSuggestion | null;
 }
 
 export interface DeckImport {

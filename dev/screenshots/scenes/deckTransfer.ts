@@ -1,0 +1,81 @@
+import type {Page} from 'playwright-core';
+import type {Catalog} from '../../../src/domain/cards/catalog';
+import {exportDeckCode, exportDeckText} from '../../../src/domain/decks/formats/exportDeck';
+import {enterText, openTab, press} from '../../automation/controls';
+import {buildDemoData, type DemoData} from '../../demo/demoData';
+import type {Scene} from '../scene';
+
+async function pasteText(page: Page, text: string): Promise<void> {
+  await page.evaluate(clipboardText => navigator.clipboard.writeText(clipboardText), text);
+  await press(page, 'Paste');
+}
+
+async function clearImport(page: Page): Promise<void> {
+  await press(page, 'Edit text');
+  await press(page, 'Clear');
+}
+
+async function openTextExport(page: Page, validity: 'Valid' | 'Invalid'): Promise<void> {
+  await openTab(page, 'Decks');
+  await press(page, new RegExp(`, ${validity} ·`));
+  await press(page, 'Export Text');
+}
+
+/** The first deck has a card from a set that deck codes do not cover. */
+function buildDataWithUnknownSet(catalog: Catalog, now: Date): DemoData {
+  const data = buildDemoData(catalog, now);
+  data.decks[0].entries.push({cardId: 'new-001', section: 'main', qty: 1});
+  return {...data, decks: data.decks.slice(0, 1)};
+}
+
+export const SCENES: Scene[] = [
+  {
+    name: 'transfer-import',
+    getData: buildDemoData,
+    async run({page, catalog, capture}) {
+      const [deck] = buildDemoData(catalog, new Date()).decks;
+      const list = exportDeckText(deck, catalog);
+      const code = exportDeckCode(deck, catalog);
+      await openTab(page, 'Decks');
+      await press(page, 'Import');
+      await capture('empty');
+      await pasteText(page, code.ok ? code.value.slice(0, -9) : '');
+      await capture('refused');
+      await pasteText(page, list);
+      await capture('valid');
+      await clearImport(page);
+      await pasteText(page, `Try this one: ${code.ok ? code.value : ''}`);
+      await capture('code');
+      await clearImport(page);
+      const misspelledList = list.replace(/(Main:\n\d \w\w)\w/, '$1');
+      await enterText(page, 'Deck list or code', `# Friday night\n${misspelledList}\ngood luck!`);
+      await capture('typed');
+      await press(page, 'Preview');
+      await capture('unmatched');
+      await press(page, 'Close');
+      await capture('discard');
+    },
+  },
+  {
+    name: 'transfer-export',
+    getData: buildDemoData,
+    async run({page, capture}) {
+      await openTextExport(page, 'Valid');
+      await capture('text');
+      await press(page, 'Simulator', 'tab');
+      await capture('simulator');
+      await press(page, 'Deck code', 'tab');
+      await capture('code');
+    },
+  },
+  {
+    name: 'transfer-invalid',
+    getData: buildDataWithUnknownSet,
+    async run({page, capture}) {
+      await openTextExport(page, 'Invalid');
+      await capture('text');
+      await press(page, 'Deck code', 'tab');
+      await capture('no-code');
+    },
+  },
+];
