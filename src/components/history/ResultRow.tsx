@@ -96,7 +96,7 @@ export function ResultRow({
           <AppText variant="figure" color={hasWinner ? 'text' : 'textMuted'}>
             {leader.score}
             <AppText variant="figure" color="textMuted" style={others.length > 1 && {fontSize: 16}}>
-              {` – ${others.map(side => side.score).join('·')}`}
+              {` – ${others.map(side => side.score).join(', ')}`}
             </AppText>
           </AppText>
           <AppText variant="caption" color="textMuted" style={{fontSize: 12}}>

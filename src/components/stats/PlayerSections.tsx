@@ -51,7 +51,7 @@ export function PlayerRecordTiles({player}: PlayerSectionProps): ReactElement {
       tiles={[
         {label: formatCount(getTotalCount(player.tally), 'game'), value: formatTally(player.tally)},
         {
-          label: formatCount(getTotalCount(matchTally), 'best-of-3 match', 'best-of-3 matches'),
+          label: formatCount(getTotalCount(matchTally), 'match', 'matches'),
           value: formatTally(matchTally),
         },
       ]}

@@ -35,7 +35,7 @@ export function StatsBanner({
     <ThemeScope
       scheme="dark"
       className="min-h-32 justify-center overflow-hidden rounded-xl bg-black px-4 py-3">
-      <View className="absolute inset-y-0 right-0 w-[58%] max-w-64">
+      <View className="absolute inset-y-0 right-0 w-[58%] max-w-72">
         <ArtBackdrop card={card} />
         <View className="absolute inset-y-0 -left-px right-0">
           <Gradient direction="right" stops={SCRIM_STOPS} />
