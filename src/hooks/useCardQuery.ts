@@ -12,6 +12,8 @@ import type {CardSort} from '../domain/cards/searchIndex';
 import {createSearchScope} from '../domain/cards/searchScope';
 import {useOwnedCounts} from './useOwnedCounts';
 
+type FilterSheet = keyof FilterValues | 'all';
+
 export interface CardQuery {
   text: string;
   filters: CardFilters;
@@ -31,6 +33,9 @@ export interface CardQueryState {
   /** The results, best match first. */
   cards: Card[];
   filterOptions: FilterValues;
+  /** Held here because the grid remounts its controls when the device rotates. */
+  openSheet: FilterSheet | null;
+  setOpenSheet(sheet: FilterSheet | null): void;
   updateQuery(changes: Partial<CardQuery>): void;
   updateFilters(changes: Partial<CardFilters>): void;
   /** Clears the text and the filters, and keeps the sort. */
@@ -50,6 +55,7 @@ export function useCardQuery(
   {initialQuery, isEligible}: CardQueryOptions = {},
 ): CardQueryState {
   const [query, setQuery] = useState({...DEFAULT_QUERY, ...initialQuery});
+  const [openSheet, setOpenSheet] = useState<FilterSheet | null>(null);
   const {filters, sort, isGroupedByName} = query;
   // Without an ownership filter a count change leaves the results, and so the grid, untouched.
   const counts = useOwnedCounts(filters.ownership !== 'all');
@@ -71,6 +77,8 @@ export function useCardQuery(
     query,
     cards,
     filterOptions,
+    openSheet,
+    setOpenSheet,
     updateQuery: changes => setQuery(current => ({...current, ...changes})),
     updateFilters: changes =>
       setQuery(current => ({...current, filters: {...current.filters, ...changes}})),

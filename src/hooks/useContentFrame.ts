@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Size} from '../theme/artCrop';
 import {SCREEN_MARGIN} from '../theme/tokens';
@@ -6,8 +7,10 @@ import {SCREEN_MARGIN} from '../theme/tokens';
 export function useContentFrame(): Size {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  // On Android the keyboard can shrink the frame, which must not switch the layout while typing.
+  const {height} = useWindowDimensions();
   return {
     width: frame.width - insets.left - insets.right - 2 * SCREEN_MARGIN,
-    height: frame.height - insets.top - insets.bottom,
+    height: height - insets.top - insets.bottom,
   };
 }

@@ -1,7 +1,9 @@
-import {readFileSync} from 'node:fs';
+import {execFileSync} from 'node:child_process';
 import path from 'node:path';
-import type {Card} from '../../src/domain/cards/card';
 import {buildCatalog, type Catalog} from '../../src/domain/cards/catalog';
+
+const SERVER_DIRECTORY = path.join(__dirname, '../../server');
+const MAX_OUTPUT_BYTES = 50_000_000;
 
 export function getRealDataPath(...segments: string[]): string {
   const directory = process.env.REAL_DATA_DIRECTORY;
@@ -11,15 +13,17 @@ export function getRealDataPath(...segments: string[]): string {
   return path.resolve(directory, ...segments);
 }
 
-function readJson(fileName: string) {
-  return JSON.parse(readFileSync(getRealDataPath('cards', fileName), 'utf8'));
-}
-
+/** The cards that the server's importer makes of Riot's gallery file. */
 export function loadRealCatalog(): Catalog {
-  const records: {set: {value: {id: string; label: string}}}[] = readJson('riot-gallery.json').data;
-  const setNames = new Map(records.map(({set}) => [set.value.id, set.value.label]));
-  const cards: Card[] = readJson('expected.json');
-  return buildCatalog(
-    cards.map(card => ({...card, text: '', imageUrl: '', setName: setNames.get(card.setCode)})),
+  const galleryPath = getRealDataPath('cards', 'riot-gallery.json');
+  const cardsJson = execFileSync(
+    'npm',
+    ['run', '-s', 'import:cards', '--', galleryPath, '--dry-run'],
+    {
+      cwd: SERVER_DIRECTORY,
+      encoding: 'utf8',
+      maxBuffer: MAX_OUTPUT_BYTES,
+    },
   );
+  return buildCatalog(JSON.parse(cardsJson));
 }

@@ -6,6 +6,7 @@ import {useContentFrame} from '../../hooks/useContentFrame';
 import {CardImage} from '../common/CardImage';
 import {ScreenScrollView} from '../common/Screen';
 import {Touchable} from '../common/Touchable';
+import {CardDecksSection} from '../decks/CardDecksSection';
 import {CardFacts} from './CardFacts';
 import {CardZoom} from './CardZoom';
 import {OtherPrintings} from './OtherPrintings';
@@ -13,7 +14,7 @@ import {getFittingCardWidth} from './cardSize';
 
 const MIN_TWO_COLUMN_WIDTH = 600;
 const IMAGE_COLUMN_SHARE = 0.45;
-const IMAGE_HEIGHT_SHARE = 0.5;
+const IMAGE_HEIGHT_SHARE = 0.48;
 const HEADER_AND_FOOTER_HEIGHT = 140;
 
 interface CardDetailPageProps {
@@ -48,6 +49,7 @@ export function CardDetailPage({
         {!hasTwoColumns && <View className="items-center pb-1">{image}</View>}
         <CardFacts card={card} />
         <OtherPrintings catalog={catalog} card={card} onSelect={onSelectPrinting} />
+        <CardDecksSection card={card} />
       </ScreenScrollView>
       {isZoomOpen && <CardZoom card={card} onClose={() => setIsZoomOpen(false)} />}
     </View>

@@ -4,7 +4,6 @@ import {type Card, getCardCode} from '../../domain/cards/card';
 import {AppText} from '../common/AppText';
 import {ListGroup} from '../common/ListGroup';
 import {Panel} from '../common/Panel';
-import {StatTile} from '../common/StatTile';
 import {CardBadges} from './CardBadges';
 import {RarityIcon} from './RarityIcon';
 import {RulesText} from './RulesText';
@@ -52,7 +51,16 @@ export function CardFacts({card}: CardFactsProps): ReactElement {
       {stats.length > 0 && (
         <View className="flex-row gap-2">
           {stats.map(([label, value]) => (
-            <StatTile key={label} label={label} value={String(value)} />
+            <View
+              key={label}
+              accessible
+              aria-label={`${label}: ${value}`}
+              className="min-h-11 flex-1 flex-row items-center justify-between rounded-xl bg-surface px-3">
+              <AppText variant="caption" color="textMuted">
+                {label}
+              </AppText>
+              <AppText variant="figure">{value}</AppText>
+            </View>
           ))}
         </View>
       )}

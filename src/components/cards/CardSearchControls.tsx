@@ -1,7 +1,8 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {countActiveFilters} from '../../domain/cards/cardFilters';
 import type {CardQueryState} from '../../hooks/useCardQuery';
+import {useContentFrame} from '../../hooks/useContentFrame';
 import {Chip, ChipRow} from '../common/Chip';
 import {IconButton} from '../common/IconButton';
 import {SearchField} from '../common/SearchField';
@@ -55,7 +56,9 @@ export function CardSearchControls({
   placeholder = 'Name or rules text',
   extraChips,
 }: CardSearchControlsProps): ReactElement {
-  const [openSheet, setOpenSheet] = useState<FacetKey | 'all' | null>(null);
+  const {openSheet, setOpenSheet} = search;
+  const {width, height} = useContentFrame();
+  const isLandscape = width > height;
   const {text, filters} = search.query;
   const filterCount = countActiveFilters(filters);
   const closeSheet = (): void => setOpenSheet(null);
@@ -78,30 +81,34 @@ export function CardSearchControls({
   }
 
   return (
-    <View className="gap-1.5">
-      <SearchField
-        label="Search cards"
-        placeholder={placeholder}
-        value={text}
-        onChangeText={newText => search.updateQuery({text: newText})}
-        trailing={
-          <View>
-            <IconButton
-              icon="tune-variant"
-              label={filterCount > 0 ? `Filters, ${filterCount} in use` : 'Filters'}
-              color={filterCount > 0 ? 'primary' : 'textMuted'}
-              onPress={() => setOpenSheet('all')}
-            />
-            {filterCount > 0 && (
-              <View className="pointer-events-none absolute right-1.5 top-1.5 h-2 w-2 rounded-full bg-primary" />
-            )}
-          </View>
-        }
-      />
-      <ChipRow>
-        {extraChips}
-        {chips.map(renderChip)}
-      </ChipRow>
+    <View className={`gap-1.5 ${isLandscape ? 'flex-row' : ''}`}>
+      <View className={isLandscape ? 'w-2/5' : 'w-full'}>
+        <SearchField
+          label="Search cards"
+          placeholder={placeholder}
+          value={text}
+          onChangeText={newText => search.updateQuery({text: newText})}
+          trailing={
+            <View>
+              <IconButton
+                icon="tune-variant"
+                label={filterCount > 0 ? `Filters, ${filterCount} in use` : 'Filters'}
+                color={filterCount > 0 ? 'primary' : 'textMuted'}
+                onPress={() => setOpenSheet('all')}
+              />
+              {filterCount > 0 && (
+                <View className="pointer-events-none absolute right-1.5 top-1.5 h-2 w-2 rounded-full bg-primary" />
+              )}
+            </View>
+          }
+        />
+      </View>
+      <View className={`-mr-4 pr-4 ${isLandscape ? 'flex-1 overflow-hidden pl-1' : '-ml-4 pl-4'}`}>
+        <ChipRow>
+          {extraChips}
+          {chips.map(renderChip)}
+        </ChipRow>
+      </View>
       {openSheet === 'all' && <AllFiltersSheet search={search} onClose={closeSheet} />}
       {openSheet !== 'all' && openSheet !== null && (
         <FacetSheet facetKey={openSheet} search={search} onClose={closeSheet} />

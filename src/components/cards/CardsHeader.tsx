@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {useContentFrame} from '../../hooks/useContentFrame';
 import {Chip} from '../common/Chip';
 import {Icon} from '../common/Icon';
 import {TabHeader} from '../common/ScreenHeader';
@@ -19,28 +20,34 @@ interface CardsHeaderProps {
 }
 
 export function CardsHeader({view, onChangeView, onQuickAdd}: CardsHeaderProps): ReactElement {
+  const {width, height} = useContentFrame();
+  const isLandscape = width > height;
+  const viewTabs = (
+    <SegmentedControl
+      role="tab"
+      label="Cards view"
+      options={VIEW_OPTIONS}
+      value={view}
+      onChange={onChangeView}
+    />
+  );
   return (
     <View>
       <TabHeader
         isFullWidth
         title="Cards"
         trailing={
-          <Chip
-            label="Quick add"
-            leading={<Icon name="plus-box-multiple" size={18} />}
-            onPress={onQuickAdd}
-          />
+          <>
+            {isLandscape && <View className="w-64">{viewTabs}</View>}
+            <Chip
+              label="Quick add"
+              leading={<Icon name="plus-box-multiple" size={18} />}
+              onPress={onQuickAdd}
+            />
+          </>
         }
       />
-      <View className="px-4 pb-3">
-        <SegmentedControl
-          role="tab"
-          label="Cards view"
-          options={VIEW_OPTIONS}
-          value={view}
-          onChange={onChangeView}
-        />
-      </View>
+      {!isLandscape && <View className="px-4 pb-3">{viewTabs}</View>}
     </View>
   );
 }

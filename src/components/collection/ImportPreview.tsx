@@ -60,11 +60,8 @@ export function ImportPreview({
     () => getImportNotes(collectionImport, plan.cappedCards),
     [collectionImport, plan],
   );
-  const currentCopies = formatCount(
-    countOwnedCopies(currentCounts, catalog.cards),
-    'copy',
-    'copies',
-  );
+  const currentCopyCount = countOwnedCopies(currentCounts, catalog.cards);
+  const currentCopies = formatCount(currentCopyCount, 'copy', 'copies');
 
   const summary = (
     <View className="gap-3" style={CONTENT_COLUMN_STYLE}>
@@ -80,14 +77,14 @@ export function ImportPreview({
         <OptionRow
           icon="plus"
           title="Add to my collection"
-          subtitle={`Keeps the ${currentCopies} you have now`}
+          subtitle={currentCopyCount > 0 ? `Keeps your ${currentCopies}` : undefined}
           isSelected={mode === 'add'}
           onPress={() => setMode('add')}
         />
         <OptionRow
           icon="swap-horizontal"
           title="Replace"
-          subtitle={`Removes the ${currentCopies} you have now`}
+          subtitle={currentCopyCount > 0 ? `Removes your ${currentCopies} first` : undefined}
           isSelected={mode === 'replace'}
           onPress={() => setMode('replace')}
         />

@@ -14,7 +14,7 @@ import {CONTENT_COLUMN_STYLE} from '../common/Screen';
 import {NumberDisplay} from './NumberDisplay';
 import {NumberPad} from './NumberPad';
 
-const MIN_IMAGE_HEIGHT = 96;
+const MIN_IMAGE_HEIGHT = 108;
 const MAX_IMAGE_HEIGHT = 420;
 const MAX_IMAGE_HEIGHT_PER_WIDTH = 0.64;
 // The header, controls and footer; in portrait also the pad.

@@ -11,6 +11,7 @@ const catalog = buildCatalog([
   buildCard({id: 'ogn-039', name: "Kai'Sa, Survivor", text: 'When I conquer, draw 1.'}),
   buildCard({id: 'ogn-039a', name: "Kai'Sa, Survivor", rarity: 'Showcase'}),
   buildCard({id: 'ogn-139', name: 'Void Seeker', type: 'Spell'}),
+  buildCard({id: 'ogn-139s', name: 'Signed Relic', collectorNo: '139*'}),
   buildCard({id: 'sfd-039', name: 'Dr. Mundo, Vengeful', championTag: 'drmundo'}),
   buildCard({id: 'ven-R01', name: 'Éclair Rune'}),
 ]);
@@ -25,7 +26,7 @@ function searchIds(query, options) {
 }
 
 it('lists every card for a blank query', () => {
-  expect(searchIds('  ')).toHaveLength(7);
+  expect(searchIds('  ')).toHaveLength(8);
 });
 
 it.each(['kaisa', 'Kai’Sa', 'KAI SA', "survivor kai'sa", 'Kai’Sa - Survivor'])(
@@ -52,6 +53,10 @@ it('ranks a name prefix, then a name match, then rules text', () => {
 
 it.each(['OGN-039', 'ogn 39', 'ogn39'])('finds the printings of code %s', query => {
   expect(searchIds(query)).toEqual(['ogn-039', 'ogn-039a']);
+});
+
+it('finds a signed printing by its star', () => {
+  expect(searchIds('OGN-139*')).toEqual(['ogn-139s']);
 });
 
 it('finds a code with a letter prefix', () => {

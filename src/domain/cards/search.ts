@@ -72,7 +72,8 @@ export function createCardSearch(scope: SearchScope): (query: string) => Card[] 
     if (foldedQuery === '') {
       return [];
     }
-    const [, setCode, typedNumber] = CODE_QUERY.exec(foldedQuery) ?? [];
+    // Folding would drop the star that marks a signed printing.
+    const [, setCode, typedNumber] = CODE_QUERY.exec(foldText(query.replace('*', 's'))) ?? [];
     const set = catalog.sets.find(({code}) => code.toLowerCase() === setCode);
     if (!set) {
       return searchText(foldedQuery);

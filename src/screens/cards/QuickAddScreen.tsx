@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {CatalogGate} from '../../components/cardData/CatalogGate';
-import {CardCaption} from '../../components/cards/CardCaption';
 import {CardGrid} from '../../components/cards/CardGrid';
 import {NumberEntry} from '../../components/collection/NumberEntry';
+import {QuickAddCaption} from '../../components/collection/QuickAddCaption';
 import {QuickAddTally} from '../../components/collection/QuickAddTally';
 import {SetAvatar} from '../../components/collection/SetAvatar';
 import {Chip} from '../../components/common/Chip';
@@ -23,7 +23,7 @@ const MODE_OPTIONS = [
 const HINTS = {grid: 'Tap a card once for each copy', numbers: 'Each card is saved as you go'};
 
 function renderCaption(card: Card): ReactElement {
-  return <CardCaption label={`${card.collectorNo} ${card.name}`} printings={[card]} />;
+  return <QuickAddCaption card={card} />;
 }
 
 interface QuickAddContentProps {

@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {Card} from '../../domain/cards/card';
+import {getDomainStyle} from '../../theme/domains';
+import {Gradient} from '../common/Gradient';
+
+interface DomainGlowProps {
+  card: Card;
+}
+
+/** Tints the top of a screen with the card's color. */
+export function DomainGlow({card}: DomainGlowProps): ReactElement {
+  const {color} = getDomainStyle(card.colors[0]);
+  return (
+    <View className="pointer-events-none absolute inset-x-0 top-0 h-3/5">
+      <Gradient
+        direction="down"
+        stops={[
+          {offset: 0, color, opacity: 0.16},
+          {offset: 0.35, color, opacity: 0.2},
+          {offset: 1, color, opacity: 0},
+        ]}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,140 @@
+import {screen} from '@testing-library/react-native';
+import {FakeDevice} from '../../../test/fakes/FakeDevice';
+import {buildCard} from '../../../test/fixtures/cards';
+import {enterText, openTab, press} from '../../../test/interactions';
+import {flushPendingWork, LANDSCAPE, setWindow} from '../../../test/renderApp';
+import {getTileCodes, openCards} from '../../../test/steps/cards';
+import {createRange} from '../../domain/common/lists';
+
+describe('Browse', () => {
+  it('searches rules text', async () => {
+    await openCards();
+
+    await enterText('Search cards', 'DRAW');
+
+    expect(getTileCodes()).toEqual(['SFD-001']);
+  });
+
+  it('combines two filter chips', async () => {
+    await openCards();
+
+    await press('Color');
+    await press('Calm');
+    await press('Show 4 cards');
+    await press('Type');
+    await press('Rune');
+    await press('Show 1 card');
+
+    expect(getTileCodes()).toEqual(['OGN-023']);
+  });
+
+  it('keeps a filter sheet open when the device rotates', async () => {
+    await openCards();
+    await press('Color');
+
+    setWindow(LANDSCAPE);
+    await flushPendingWork();
+
+    expect(screen.getByRole('button', {name: 'Calm'})).toBeOnTheScreen();
+  });
+
+  it('offers to clear a search without results', async () => {
+    await openCards();
+    await press('Owned only');
+    await enterText('Search cards', 'zzz');
+
+    await press('Clear search and filters');
+
+    expect(screen.getByText('31 cards')).toBeOnTheScreen();
+  });
+
+  it('sorts by name', async () => {
+    await openCards();
+    await enterText('Search cards', 'rune');
+
+    await press('Sort by: Set order');
+    await press('Name', 'radio');
+
+    expect(screen.getByRole('button', {name: 'Sort by: Name'})).toBeOnTheScreen();
+    await press('Calm Rune, OGN-023');
+    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+  });
+
+  it('adds up the printings of a name on one tile', async () => {
+    await openCards({'ogn-001': 1, 'sfd-004': 2});
+    await enterText('Search cards', 'ember queen');
+
+    await press('Filters');
+    await press('Show every printing', 'switch');
+    await press('Show 1 card');
+
+    expect(screen.getByLabelText('3 owned')).toBeOnTheScreen();
+  });
+
+  it('renders only the first tiles of a large catalog', async () => {
+    const device = new FakeDevice();
+    const cards = createRange(1000).map(index =>
+      buildCard({id: `ogn-${index}`, name: `U${index}`}),
+    );
+    device.server.publishCards(cards, 'v2');
+
+    await openCards({}, device);
+
+    expect(screen.getByText('1000 cards')).toBeOnTheScreen();
+    expect(getTileCodes().length).toBeLessThan(100);
+  });
+});
+
+describe('Collection', () => {
+  async function openCollection(counts) {
+    const device = await openCards(counts);
+    await openTab('Collection');
+    return device;
+  }
+
+  it('shows the totals', async () => {
+    await openCollection({'ogn-001': 2, 'sfd-001': 3});
+
+    expect(screen.getByLabelText('Total owned: 5')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distinct cards: 2')).toBeOnTheScreen();
+  });
+
+  it('counts playsets', async () => {
+    await openCollection({'sfd-001': 3, 'sfd-002': 2});
+
+    await press('Playsets (3 copies)', 'radio');
+
+    expect(screen.getByRole('button', {name: 'SFD: 25.0%, 1 of 4'})).toBeOnTheScreen();
+  });
+
+  it('shows the rarities of one set', async () => {
+    await openCollection({'sfd-001': 1});
+
+    await press('Rarities of: All sets');
+    await press('SFD', 'radio');
+
+    expect(screen.getByRole('button', {name: 'Common: 50.0%, 1 of 2'})).toBeOnTheScreen();
+  });
+
+  it('opens Cards filtered to a set', async () => {
+    await openCollection({});
+
+    await press(/^SFD: /);
+
+    expect(getTileCodes()).toEqual(['SFD-001', 'SFD-002', 'SFD-003', 'SFD-004']);
+  });
+
+  it('says that it keeps a card that the catalog no longer has', async () => {
+    await openCollection({'old-001': 2});
+
+    expect(screen.getByText(/1 card that the card data no longer lists/)).toBeOnTheScreen();
+  });
+
+  it('exports a CSV file', async () => {
+    const device = await openCollection({'sfd-001': 3});
+
+    await press(/Export CSV/);
+
+    expect(device.savedFiles[0].text).toContain('SFD-001,3,0,Mind Spark,SFD');
+  });
+});

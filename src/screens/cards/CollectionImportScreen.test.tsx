@@ -1,0 +1,97 @@
+import {screen} from '@testing-library/react-native';
+import {openTab, press} from '../../../test/interactions';
+import {openCards, readOwnedCounts} from '../../../test/steps/cards';
+
+const INITIAL_COUNTS = {'ogn-001': 1, 'ogn-002': 4};
+const CSV = 'Card ID,Name,Quantity\nOGN-001,,2\nUNL-T02,Bird,3';
+
+async function openImport() {
+  const device = await openCards(INITIAL_COUNTS);
+  await openTab('Collection');
+  await press(/Import CSV/);
+  return device;
+}
+
+async function chooseFile(content) {
+  const device = await openImport();
+  device.setPickedFile('cards.csv', content);
+  await press('Choose file');
+  return device;
+}
+
+it('lists a skipped token, and changes nothing before the confirmation', async () => {
+  const device = await chooseFile(CSV);
+
+  expect(await screen.findByText('Line 3 · Tokens are not tracked')).toBeOnTheScreen();
+  expect(await readOwnedCounts(device)).toEqual(INITIAL_COUNTS);
+});
+
+it('adds to the collection', async () => {
+  const device = await chooseFile(CSV);
+
+  await press('Add cards');
+
+  expect(await readOwnedCounts(device)).toEqual({'ogn-001': 3, 'ogn-002': 4});
+});
+
+it('replaces the collection', async () => {
+  const device = await chooseFile(CSV);
+
+  await press(/^Replace/, 'radio');
+  await press('Replace collection');
+
+  expect(await readOwnedCounts(device)).toEqual({'ogn-001': 2});
+});
+
+it('undoes a replace', async () => {
+  const device = await chooseFile(CSV);
+  await press(/^Replace/, 'radio');
+  await press('Replace collection');
+
+  await press('Undo import');
+
+  expect(await readOwnedCounts(device)).toEqual(INITIAL_COUNTS);
+});
+
+it('cannot import a file in which no card matches', async () => {
+  await chooseFile('Name,Quantity\nBlack Lotus,1');
+
+  expect(await screen.findByRole('button', {name: 'Add cards'})).toBeDisabled();
+});
+
+it('names the missing column', async () => {
+  await chooseFile('Name,Price\nMind Spark,1');
+
+  expect(await screen.findByText(/It needs a "Quantity" column/)).toBeOnTheScreen();
+});
+
+it('refuses an oversized file without reading it', async () => {
+  const device = await openImport();
+  const readBytes = jest.fn();
+  device.pickedFile = {name: 'big.csv', byteCount: 11_000_000, readBytes};
+
+  await press('Choose file');
+
+  expect(screen.getByText(/can be up to 10 MB/)).toBeOnTheScreen();
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+it('shows progress while it reads', async () => {
+  const device = await openImport();
+  const readBytes = onProgress => new Promise(() => onProgress(0.5));
+  device.pickedFile = {name: 'slow.csv', byteCount: 1000, readBytes};
+
+  await press('Choose file');
+
+  expect(screen.getByText('25%')).toBeOnTheScreen();
+});
+
+it('reports a file that cannot be read', async () => {
+  const device = await openImport();
+  const readBytes = () => Promise.reject(new Error('EACCES'));
+  device.pickedFile = {name: 'locked.csv', byteCount: 1000, readBytes};
+
+  await press('Choose file');
+
+  expect(screen.getByText('The file could not be opened.')).toBeOnTheScreen();
+});
