@@ -9,6 +9,7 @@ import {sumBy} from '../../domain/common/lists';
 import {formatCount} from '../../domain/common/text';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
+import {ListCell} from '../common/ListCell';
 import {ListGroup, ListGroupItem} from '../common/ListGroup';
 import {ListRow} from '../common/ListRow';
 import {OptionRow} from '../common/OptionRow';
@@ -95,6 +96,7 @@ export function ImportPreview({
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         data={notes}
         renderItem={renderNote}
         ListHeaderComponent={summary}

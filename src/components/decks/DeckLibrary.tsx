@@ -12,6 +12,7 @@ import {useDeck, useSortedDecks} from '../../hooks/useDecks';
 import {MAX_CONTENT_WIDTH} from '../../theme/tokens';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
+import {ListCell} from '../common/ListCell';
 import {CONTENT_COLUMN_STYLE, ScreenScrollView} from '../common/Screen';
 import {SearchField} from '../common/SearchField';
 import {SkeletonList} from '../common/Skeleton';
@@ -85,6 +86,7 @@ export function DeckLibrary({catalog}: DeckLibraryProps): ReactElement {
   return (
     <View style={LIST_STYLE}>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         data={matchingDecks}
         numColumns={columnCount}

@@ -3,6 +3,7 @@ import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-
 import {type ReactElement, useRef} from 'react';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_CONTENT_WIDTH, SCREEN_MARGIN} from '../../theme/tokens';
+import {ListCell} from '../common/ListCell';
 
 /** The width of the content column, inside the screen margins, and the space on each side of it. */
 export function useContentColumn(): {width: number; margin: number} {
@@ -19,6 +20,7 @@ export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
   useScrollToTop(listRef);
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       // Otherwise the list follows its first row when a sort or a new game moves it.
       maintainVisibleContentPosition={{disabled: true}}
