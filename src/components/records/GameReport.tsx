@@ -1,4 +1,3 @@
-import {lightFormat} from 'date-fns/lightFormat';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {formatDuration} from '../../domain/common/dates';
@@ -24,9 +23,8 @@ function GameFacts({game}: {game: Game}): ReactElement {
   const durationMs = getGameDurationMs(game);
   return (
     <View className="flex-row gap-2">
-      <StatTile label="Duration" value={durationMs === 0 ? '–' : formatDuration(durationMs)} />
-      {durationMs > 0 && <StatTile label="Started" value={lightFormat(game.startedAt, 'h:mm')} />}
-      <StatTile label="Target" value={String(game.targetScore)} />
+      <StatTile label="Duration" value={durationMs === 0 ? 'Not timed' : formatDuration(durationMs)} />
+      <StatTile label="Target score" value={String(game.targetScore)} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ThemeScope} from '../../context/ThemeContext';
+import {splitCardName} from '../../domain/cards/card';
 import type {Game, GamePlayer} from '../../domain/games/game';
 import {getSideName, type Side} from '../../domain/games/sides';
 import {useLegendCard} from '../../hooks/useLegendCard';
@@ -17,7 +18,9 @@ const SCRIM_STOPS: GradientStop[] = [
   {offset: 0.68, color: FIXED_COLORS.black, opacity: 0.72},
   {offset: 1, color: FIXED_COLORS.black, opacity: 0.94},
 ];
-const MAX_LARGE_TITLE_LENGTH = 14;
+const TITLE_FONT_SIZE = {min: 24, max: 38};
+/** Characters times font size that fit on one line beside the score. */
+const TITLE_LINE_CAPACITY = 480;
 
 const STATUSES_WITHOUT_WINNER = {
   finished: {title: 'Draw', icon: 'scale-balance'},
@@ -35,6 +38,17 @@ function PlayerArt({player}: {player: GamePlayer}): ReactElement {
 
 function getWinnerTitle(winner: Side): string {
   return `${getSideName(winner)} ${winner.players.length === 1 ? 'wins' : 'win'}`;
+}
+
+function getTitleFontSize(title: string): number {
+  const {min, max} = TITLE_FONT_SIZE;
+  return Math.max(min, Math.min(max, TITLE_LINE_CAPACITY / title.length));
+}
+
+/** Two Legends leave no room for their titles. */
+function formatLegendNames({players}: Side): string {
+  const names = players.flatMap(player => player.legendName ?? []);
+  return names.length === 1 ? names[0] : names.map(name => splitCardName(name).shortName).join(' & ');
 }
 
 interface ResultHeroProps {
@@ -60,7 +74,7 @@ export function ResultHero({
     ? {title: getWinnerTitle(leader), icon: 'crown' as const}
     : STATUSES_WITHOUT_WINNER[result.status];
   const subtitle = hasWinner
-    ? players.flatMap(player => player.legendName ?? []).join(' & ')
+    ? formatLegendNames(leader)
     : [leader, ...others].map(getSideName).join(' vs ');
   const accentColor = hasWinner ? 'winner' : 'text';
 
@@ -88,7 +102,7 @@ export function ResultHero({
             variant="title"
             numberOfLines={3}
             maxFontSizeMultiplier={1.15}
-            style={{fontSize: title.length > MAX_LARGE_TITLE_LENGTH ? 24 : 38}}>
+            style={{fontSize: getTitleFontSize(title)}}>
             {title}
           </AppText>
           {subtitle !== '' && (

@@ -9,6 +9,7 @@ import {getLead, getSides, updateSide} from './sides';
 export interface PastGameDraft extends Omit<PastGameInput, 'result'> {
   /** `null` follows the scores. */
   chosenResult: PastGameInput['result'] | null;
+  hasEnteredScores: boolean;
 }
 
 const INITIAL_SCORES = createRange(MAX_PLAYER_COUNT).map(() => 0);
@@ -21,6 +22,7 @@ export function createPastGameDraft(playedAt: string): PastGameDraft {
     targetScore,
     scores: INITIAL_SCORES,
     chosenResult: null,
+    hasEnteredScores: false,
     firstSeat: null,
     playedAt,
     note: '',
@@ -51,20 +53,21 @@ export function setDraftScore(
   return {
     ...draft,
     scores: draft.scores.map((current, index) => (index === sideIndex ? score : current)),
+    hasEnteredScores: true,
   };
 }
 
-/** A winner who is chosen before any score is entered gets the target score. */
+/** Until a score is entered, the chosen winner has the target score. */
 export function chooseDraftResult(
   draft: PastGameDraft,
   chosenResult: PastGameInput['result'],
 ): PastGameDraft {
-  const sides = getSides(previewDraft(draft));
-  const winnerIndex = sides.findIndex(({seat}) => seat === chosenResult);
-  const hasScores = sides.some(({score}) => score > 0);
-  const scoredDraft =
-    hasScores || winnerIndex === -1 ? draft : setDraftScore(draft, winnerIndex, draft.targetScore);
-  return {...scoredDraft, chosenResult};
+  if (draft.hasEnteredScores) {
+    return {...draft, chosenResult};
+  }
+  const winnerIndex = getSides(previewDraft(draft)).findIndex(({seat}) => seat === chosenResult);
+  const scores = INITIAL_SCORES.map((_, index) => (index === winnerIndex ? draft.targetScore : 0));
+  return {...draft, scores, chosenResult};
 }
 
 /** Other sides make the chosen result and first player meaningless, so both are cleared. */
@@ -72,5 +75,6 @@ export function changeDraftSeating(draft: PastGameDraft, seating: Seating): Past
   const fields = changeSeating(draft, seating);
   const hasSameSides =
     fields.isTeamGame === draft.isTeamGame && fields.players.length === draft.players.length;
-  return hasSameSides ? draft : {...draft, ...fields, chosenResult: null, firstSeat: null};
+  const scores = draft.hasEnteredScores ? draft.scores : INITIAL_SCORES;
+  return hasSameSides ? draft : {...draft, ...fields, scores, chosenResult: null, firstSeat: null};
 }

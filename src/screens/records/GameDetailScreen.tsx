@@ -5,7 +5,7 @@ import {ListRow} from '../../components/common/ListRow';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {GameReport} from '../../components/records/GameReport';
 import {MatchScoreRow} from '../../components/records/MatchScoreRow';
-import {RecordActions} from '../../components/records/RecordActions';
+import {GameActions} from '../../components/records/GameActions';
 import {RecordPlaceholder} from '../../components/records/RecordPlaceholder';
 import {formatDate} from '../../domain/common/dates';
 import {useBestOfThreeResult} from '../../hooks/useBestOfThreeResult';
@@ -29,9 +29,9 @@ export function GameDetailScreen({route, navigation}: RootScreenProps<'GameDetai
       game={game}
       header={<ScreenHeader title={TITLE} subtitle={formatDate(game.startedAt)} />}
       actions={
-        <RecordActions games={[game]}>
+        <GameActions game={game}>
           <Button label="Edit" className="grow" onPress={openEditor} />
-        </RecordActions>
+        </GameActions>
       }>
       {matchId && matchResult && (
         <MatchScoreRow

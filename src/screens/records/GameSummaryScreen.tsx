@@ -4,7 +4,7 @@ import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {NextGameActions} from '../../components/play/NextGameActions';
 import {GameReport} from '../../components/records/GameReport';
 import {MatchScoreRow} from '../../components/records/MatchScoreRow';
-import {RecordActions} from '../../components/records/RecordActions';
+import {GameActions} from '../../components/records/GameActions';
 import {RecordPlaceholder} from '../../components/records/RecordPlaceholder';
 import {useBestOfThreeResult} from '../../hooks/useBestOfThreeResult';
 import {useStoredGame} from '../../hooks/useStoredGame';
@@ -34,14 +34,14 @@ export function GameSummaryScreen({
           onPress={() => navigation.replace('MatchSummary', {matchId})}
         />
       )}
-      <RecordActions games={[game]} hasRematch={!isMatchUndecided}>
+      <GameActions game={game} hasRematch={!isMatchUndecided}>
         <Button
           label="Save"
           variant={matchResult ? 'secondary' : 'primary'}
           className="grow"
           onPress={() => navigation.popTo('Tabs', {screen: 'Stats', params: {view: 'history'}})}
         />
-      </RecordActions>
+      </GameActions>
     </>
   );
 

@@ -1,22 +1,26 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../components/common/Button';
+import {IconButton} from '../../components/common/IconButton';
 import {ListGroup} from '../../components/common/ListGroup';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {Section} from '../../components/common/Section';
 import {StatTile} from '../../components/common/StatTile';
 import {GameRow} from '../../components/history/GameRow';
+import {rankSides} from '../../components/history/ResultRow';
 import {NextGameActions} from '../../components/play/NextGameActions';
-import {RecordActions} from '../../components/records/RecordActions';
 import {RecordPlaceholder} from '../../components/records/RecordPlaceholder';
 import {ResultHero} from '../../components/records/ResultHero';
 import {ResultLayout} from '../../components/records/ResultLayout';
 import {formatDate, formatDuration} from '../../domain/common/dates';
 import {sumBy} from '../../domain/common/lists';
 import {getMatchSides} from '../../domain/games/matchResult';
+import {getSide} from '../../domain/games/sides';
 import {getGameDurationMs} from '../../domain/games/timeline';
 import {useCollectionSelector} from '../../hooks/useCollection';
+import {useDeleteAndLeave} from '../../hooks/useDeleteAndLeave';
 import {useMatchResult} from '../../hooks/useMatch';
+import {useRematch} from '../../hooks/useRematch';
 import type {RootScreenProps} from '../../navigation/routes';
 
 const TITLE = 'Match Summary';
@@ -27,6 +31,8 @@ export function MatchSummaryScreen({
 }: RootScreenProps<'MatchSummary'>): ReactElement {
   const {matchId} = route.params;
   const result = useMatchResult(matchId);
+  const deleteAndLeave = useDeleteAndLeave();
+  const startRematch = useRematch();
   const isHistoryLoading = useCollectionSelector('games', games => !games);
   const areMatchesLoading = useCollectionSelector('matches', matches => !matches);
   if (!result?.games.length) {
@@ -35,20 +41,21 @@ export function MatchSummaryScreen({
   }
 
   const {games} = result;
+  const sides = rankSides(getMatchSides(result), result.winnerSeat);
+  const pointTotals = sides.map(({seat}) => sumBy(games, game => getSide(game, seat).score));
   const unfinishedGame = games.find(({status}) => status === 'inProgress');
   const resumeGame =
     unfinishedGame && (() => navigation.replace('Scoreboard', {gameId: unfinishedGame.id}));
 
   return (
     <ResultLayout
-      header={<ScreenHeader title={TITLE} subtitle={formatDate(games[0].startedAt)} />}
-      hero={<ResultHero result={result} sides={getMatchSides(result)} overline="Best of three" />}
+      header={<ScreenHeader title={TITLE} subtitle={formatDate(games[0].startedAt)} trailing={<IconButton icon="trash-can-outline" label="Delete match" onPress={() => deleteAndLeave(games)} />} />}
+      hero={<ResultHero result={result} sides={sides} overline="Best of three" />}
       actions={
         <>
           <NextGameActions matchId={matchId} />
-          <RecordActions games={games} hasRematch={result.status !== 'inProgress'}>
-            {resumeGame && <Button label="Resume" className="grow" onPress={resumeGame} />}
-          </RecordActions>
+{resumeGame && <Button label="Resume" icon="play" onPress={resumeGame} />}
+{result.status !== 'inProgress' && <Button label="Rematch" icon="repeat" onPress={() => startRematch(games[games.length - 1])} />}
         </>
       }>
       <Section title="Games">
@@ -65,7 +72,7 @@ export function MatchSummaryScreen({
       </Section>
       <View className="flex-row gap-2">
         <StatTile label="Playing time" value={formatDuration(sumBy(games, getGameDurationMs))} />
-        <StatTile label="Games" value={String(games.length)} />
+        <StatTile label="Total points" value={pointTotals.join('–')} />
       </View>
     </ResultLayout>
   );

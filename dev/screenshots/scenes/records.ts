@@ -1,0 +1,121 @@
+import type {Page} from 'playwright-core';
+import {enterText, openTab, press} from '../../automation/controls';
+import {buildRecordedGames, type GameScript} from '../../demo/recordedGames';
+import type {Scene} from '../scene';
+
+const NAMES = ['Sam', 'Mara', 'Ines', 'Theo'];
+const LONG_NAMES = ['Maximiliana Thornton', 'Bartholomew Wainwood', 'W'.repeat(20), 'Theo'];
+const TWO_NAMES = NAMES.slice(0, 2);
+
+const WIN: GameScript = {
+  names: TWO_NAMES,
+  moves: 'c0 c1 h0 h1 c1 c1 u p0 c0 h1 h0 c1 c0 h0 h1 c0 h0',
+  result: 0,
+};
+const LOSS: GameScript = {names: TWO_NAMES, moves: 'c1 c0 h1 h1 c0 c1 h0 h1 c1 h1 h1', result: 1};
+const DRAW: GameScript = {names: TWO_NAMES, moves: 'c0 c1 h0 h1 c1 c0 h0 h1', result: 'draw'};
+
+const GAME_SCRIPTS: Record<string, GameScript> = {
+  'two-players': {...WIN, note: 'Kept a slow hand and held the bridge from turn four.'},
+  'three-players': {
+    names: NAMES.slice(0, 3),
+    moves: 'c0 c2 c1 h2 h0 c2 h1 h2 c0 c2 m0 h2',
+    result: 2,
+  },
+  'four-long-names': {
+    names: LONG_NAMES,
+    moves: 'c0 c1 c2 c3 h1 h0 c1 h3 h1 c2 c1 h0 c3 h1 c1 c0 h1',
+    result: 1,
+  },
+  teams: {
+    names: NAMES,
+    isTeamGame: true,
+    moves: 'c0 c2 h0 h2 c2 h2 c0 c2 h0 h2 c0 h2 c2 h0 c2 h2 h2',
+    result: 2,
+  },
+  'teams-long-names': {names: LONG_NAMES, isTeamGame: true, moves: 'c0 c2 h0 h0', result: 0},
+  draw: DRAW,
+  abandoned: {names: TWO_NAMES, moves: 'c0 c1 h1', result: 'noResult'},
+  'no-art': {...WIN, hasLegends: false},
+};
+
+const MATCH_SCRIPTS: Record<string, GameScript[]> = {
+  won: [WIN, LOSS, WIN],
+  undecided: [WIN, LOSS],
+};
+
+async function openHistory(page: Page): Promise<void> {
+  await openTab(page, 'Stats');
+  await press(page, 'History', 'tab');
+}
+
+async function openGameDetail(page: Page): Promise<void> {
+  await openHistory(page);
+  await press(page, /\d [AP]M$/);
+}
+
+function scrollToTop(page: Page, heading: string): Promise<void> {
+  return page.getByRole('heading', {name: heading}).evaluate(element => element.scrollIntoView());
+}
+
+function createScene(name: string, scripts: GameScript[], run: Scene['run']): Scene {
+  return {
+    name: `records-${name}`,
+    getData: (catalog, now) => buildRecordedGames(scripts, catalog, now),
+    run,
+  };
+}
+
+const GAME_SCENES = Object.entries(GAME_SCRIPTS).map(([name, script]) =>
+  createScene(`game-${name}`, [script], async ({page, capture}) => {
+    await openGameDetail(page);
+    await capture('result');
+    await scrollToTop(page, 'Score over time');
+    await capture('timeline');
+  }),
+);
+
+const MATCH_SCENES = Object.entries(MATCH_SCRIPTS).map(([name, scripts]) =>
+  createScene(`match-${name}`, scripts, async ({page, capture}) => {
+    await openHistory(page);
+    await press(page, /Best of 3$/);
+    await capture('summary');
+  }),
+);
+
+export const SCENES: Scene[] = [
+  ...GAME_SCENES,
+  ...MATCH_SCENES,
+  createScene('edit', [WIN], async ({page, capture}) => {
+    await openGameDetail(page);
+    await press(page, 'Edit');
+    await enterText(page, 'Note', 'Lost the bridge on turn three.');
+    await capture('form');
+    await press(page, 'Close');
+    await capture('discard');
+  }),
+  createScene('deleted', [WIN, WIN], async ({page, capture}) => {
+    await openHistory(page);
+    await press(page, /^Game 1/);
+    await press(page, /won the match/);
+    await press(page, 'Delete match');
+    await capture('game');
+  }),
+  createScene('log', [WIN], async ({page, capture}) => {
+    await openHistory(page);
+    await press(page, 'Log a game');
+    await press(page, 'Save');
+    await capture('no-result');
+    await press(page, 'Use Sam as Player 1');
+    await press(page, 'Use Mara as Player 2');
+    await press(page, 'Mara won', 'radio');
+    await scrollToTop(page, 'Result');
+    await capture('result');
+    await press(page, /^Date/);
+    await capture('date');
+    await press(page, 'Close Date played');
+    await press(page, 'Save');
+    await press(page, /^Mara.* won 8/);
+    await capture('game');
+  }),
+];
