@@ -44,6 +44,18 @@ const MATCH_SCRIPTS: Record<string, GameScript[]> = {
   undecided: [WIN, LOSS],
 };
 
+const ONE_POINT_LEFT: GameScript = {
+  ...WIN,
+  moves: WIN.moves.replace(/ h0$/, ''),
+  result: undefined,
+};
+
+const SUMMARY_SCRIPTS: Record<string, GameScript[]> = {
+  game: [ONE_POINT_LEFT],
+  'undecided-match': [LOSS, ONE_POINT_LEFT],
+  'decided-match': [WIN, ONE_POINT_LEFT],
+};
+
 async function openHistory(page: Page): Promise<void> {
   await openTab(page, 'Stats');
   await press(page, 'History', 'tab');
@@ -83,7 +95,17 @@ const MATCH_SCENES = Object.entries(MATCH_SCRIPTS).map(([name, scripts]) =>
   }),
 );
 
+const SUMMARY_SCENES = Object.entries(SUMMARY_SCRIPTS).map(([name, scripts]) =>
+  createScene(`summary-${name}`, scripts, async ({page, capture}) => {
+    await press(page, /^Resume /);
+    await press(page, 'Hold for Sam');
+    await press(page, 'Confirm winner');
+    await capture('result');
+  }),
+);
+
 export const SCENES: Scene[] = [
+  ...SUMMARY_SCENES,
   ...GAME_SCENES,
   ...MATCH_SCENES,
   createScene('edit', [WIN], async ({page, capture}) => {

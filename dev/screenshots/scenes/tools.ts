@@ -5,7 +5,7 @@ export const SCENES: Scene[] = [
   {
     name: 'tools',
     async run({page, capture}) {
-      await press(page, /tools|dice/i);
+      await press(page, 'Tools');
       await capture('ready');
       await press(page, 'Roll 2d6');
       await capture('d6');

@@ -41,10 +41,10 @@ function PlayerLine({player, isFirst}: {player: GamePlayer; isFirst: boolean}): 
 
 function PointCounts({points}: Pick<GamePlayer, 'points'>): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-1 pl-14">
+    <View className="flex-row flex-wrap gap-x-2 gap-y-1 pl-14">
       {POINT_KINDS.filter(kind => points[kind] > 0).map(kind => (
         <View key={kind} className="flex-row items-center gap-1">
-          <EventIcon {...POINT_STYLES[kind]} size={18} />
+          <EventIcon {...POINT_STYLES[kind]} size={16} />
           <AppText variant="small" color="textMuted">
             {points[kind]} {POINT_STYLES[kind].label}
           </AppText>

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {ThemeScope} from '../../context/ThemeContext';
 import {splitCardName} from '../../domain/cards/card';
 import type {Game, GamePlayer} from '../../domain/games/game';
-import {getSideName, type Side} from '../../domain/games/sides';
+import {formatWin, getSideName, type Side} from '../../domain/games/sides';
 import {useLegendCard} from '../../hooks/useLegendCard';
 import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
@@ -14,8 +14,8 @@ import {rankSides} from '../history/ResultRow';
 import {Confetti} from './Confetti';
 
 const SCRIM_STOPS: GradientStop[] = [
-  {offset: 0.3, color: FIXED_COLORS.black, opacity: 0},
-  {offset: 0.68, color: FIXED_COLORS.black, opacity: 0.72},
+  {offset: 0, color: FIXED_COLORS.black, opacity: 0},
+  {offset: 0.4, color: FIXED_COLORS.black, opacity: 0.7},
   {offset: 1, color: FIXED_COLORS.black, opacity: 0.94},
 ];
 const TITLE_FONT_SIZE = {min: 24, max: 38};
@@ -36,10 +36,6 @@ function PlayerArt({player}: {player: GamePlayer}): ReactElement {
   );
 }
 
-function getWinnerTitle(winner: Side): string {
-  return `${getSideName(winner)} ${winner.players.length === 1 ? 'wins' : 'win'}`;
-}
-
 function getTitleFontSize(title: string): number {
   const {min, max} = TITLE_FONT_SIZE;
   return Math.max(min, Math.min(max, TITLE_LINE_CAPACITY / title.length));
@@ -48,7 +44,9 @@ function getTitleFontSize(title: string): number {
 /** Two Legends leave no room for their titles. */
 function formatLegendNames({players}: Side): string {
   const names = players.flatMap(player => player.legendName ?? []);
-  return names.length === 1 ? names[0] : names.map(name => splitCardName(name).shortName).join(' & ');
+  return names.length === 1
+    ? names[0]
+    : names.map(name => splitCardName(name).shortName).join(' & ');
 }
 
 interface ResultHeroProps {
@@ -71,7 +69,7 @@ export function ResultHero({
   const hasWinner = result.winnerSeat !== null;
   const players = hasWinner ? leader.players : [leader, ...others].flatMap(side => side.players);
   const {title, icon} = hasWinner
-    ? {title: getWinnerTitle(leader), icon: 'crown' as const}
+    ? {title: formatWin(leader), icon: 'crown' as const}
     : STATUSES_WITHOUT_WINNER[result.status];
   const subtitle = hasWinner
     ? formatLegendNames(leader)
@@ -79,47 +77,48 @@ export function ResultHero({
   const accentColor = hasWinner ? 'winner' : 'text';
 
   return (
-    <ThemeScope scheme="dark" className="grow justify-end overflow-hidden rounded-[22px] bg-black">
-      <View
-        className="absolute inset-0 flex-row gap-0.5"
-        style={{opacity: result.status === 'abandoned' ? 0.55 : 1}}>
-        {players.map(player => (
-          <PlayerArt key={player.seat} player={player} />
-        ))}
-      </View>
-      <Gradient direction="down" stops={SCRIM_STOPS} />
-      {hasWinner && isCelebrating && <Confetti />}
-      <View className="flex-row items-end gap-3 p-4">
-        <View className="flex-1">
-          <View className="flex-row items-center gap-1.5">
-            <Icon name={icon} size={hasWinner ? 26 : 18} color={accentColor} />
-            <AppText variant="overline" color={accentColor} numberOfLines={1} className="shrink">
-              {overline}
+    <ThemeScope
+      scheme="dark"
+      className={`grow rounded-[22px] ${hasWinner ? 'bg-winner p-0.5' : 'bg-transparent'}`}>
+      <View className="grow justify-end overflow-hidden rounded-[20px] bg-black">
+        <View
+          className="absolute inset-0 flex-row gap-0.5"
+          style={{opacity: result.status === 'abandoned' ? 0.55 : 1}}>
+          {players.map(player => (
+            <PlayerArt key={player.seat} player={player} />
+          ))}
+        </View>
+        {hasWinner && isCelebrating && <Confetti />}
+        <View className="flex-row items-end gap-3 px-4 pb-3.5 pt-14">
+          <Gradient direction="down" stops={SCRIM_STOPS} />
+          <View className="flex-1">
+            <View className="flex-row items-center gap-1.5">
+              <Icon name={icon} size={hasWinner ? 26 : 18} color={accentColor} />
+              <AppText variant="overline" color={accentColor} numberOfLines={1} className="shrink">
+                {overline}
+              </AppText>
+            </View>
+            <AppText
+              role="heading"
+              variant="title"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.15}
+              style={{fontSize: getTitleFontSize(title)}}>
+              {title}
             </AppText>
+            {subtitle !== '' && (
+              <AppText variant="caption" numberOfLines={1} style={{fontSize: 14}}>
+                {subtitle}
+              </AppText>
+            )}
           </View>
-          <AppText
-            role="heading"
-            variant="title"
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.15}
-            style={{fontSize: getTitleFontSize(title)}}>
-            {title}
-          </AppText>
-          {subtitle !== '' && (
-            <AppText variant="caption" numberOfLines={1} style={{fontSize: 14}}>
-              {subtitle}
+          {others.length === 1 && (
+            <AppText variant="title" allowFontScaling={false} style={{fontSize: 46}}>
+              {leader.score}–{others[0].score}
             </AppText>
           )}
         </View>
-        {others.length === 1 && (
-          <AppText variant="title" allowFontScaling={false} style={{fontSize: 46}}>
-            {leader.score}–{others[0].score}
-          </AppText>
-        )}
       </View>
-      {hasWinner && (
-        <View className="pointer-events-none absolute inset-0 rounded-[22px] border-2 border-winner" />
-      )}
     </ThemeScope>
   );
 }

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../components/common/Button';
+import {DoubleTapShield} from '../../components/common/DoubleTapShield';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {NextGameActions} from '../../components/play/NextGameActions';
+import {GameActions} from '../../components/records/GameActions';
 import {GameReport} from '../../components/records/GameReport';
 import {MatchScoreRow} from '../../components/records/MatchScoreRow';
-import {GameActions} from '../../components/records/GameActions';
 import {RecordPlaceholder} from '../../components/records/RecordPlaceholder';
 import {useBestOfThreeResult} from '../../hooks/useBestOfThreeResult';
 import {useStoredGame} from '../../hooks/useStoredGame';
@@ -46,12 +47,15 @@ export function GameSummaryScreen({
   );
 
   return (
-    <GameReport
-      game={game}
-      header={<ScreenHeader title={TITLE} leaveIcon="close" />}
-      actions={actions}
-      isCelebrating>
-      {matchResult && <MatchScoreRow game={game} result={matchResult} />}
-    </GameReport>
+    <>
+      <GameReport
+        game={game}
+        header={<ScreenHeader title={TITLE} leaveIcon="close" />}
+        actions={actions}
+        isCelebrating>
+        {matchResult && <MatchScoreRow game={game} result={matchResult} />}
+      </GameReport>
+      <DoubleTapShield />
+    </>
   );
 }
