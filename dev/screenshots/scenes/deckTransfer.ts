@@ -42,9 +42,11 @@ export const SCENES: Scene[] = [
       await pasteText(page, code.ok ? code.value.slice(0, -9) : '');
       await capture('refused');
       await pasteText(page, list);
+      await page.getByRole('heading', {name: 'Champion'}).waitFor();
       await capture('valid');
       await clearImport(page);
       await pasteText(page, `Try this one: ${code.ok ? code.value : ''}`);
+      await page.getByRole('heading', {name: 'Champion'}).waitFor();
       await capture('code');
       await clearImport(page);
       const misspelledList = list.replace(/(Main:\n\d \w\w)\w/, '$1');

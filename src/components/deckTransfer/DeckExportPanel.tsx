@@ -1,4 +1,5 @@
 import {type ReactElement, useState} from 'react';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {Catalog} from '../../domain/cards/catalog';
 import type {Result} from '../../domain/common/result';
 import {foldText} from '../../domain/common/text';
@@ -20,7 +21,10 @@ import {SegmentedControl} from '../common/SegmentedControl';
 import {SwitchRow} from '../common/SwitchRow';
 import {TextSharingFooter} from '../common/TextSharingFooter';
 import {DeckBanner} from './DeckBanner';
-import {ExportPreview} from './ExportPreview';
+import {SimulatorPreview, TextPreview} from './ExportPreview';
+
+/** On a shorter screen, the banner would push the preview below the fold. */
+const MIN_HEIGHT_WITH_BANNER = 640;
 
 const FORMAT_OPTIONS = [
   {value: 'text', label: 'Text'},
@@ -42,6 +46,7 @@ export function DeckExportPanel({
   initialFormat,
 }: DeckExportPanelProps): ReactElement {
   const exportFile = useFileExport();
+  const hasRoomForBanner = useSafeAreaFrame().height >= MIN_HEIGHT_WITH_BANNER;
   const [format, setFormat] = useState(initialFormat);
   const [isForDeckSites, setIsForDeckSites] = useState(false);
   const [groupsCopies, setGroupsCopies] = useState(false);
@@ -66,12 +71,14 @@ export function DeckExportPanel({
   return (
     <>
       <ScreenScrollView>
-        <DeckBanner
-          name={deck.name}
-          legend={findLegend(deck, catalog)}
-          format={deck.format}
-          isValid={deck.isValid}
-        />
+        {hasRoomForBanner && (
+          <DeckBanner
+            name={deck.name}
+            legend={findLegend(deck, catalog)}
+            format={deck.format}
+            isValid={deck.isValid}
+          />
+        )}
         <SegmentedControl
           label="Export format"
           role="tab"
@@ -102,7 +109,7 @@ export function DeckExportPanel({
               )}
               {format === 'code' && (
                 <ListRow
-                  icon="code-string"
+                  icon="barcode"
                   title="The whole deck in one line"
                   subtitle="Paste it into a deck site, a chat or a friend's Runetally"
                 />
@@ -111,15 +118,15 @@ export function DeckExportPanel({
             <Section
               title="Preview"
               action={{label: 'Save as file', onPress: () => saveFile(result.value)}}>
-              <ExportPreview text={result.value} />
+              {format === 'simulator' ? (
+                <SimulatorPreview text={result.value} />
+              ) : (
+                <TextPreview text={result.value} />
+              )}
             </Section>
           </>
         ) : (
-          <EmptyState
-            isError
-            icon="code-string"
-            title="No code for this deck"
-            message={result.message}>
+          <EmptyState isError icon="barcode" title="No code for this deck" message={result.message}>
             <Button label="Export as text" onPress={() => setFormat('text')} />
           </EmptyState>
         )}

@@ -4,7 +4,7 @@ import {Button} from '../common/Button';
 import {ListGroup} from '../common/ListGroup';
 import {ListRow} from '../common/ListRow';
 import {ScreenFooter, ScreenScrollView} from '../common/Screen';
-import {Section} from '../common/Section';
+import {Section, SectionHeader} from '../common/Section';
 import {TextField} from '../common/TextField';
 import {ImportError} from './ImportError';
 
@@ -32,9 +32,11 @@ export function DeckTextForm({
     <>
       <ScreenScrollView>
         {errorMessage !== null && <ImportError message={errorMessage} />}
-        <Section
-          title="Your deck"
-          action={hasText ? {label: 'Clear', onPress: () => onChangeText('')} : undefined}>
+        <View className="-mt-1.5 grow">
+          <SectionHeader
+            title="Your deck"
+            action={hasText ? {label: 'Clear', onPress: () => onChangeText('')} : undefined}
+          />
           <TextField
             label="Deck list or code"
             isLabelHidden
@@ -45,28 +47,32 @@ export function DeckTextForm({
             autoCorrect={false}
             spellCheck={false}
             onChangeText={onChangeText}
-            style={{height: 200}}
+            className="grow"
+            // With a height, the box fills the free space and scrolls its own text.
+            style={{height: 128, flexGrow: 1}}
           />
-        </Section>
-        <Section title="What you can import">
-          <ListGroup>
-            <ListRow
-              icon="format-list-numbered"
-              title="Deck list"
-              subtitle="From a deck site, an article or a chat, with or without headers"
-            />
-            <ListRow
-              icon="code-string"
-              title="Deck code"
-              subtitle="On its own, or inside a message or a link"
-            />
-            <ListRow
-              icon="table-furniture"
-              title="Simulator line"
-              subtitle="Card codes like OGN-245-1"
-            />
-          </ListGroup>
-        </Section>
+        </View>
+        {!hasText && (
+          <Section title="What you can import">
+            <ListGroup>
+              <ListRow
+                icon="format-list-numbered"
+                title="Deck list"
+                subtitle="From a deck site, an article or a chat, with or without headers"
+              />
+              <ListRow
+                icon="barcode"
+                title="Deck code"
+                subtitle="On its own, or inside a message or a link"
+              />
+              <ListRow
+                icon="table-furniture"
+                title="Simulator line"
+                subtitle="Card codes like OGN-245-1"
+              />
+            </ListGroup>
+          </Section>
+        )}
       </ScreenScrollView>
       <ScreenFooter>
         {hasText ? (

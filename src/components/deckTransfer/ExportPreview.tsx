@@ -1,21 +1,26 @@
 import type {ReactElement} from 'react';
+import {INVALID_NOTE} from '../../domain/decks/formats/exportDeck';
 import {AppText} from '../common/AppText';
 import {Panel} from '../common/Panel';
 
-const HEADER_LINE = /^(.*:)$/m;
+/** A section header, or the note on an invalid deck. */
+const EMPHASIZED_LINE = /^(.*:|\(.*\))$/m;
 
 interface ExportPreviewProps {
   text: string;
 }
 
 /** One selectable text, so that a selection copies exactly what the export contains. */
-export function ExportPreview({text}: ExportPreviewProps): ReactElement {
+export function TextPreview({text}: ExportPreviewProps): ReactElement {
   return (
     <Panel>
-      <AppText selectable style={{fontVariant: ['tabular-nums']}}>
-        {text.split(HEADER_LINE).map((part, index) =>
-          HEADER_LINE.test(part) ? (
-            <AppText key={index} variant="bodyStrong" color="primary">
+      <AppText selectable>
+        {text.split(EMPHASIZED_LINE).map((part, index) =>
+          EMPHASIZED_LINE.test(part) ? (
+            <AppText
+              key={index}
+              variant="bodyStrong"
+              color={part === INVALID_NOTE ? 'error' : 'primary'}>
               {part}
             </AppText>
           ) : (
@@ -23,6 +28,23 @@ export function ExportPreview({text}: ExportPreviewProps): ReactElement {
           ),
         )}
       </AppText>
+    </Panel>
+  );
+}
+
+/** A text per code, because a single text wraps at the hyphens within the codes. */
+export function SimulatorPreview({text}: ExportPreviewProps): ReactElement {
+  return (
+    <Panel accessible aria-label={text} className="flex-row flex-wrap gap-x-2 gap-y-1.5">
+      {text.split(' ').map((code, index) => (
+        <AppText
+          key={index}
+          color={code === INVALID_NOTE ? 'error' : 'text'}
+          className="min-w-[76px]"
+          style={{fontSize: 14, fontVariant: ['tabular-nums']}}>
+          {code}
+        </AppText>
+      ))}
     </Panel>
   );
 }

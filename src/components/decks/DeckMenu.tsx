@@ -46,7 +46,7 @@ export function DeckMenu({deck, catalog, isOpen, onClose, onDelete}: DeckMenuPro
     },
     {icon: 'rename', title: 'Name and format', onPress: () => setDialog('settings')},
     {
-      icon: 'code-string',
+      icon: 'barcode',
       title: 'Deck code',
       onPress: () => navigation.navigate('DeckExport', {deckId: deck.id, format: 'code'}),
     },

@@ -23,7 +23,7 @@ it('copies the text with the headers of deck sites', async () => {
 it('previews one simulator code per copy', async () => {
   await openExport('Export Simulator');
 
-  expect(screen.getByText(/^OGN-001-1 OGN-011-1 OGN-101-1 OGN-101-1 /)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^OGN-001-1 OGN-011-1 OGN-101-1 OGN-101-1 /)).toBeOnTheScreen();
 });
 
 it('shares grouped simulator codes', async () => {

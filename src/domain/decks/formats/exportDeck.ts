@@ -15,7 +15,7 @@ import {validateDeck} from '../validation/validateDeck';
 import {encodeDeckCode} from './deckCode/encodeDeckCode';
 import {type CountedReference, formatCardReference, parseCardReference} from './deckCode/layout';
 
-const INVALID_NOTE = '(invalid)';
+export const INVALID_NOTE = '(invalid)';
 
 /** Deck sites and the simulator list the battlefields before the runes. */
 const SITE_STEP_ORDER: DeckStep[] = ['legend', 'champion', 'main', 'battlefield', 'rune', 'side'];
@@ -78,16 +78,17 @@ function mergeReferences(cards: CountedReference[]): CountedReference[] {
 /** Fails when the layout can store neither a card's printing nor its base printing. */
 export function exportDeckCode(deckList: DeckList, catalog: Catalog): Result<string> {
   const cards: (CountedReference & {step: DeckStep})[] = [];
-  for (const {cardId, baseCardId, name, qty, step} of listDeckCards(
+  for (const {cardId, baseCardId, card, qty, step} of listDeckCards(
     resolveDeck(deckList, catalog),
   )) {
     const code = getCodeForId(cardId, catalog);
     const reference =
       parseCardReference(code) ?? parseCardReference(getCodeForId(baseCardId, catalog));
     if (!reference) {
+      const cardLabel = card ? `${card.name} (${code})` : code;
       return {
         ok: false,
-        message: `Deck codes don't cover ${name} (${code}) yet. Export this deck as text instead.`,
+        message: `Deck codes don't cover ${cardLabel} yet. Export this deck as text instead.`,
       };
     }
     cards.push({reference, qty, step});
