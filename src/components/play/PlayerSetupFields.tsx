@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {ScrollView, View} from 'react-native';
+import {splitCardName} from '../../domain/cards/card';
 import {truncateText} from '../../domain/common/fields';
 import {MAX_PLAYER_NAME_LENGTH} from '../../domain/games/game';
 import {applyDeckChoice} from '../../domain/games/legendChoices';
@@ -26,19 +27,20 @@ import {LegendPickerSheet} from './LegendPickerSheet';
 interface PickerButtonProps {
   label: string;
   value: string | null;
-  placeholder: string;
+  /** `value` as shown, or the placeholder. */
+  text: string;
   onPress: () => void;
 }
 
-function PickerButton({label, value, placeholder, onPress}: PickerButtonProps): ReactElement {
+function PickerButton({label, value, text, onPress}: PickerButtonProps): ReactElement {
   const color = value === null ? 'primary' : 'text';
   return (
     <Touchable
       aria-label={value === null ? label : `${label}: ${value}`}
       onPress={onPress}
       className="min-h-11 min-w-16 shrink flex-row items-center gap-0.5 pl-1">
-      <AppText variant="label" color={color} numberOfLines={2} className="shrink">
-        {value ?? placeholder}
+      <AppText variant="label" color={color} numberOfLines={1} className="shrink">
+        {text}
       </AppText>
       <Icon name="chevron-down" size={18} color={color} />
     </Touchable>
@@ -66,6 +68,8 @@ export function PlayerSetupFields({
   const catalog = useCatalog();
   const decks = useCollection('decks') ?? [];
   const legend = useLegendCard(player);
+  const deckName = decks.find(({id}) => id === player.deckId)?.name ?? null;
+  const legendText = player.legendName ?? 'Legend';
   const seatName = getDefaultPlayerName(seat);
   const playerName = normalizePlayerName(player.name, seat);
   const closePicker = (): void => setOpenPicker(null);
@@ -99,14 +103,14 @@ export function PlayerSetupFields({
             <PickerButton
               label={`${seatName} Legend`}
               value={player.legendName}
-              placeholder="Legend"
+              text={deckName === null ? legendText : splitCardName(legendText).shortName}
               onPress={() => setOpenPicker('legend')}
             />
             {decks.length > 0 && (
               <PickerButton
                 label={`${seatName} deck`}
-                value={decks.find(({id}) => id === player.deckId)?.name ?? null}
-                placeholder="Deck"
+                value={deckName}
+                text={deckName ?? 'Deck'}
                 onPress={() => setOpenPicker('deck')}
               />
             )}

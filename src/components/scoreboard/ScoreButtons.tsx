@@ -29,7 +29,10 @@ export function ScoreButtons({sideName, metrics, onScore}: ScoreButtonsProps): R
   const manualWidth = isGrid ? halfWidth : Math.max(MIN_TOUCH_SIZE, buttonsWidth * 0.14);
   const pointWidth = isGrid ? halfWidth : halfWidth - manualWidth - gap;
   const isLabelInline = pointWidth >= MIN_INLINE_LABEL_WIDTH;
-  const buttonStyle = {height: buttonHeight, borderRadius: 14 * scale};
+  // In a grid, the rarely used manual row gives some of its height to Conquer and Hold.
+  const manualHeight = isGrid ? Math.max(MIN_TOUCH_SIZE, buttonHeight * 0.7) : buttonHeight;
+  const pointHeight = 2 * buttonHeight - manualHeight;
+  const borderRadius = 14 * scale;
 
   function renderPointButton(kind: 'conquer' | 'hold'): ReactElement {
     const {label, color, icon} = POINT_STYLES[kind];
@@ -39,8 +42,12 @@ export function ScoreButtons({sideName, metrics, onScore}: ScoreButtonsProps): R
         aria-label={`${label} for ${sideName}`}
         onPress={() => onScore(kind)}
         className={`items-center justify-center ${isLabelInline ? 'flex-row gap-1.5' : ''}`}
-        style={{...buttonStyle, width: pointWidth, backgroundColor: color}}>
-        <Icon name={icon} size={isLabelInline ? inlineFontSize * 1.25 : 22} tint={FIXED_COLORS.ink} />
+        style={{width: pointWidth, height: pointHeight, borderRadius, backgroundColor: color}}>
+        <Icon
+          name={icon}
+          size={isLabelInline ? inlineFontSize * 1.25 : 22}
+          tint={FIXED_COLORS.ink}
+        />
         {pointWidth >= MIN_STACKED_LABEL_WIDTH && (
           <AppText
             variant="bodyStrong"
@@ -60,7 +67,7 @@ export function ScoreButtons({sideName, metrics, onScore}: ScoreButtonsProps): R
         aria-label={`${label} for ${sideName}`}
         onPress={() => onScore(kind)}
         className="items-center justify-center bg-[#3A3A3CCC]"
-        style={{...buttonStyle, width: manualWidth}}>
+        style={{width: manualWidth, height: manualHeight, borderRadius}}>
         <Icon name={icon} size={24 * scale} />
       </Touchable>
     );

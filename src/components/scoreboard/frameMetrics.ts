@@ -57,11 +57,20 @@ export function getFrameMetrics(size: Size): FrameMetrics {
   const common = {shape, scale, padding, gap, hasLegendLabel};
 
   if (shape === 'wide') {
-    const buttonsWidth = Math.min(260 * scale, width * 0.44);
+    const buttonsWidth = Math.min(236 * scale, width * 0.44);
     const infoWidth = width - buttonsWidth - gap;
-    return {...common, buttonsWidth, infoWidth, buttonHeight: (height - gap) / 2, scoreHeight: height - headerHeight};
+    return {
+      ...common,
+      buttonsWidth,
+      infoWidth,
+      buttonHeight: (height - gap) / 2,
+      scoreHeight: height - headerHeight,
+    };
   }
-  const buttonHeight = Math.max(MIN_TOUCH_SIZE, Math.min(66 * scale, height * (shape === 'narrow' ? 0.17 : 0.2)));
+  const buttonHeight = Math.max(
+    MIN_TOUCH_SIZE,
+    Math.min(66 * scale, height * (shape === 'narrow' ? 0.17 : 0.2)),
+  );
   const buttonsHeight = (buttonHeight + gap) * (shape === 'narrow' ? 2 : 1);
   const trackHeight = shape === 'compact' ? 0 : 36 * scale;
   const freeHeight = height - headerHeight - buttonsHeight - trackHeight;
