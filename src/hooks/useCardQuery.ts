@@ -14,7 +14,7 @@ import {useOwnedCounts} from './useOwnedCounts';
 
 type FilterSheet = keyof FilterValues | 'all';
 
-export interface CardQuery {
+interface CardQuery {
   text: string;
   filters: CardFilters;
   sort: CardSort;

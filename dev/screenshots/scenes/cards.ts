@@ -24,6 +24,13 @@ async function openCard(page: Page, card: Card): Promise<void> {
   await press(page, `${card.name}, ${getCardCode(card)}`);
 }
 
+async function swipeLeft(page: Page): Promise<void> {
+  await page.mouse.move(300, 300);
+  await page.mouse.down();
+  await page.mouse.move(100, 300, {steps: 10});
+  await page.mouse.up();
+}
+
 export const SCENES: Scene[] = [
   {
     name: 'cards-browse',
@@ -64,7 +71,12 @@ export const SCENES: Scene[] = [
       await capture('printings');
       await press(page, 'Enlarge image');
       await capture('zoom');
+      await press(page, 'Zoom in or out');
+      await capture('zoomed-in');
       await press(page, 'Close image');
+      await swipeLeft(page);
+      await page.getByText(/^2 of/).waitFor();
+      await capture('swiped');
       await press(page, 'Go back');
       const battlefields = catalog.cards.filter(card => card.type === 'Battlefield');
       await openCard(page, battlefields.find(card => card.isBanned) ?? battlefields[0]);

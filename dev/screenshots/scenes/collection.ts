@@ -55,6 +55,16 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    name: 'collection-import-slow',
+    prepare: page => page.addInitScript('File.prototype.arrayBuffer = () => new Promise(() => {})'),
+    async run({page, catalog, capture}) {
+      await openCollection(page);
+      await press(page, 'Import');
+      await pickFile(page, 'Choose file', buildImportCsv(catalog));
+      await capture('progress');
+    },
+  },
+  {
     name: 'collection-quick-add',
     async run({page, catalog, capture}) {
       const [set] = catalog.sets;

@@ -16,8 +16,8 @@ export function DomainGlow({card}: DomainGlowProps): ReactElement {
       <Gradient
         direction="down"
         stops={[
-          {offset: 0, color, opacity: 0.16},
-          {offset: 0.35, color, opacity: 0.2},
+          {offset: 0, color, opacity: 0.13},
+          {offset: 0.35, color, opacity: 0.14},
           {offset: 1, color, opacity: 0},
         ]}
       />

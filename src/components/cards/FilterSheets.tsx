@@ -1,8 +1,11 @@
-import type {ReactElement, ReactNode} from 'react';
+import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {EMPTY_FILTERS} from '../../domain/cards/cardFilters';
 import {formatCount} from '../../domain/common/text';
 import type {CardQueryState} from '../../hooks/useCardQuery';
+import {SCREEN_MARGIN} from '../../theme/tokens';
 import {Button} from '../common/Button';
 import {Chip} from '../common/Chip';
 import {ListGroup} from '../common/ListGroup';
@@ -38,67 +41,78 @@ function FacetOptions({facetKey, search}: FacetOptionsProps): ReactElement {
   );
 }
 
-interface ResultSheetProps extends SheetProps {
-  title: string;
-  onClear: () => void;
-  children: ReactNode;
+function ResultButtons({
+  search,
+  onClear,
+  onClose,
+}: SheetProps & {onClear: () => void}): ReactElement {
+  return (
+    <View className="flex-row gap-2">
+      <Button label="Clear" variant="secondary" onPress={onClear} />
+      <Button
+        label={`Show ${formatCount(search.cards.length, 'card')}`}
+        className="flex-1"
+        onPress={onClose}
+      />
+    </View>
+  );
 }
 
-function ResultSheet({title, search, onClear, onClose, children}: ResultSheetProps): ReactElement {
+export function FacetSheet({
+  facetKey,
+  search,
+  onClose,
+}: SheetProps & FacetOptionsProps): ReactElement {
   return (
-    <Sheet title={title} onClose={onClose}>
-      {children}
-      <View className="flex-row gap-2">
-        <Button label="Clear" variant="secondary" onPress={onClear} />
-        <Button
-          label={`Show ${formatCount(search.cards.length, 'card')}`}
-          className="flex-1"
-          onPress={onClose}
-        />
-      </View>
+    <Sheet title={getFacet(facetKey, search).label} onClose={onClose}>
+      <FacetOptions facetKey={facetKey} search={search} />
+      <ResultButtons
+        search={search}
+        onClear={() => search.updateFilters({[facetKey]: []})}
+        onClose={onClose}
+      />
     </Sheet>
   );
 }
 
-export function FacetSheet({facetKey, ...sheet}: SheetProps & FacetOptionsProps): ReactElement {
-  const {search} = sheet;
+export function AllFiltersSheet({search, onClose}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
-    <ResultSheet
-      {...sheet}
-      title={getFacet(facetKey, search).label}
-      onClear={() => search.updateFilters({[facetKey]: []})}>
-      <FacetOptions facetKey={facetKey} search={search} />
-    </ResultSheet>
-  );
-}
-
-export function AllFiltersSheet(sheet: SheetProps): ReactElement {
-  const {search} = sheet;
-  return (
-    <ResultSheet {...sheet} title="Filters" onClear={() => search.updateFilters(EMPTY_FILTERS)}>
-      <SegmentedControl
-        label="Collection"
-        options={OWNERSHIP_OPTIONS}
-        value={search.query.filters.ownership}
-        onChange={ownership => search.updateFilters({ownership})}
-      />
-      <View>
-        {FACET_KEYS.filter(key => getFacet(key, search).options.length > 0).map(key => (
-          <Section key={key} title={getFacet(key, search).label}>
-            <View className="-mt-2">
-              <FacetOptions facetKey={key} search={search} />
-            </View>
-          </Section>
-        ))}
-      </View>
-      <ListGroup>
-        <SwitchRow
-          title="Show every printing"
-          subtitle="Alternate art and reprints"
-          isOn={!search.query.isGroupedByName}
-          onChange={isOn => search.updateQuery({isGroupedByName: !isOn})}
+    <Sheet isFullHeight title="Filters" onClose={onClose}>
+      <BottomSheetScrollView>
+        <View className="gap-3">
+          <SegmentedControl
+            label="Collection"
+            options={OWNERSHIP_OPTIONS}
+            value={search.query.filters.ownership}
+            onChange={ownership => search.updateFilters({ownership})}
+          />
+          <ListGroup>
+            <SwitchRow
+              title="Show every printing"
+              subtitle="Alternate art and reprints"
+              isOn={!search.query.isGroupedByName}
+              onChange={isOn => search.updateQuery({isGroupedByName: !isOn})}
+            />
+          </ListGroup>
+          <View>
+            {FACET_KEYS.filter(key => getFacet(key, search).options.length > 0).map(key => (
+              <Section key={key} title={getFacet(key, search).label}>
+                <View className="-mt-2">
+                  <FacetOptions facetKey={key} search={search} />
+                </View>
+              </Section>
+            ))}
+          </View>
+        </View>
+      </BottomSheetScrollView>
+      <View style={{paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN)}}>
+        <ResultButtons
+          search={search}
+          onClear={() => search.updateFilters(EMPTY_FILTERS)}
+          onClose={onClose}
         />
-      </ListGroup>
-    </ResultSheet>
+      </View>
+    </Sheet>
   );
 }

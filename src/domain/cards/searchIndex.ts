@@ -16,7 +16,7 @@ export interface SearchEntry {
   fullText: string;
 }
 
-export interface SearchIndex {
+interface SearchIndex {
   /** Every printing. Each order is computed on first use. */
   getEntries(sort: CardSort): SearchEntry[];
 }

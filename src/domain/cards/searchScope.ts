@@ -4,7 +4,7 @@ import {type CardFilters, matchesFilters} from './cardFilters';
 import {type Catalog, getPrintings} from './catalog';
 import {type CardSort, getSearchIndex, type SearchEntry} from './searchIndex';
 
-export interface ScopeOptions {
+interface ScopeOptions {
   filters: CardFilters;
   sort: CardSort;
   /** Lists one printing of each name, which is owned when any printing is. */

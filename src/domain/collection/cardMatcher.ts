@@ -84,7 +84,9 @@ export function createCardMatcher(catalog: Catalog): (reference: CardReference) 
       parseCode(reference.code) ?? parseCode(reference.number) ?? parseSetAndNumber(reference);
     if (!printing) {
       const card = findByName(reference);
-      return card ? {kind: 'exact', card} : {kind: 'unknownCard'};
+      // A suffix such as "(Alternate Art)" names a printing that cannot be identified.
+      const kind = findCardByName(catalog, reference.name) ? 'exact' : 'basePrinting';
+      return card ? {kind, card} : {kind: 'unknownCard'};
     }
     const exactCard = cardsByPrintingKey.get(getPrintingKey(printing.setCode, printing));
     if (exactCard && !printing.isPromo) {

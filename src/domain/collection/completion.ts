@@ -14,7 +14,7 @@ export interface Completion {
   playsetCount: number;
 }
 
-export interface RarityCompletion extends Completion {
+interface RarityCompletion extends Completion {
   rarity: CardRarity;
 }
 

@@ -53,6 +53,7 @@ describe('finding a card', () => {
   it.each([
     ['UNL-200-P,', 'ogn-013'],
     ['OGN-013b,', 'ogn-013'],
+    [',Fury Rune (Alternate Art)', 'ogn-007'],
     ['SFD-R01,Fury Rune', 'ogn-007'],
   ])('reports that %s counts toward the base printing', async (cells, expectedId) => {
     const {value} = await parseLines('Code,Name,Qty', `${cells},2`);

@@ -7,7 +7,7 @@ import {type CsvColumns, findCsvLayout} from './csvColumns';
 import {type ChunkListener, type CsvRow, readCsvRows} from './csvRows';
 import type {OwnedCounts} from './owned';
 
-export interface ImportRow {
+interface ImportRow {
   lineNumber: number;
   rowText: string;
   /** The row's card name, or else its code. */
@@ -20,7 +20,7 @@ export interface UnmatchedRow extends ImportRow {
   reason: 'token' | 'unknownCard' | 'otherGame' | 'invalidQuantity';
 }
 
-export interface SubstitutedRow extends ImportRow {
+interface SubstitutedRow extends ImportRow {
   card: Card;
 }
 
@@ -36,6 +36,8 @@ export interface CollectionImport {
 const QUANTITY = /^[x×+']?\s*(\d{1,6})(?:[.,]0{1,2})?\s*[x×]?$/i;
 const EMPTY_QUANTITY = /^[-–—]?$/;
 const TOTAL_LABEL = /^(grand |sub)?(total|sum):?$/i;
+// Longer than any card name. It bounds the time that the patterns spend on one cell.
+const MAX_CELL_LENGTH = 200;
 const GAME_NAME = /riftbound/i;
 
 function parseQuantity(cell: string): number {
@@ -43,7 +45,7 @@ function parseQuantity(cell: string): number {
 }
 
 function getCell(cells: string[], columnIndex: number): string {
-  return cells[columnIndex]?.trim() ?? '';
+  return cells[columnIndex]?.trim().slice(0, MAX_CELL_LENGTH) ?? '';
 }
 
 function getCardReference(cells: string[], columns: CsvColumns): CardReference {
@@ -58,7 +60,7 @@ function getCardReference(cells: string[], columns: CsvColumns): CardReference {
 function describeRow({lineNumber, cells}: CsvRow, columns: CsvColumns, qty: number): ImportRow {
   const {name, code} = getCardReference(cells, columns);
   const rowText = cells.map(cell => cell.trim()).join(',');
-  return {lineNumber, rowText, label: name || code || rowText, qty};
+  return {lineNumber, rowText, label: name || code || rowText.slice(0, MAX_CELL_LENGTH), qty};
 }
 
 /** Reads another app's export. It calls `onChunk` between chunks, so that the UI can update. */

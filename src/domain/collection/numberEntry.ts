@@ -4,7 +4,7 @@ import {parseCollectorNo} from '../cards/collectorNo';
 import {groupBy} from '../common/lists';
 
 /** A set's printings by collector number without leading zeros, plain printing first. */
-export type NumberIndex = ReadonlyMap<string, Card[]>;
+type NumberIndex = ReadonlyMap<string, Card[]>;
 
 const PRINTED_DIGIT_COUNT = 3;
 const DIGITS = [...'0123456789'];
