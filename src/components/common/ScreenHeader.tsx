@@ -7,8 +7,6 @@ import {IconButton} from './IconButton';
 import {CONTENT_COLUMN_STYLE} from './Screen';
 import {Touchable} from './Touchable';
 
-const TITLE_CLASS = 'max-w-[60%] shrink items-center';
-
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -57,11 +55,11 @@ export function ScreenHeader({
           aria-label={editAction.label}
           accessibilityHint={subtitle}
           onPress={editAction.onPress}
-          className={`min-h-11 justify-center ${TITLE_CLASS}`}>
+          className="min-h-11 max-w-[50%] shrink items-center justify-center">
           {titleLines}
         </Touchable>
       ) : (
-        <View className={TITLE_CLASS}>{titleLines}</View>
+        <View className="max-w-[60%] shrink items-center">{titleLines}</View>
       )}
       <View className="min-w-11 grow basis-0 flex-row items-center justify-end">{trailing}</View>
     </View>

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {type Card} from '../../domain/cards/card';
+import type {Card} from '../../domain/cards/card';
 import type {DeckCard} from '../../domain/decks/resolveDeck';
 import {getDomainStyle} from '../../theme/domains';
 import {AppText} from '../common/AppText';
@@ -12,10 +12,15 @@ import {Touchable} from '../common/Touchable';
 const ART_SIZE = {width: 52, height: 36};
 const ROW_CLASS = 'min-h-12 flex-1 flex-row items-center gap-2.5 px-3 py-1.5';
 
+export interface CardNote {
+  text: string;
+  isError?: boolean;
+}
+
 interface DeckCardRowProps {
   deckCard: DeckCard;
   /** The line below the name. */
-  note?: {text: string; isError?: boolean};
+  note?: CardNote;
   onPress?: (card: Card) => void;
   /** A control beside the row. It replaces the colors and the cost. */
   action?: ReactNode;

@@ -1,6 +1,4 @@
-import {useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {type ReactElement, useCallback, useMemo, useRef, useState} from 'react';
+import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {Catalog} from '../../domain/cards/catalog';
@@ -12,17 +10,16 @@ import {useDeck, useSortedDecks} from '../../hooks/useDecks';
 import {MAX_CONTENT_WIDTH} from '../../theme/tokens';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
-import {ListCell} from '../common/ListCell';
-import {CONTENT_COLUMN_STYLE, ScreenScrollView} from '../common/Screen';
+import {ScreenScrollView} from '../common/Screen';
 import {SearchField} from '../common/SearchField';
 import {SkeletonList} from '../common/Skeleton';
+import {ScreenList, useContentColumn} from '../stats/ScreenList';
 import {DeckMenu} from './DeckMenu';
 import {DeckTile} from './DeckTile';
 import {DraftList} from './DraftList';
 
 const MIN_SEARCHABLE_DECK_COUNT = 8;
-// Each tile has 6 dp of padding, which makes up the rest of the screen margin.
-const LIST_STYLE = {...CONTENT_COLUMN_STYLE, flex: 1, paddingHorizontal: 10};
+const TILE_PADDING = 6;
 
 function NewDeckButtons(): ReactElement {
   const navigation = useAppNavigation();
@@ -52,8 +49,7 @@ export function DeckLibrary({catalog}: DeckLibraryProps): ReactElement {
   const decks = useSortedDecks();
   const drafts = useCollection('deckDrafts') ?? [];
   const columnCount = useSafeAreaFrame().width >= MAX_CONTENT_WIDTH ? 2 : 1;
-  const listRef = useRef<FlashListRef<Deck>>(null);
-  useScrollToTop(listRef);
+  const {margin} = useContentColumn();
   const [query, setQuery] = useState('');
   const [menu, setMenu] = useState<{deckId: string; isOpen: boolean}>();
   const menuDeck = useDeck(menu?.deckId);
@@ -84,19 +80,16 @@ export function DeckLibrary({catalog}: DeckLibraryProps): ReactElement {
     );
   }
   return (
-    <View style={LIST_STYLE}>
-      <FlashList
-        CellRendererComponent={ListCell}
-        ref={listRef}
+    <>
+      <ScreenList
         data={matchingDecks}
         numColumns={columnCount}
         keyExtractor={({id}) => id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={{paddingBottom: 16}}
+        contentContainerStyle={{paddingHorizontal: margin - TILE_PADDING, paddingBottom: 16}}
         ListHeaderComponent={
-          <View className="gap-3 px-1.5 pb-1.5">
+          <View className="gap-3" style={{padding: TILE_PADDING, paddingTop: 0}}>
             <View className="flex-row gap-2">
               <NewDeckButtons />
             </View>
@@ -119,7 +112,7 @@ export function DeckLibrary({catalog}: DeckLibraryProps): ReactElement {
           />
         }
         renderItem={({item}) => (
-          <View className="grow p-1.5">
+          <View className="grow" style={{padding: TILE_PADDING}}>
             <DeckTile deck={item} catalog={catalog} onOpenMenu={openMenu} />
           </View>
         )}
@@ -132,6 +125,6 @@ export function DeckLibrary({catalog}: DeckLibraryProps): ReactElement {
           onClose={() => setMenu({...menu, isOpen: false})}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -8,7 +8,7 @@ interface DeckNameFieldProps {
   /** The name that the deck gets while `name` is blank. */
   defaultName: string;
   onChange: (name: string) => void;
-  onSubmit?: () => void;
+  onSubmit: () => void;
 }
 
 export function DeckNameField({

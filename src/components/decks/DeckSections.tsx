@@ -3,12 +3,17 @@ import {View} from 'react-native';
 import type {Card} from '../../domain/cards/card';
 import type {Catalog} from '../../domain/cards/catalog';
 import type {DeckList} from '../../domain/decks/deck';
-import {countCopies, resolveDeck, sortDeckCards} from '../../domain/decks/resolveDeck';
+import {
+  countCopies,
+  type DeckCard,
+  resolveDeck,
+  sortDeckCards,
+} from '../../domain/decks/resolveDeck';
 import {DECK_STEPS, type DeckStep, isSection, STEP_LABELS} from '../../domain/decks/steps';
 import {useDeckOwnership} from '../../hooks/useDecks';
 import {ListGroup} from '../common/ListGroup';
 import {Section} from '../common/Section';
-import {DeckCardRow} from './DeckCardRow';
+import {type CardNote, DeckCardRow} from './DeckCardRow';
 
 interface DeckSectionsProps {
   deckList: DeckList;
@@ -16,6 +21,19 @@ interface DeckSectionsProps {
   onPressCard?: (card: Card) => void;
   /** Adds Edit to each section, and shows the empty ones too. */
   onEditStep?: (step: DeckStep) => void;
+}
+
+function getNote(
+  {card, cardId, step}: DeckCard,
+  missingCards: readonly DeckCard[],
+): CardNote | undefined {
+  const missingCard = missingCards.find(
+    missing => missing.cardId === cardId && missing.step === step,
+  );
+  const text = [card?.isBanned && 'Banned', missingCard && `${missingCard.qty} missing`]
+    .filter(Boolean)
+    .join(' · ');
+  return text === '' ? undefined : {text, isError: true};
 }
 
 /** A deck's cards by section, with the copies that the collection lacks. */
@@ -47,20 +65,14 @@ export function DeckSections({
               }
             }>
             <ListGroup>
-              {sortDeckCards(deck[step]).map(deckCard => {
-                const missingCard = missingCards.find(
-                  ({cardId, step: missingStep}) =>
-                    cardId === deckCard.cardId && missingStep === step,
-                );
-                return (
-                  <DeckCardRow
-                    key={deckCard.cardId}
-                    deckCard={deckCard}
-                    note={missingCard && {text: `${missingCard.qty} missing`, isError: true}}
-                    onPress={onPressCard}
-                  />
-                );
-              })}
+              {sortDeckCards(deck[step]).map(deckCard => (
+                <DeckCardRow
+                  key={deckCard.cardId}
+                  deckCard={deckCard}
+                  note={getNote(deckCard, missingCards)}
+                  onPress={onPressCard}
+                />
+              ))}
             </ListGroup>
           </Section>
         );

@@ -47,8 +47,8 @@ export const DeckTile = memo(function DeckTileView({
         className="grow overflow-hidden rounded-xl border border-border bg-surface">
         <ThemeScope scheme="dark" className="min-h-28 grow justify-end p-3">
           <FadedArt card={legend} />
-          <View className="w-[60%] gap-1.5">
-            <AppText variant="figureLarge" numberOfLines={2} style={{fontSize: 26, lineHeight: 28}}>
+          <View className="w-[64%] gap-1.5">
+            <AppText variant="figureLarge" numberOfLines={2} style={{fontSize: 24}}>
               {deck.name}
             </AppText>
             <LegendLine legend={legend} deckName={deck.name} />

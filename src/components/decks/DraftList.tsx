@@ -28,8 +28,8 @@ export function DraftList({drafts, catalog}: DraftListProps): ReactElement | nul
         return (
           <ListRow
             key={draft.id}
-            title={`Continue ${name}`}
-            subtitle={`Unsaved draft · ${cardCount}/${MAIN_DECK_SIZE} cards`}
+            title={name}
+            subtitle={`Continue your draft · ${cardCount}/${MAIN_DECK_SIZE} cards`}
             leading={<Avatar card={findLegend(draft, catalog)} name={name} />}
             onPress={() => navigation.navigate('DeckWizard', {deckId: draft.id})}
           />

@@ -7,8 +7,8 @@ import {Gradient, type GradientStop} from '../common/Gradient';
 
 const FADE_STOPS: GradientStop[] = [
   {offset: 0, color: FIXED_COLORS.black},
-  {offset: 0.2, color: FIXED_COLORS.black, opacity: 0.62},
-  {offset: 0.55, color: FIXED_COLORS.black, opacity: 0},
+  {offset: 0.3, color: FIXED_COLORS.black, opacity: 0.62},
+  {offset: 0.6, color: FIXED_COLORS.black, opacity: 0},
 ];
 
 interface FadedArtProps {

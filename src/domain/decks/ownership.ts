@@ -1,5 +1,6 @@
 import {type Catalog, getPrintings} from '../cards/catalog';
 import {countOwnedCopies, type OwnedCounts} from '../collection/owned';
+import {sortBy} from '../common/lists';
 import {
   countCopies,
   type DeckCard,
@@ -44,9 +45,14 @@ export function getOwnedPercent({ownedCount, totalCount}: DeckOwnership): number
   return Math.floor((ownedCount * 100) / Math.max(totalCount, 1));
 }
 
+/** One item per name, in the order of a binder: by set, then by collector number. */
+export function listMissingNames(missingCards: readonly DeckCard[]): DeckCard[] {
+  return sortBy(mergePrintings(missingCards), ({cardId}) => cardId);
+}
+
 /** One "qty name" line per name, which the bulk entry forms of card shops read. */
 export function formatMissingCards(missingCards: readonly DeckCard[]): string {
-  return mergePrintings(missingCards)
+  return listMissingNames(missingCards)
     .map(({qty, name}) => `${qty} ${name}`)
     .join('\n');
 }

@@ -47,11 +47,11 @@ const getFoldedName = memoizeByObject(({name}: {name: string}) => foldText(name)
 /** The decks whose name, or whose Legend's name, contains `query`. */
 export function searchDecks(decks: Deck[], query: string, catalog: Catalog): Deck[] {
   const plainQuery = query.trim().toLowerCase();
-  // Folding drops every non-Latin character, so such a query is compared as typed.
-  const foldedQuery = foldText(query) || plainQuery;
   if (plainQuery === '') {
     return decks;
   }
+  // Folding drops every non-Latin character, so such a query is compared as typed.
+  const foldedQuery = foldText(query) || plainQuery;
   return decks.filter(
     deck =>
       deck.name.toLowerCase().includes(plainQuery) ||

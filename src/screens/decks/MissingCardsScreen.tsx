@@ -15,8 +15,11 @@ import {getCardCode} from '../../domain/cards/card';
 import type {Catalog} from '../../domain/cards/catalog';
 import {formatCount} from '../../domain/common/text';
 import type {Deck} from '../../domain/decks/deck';
-import {type DeckOwnership, formatMissingCards} from '../../domain/decks/ownership';
-import {mergePrintings} from '../../domain/decks/resolveDeck';
+import {
+  type DeckOwnership,
+  formatMissingCards,
+  listMissingNames,
+} from '../../domain/decks/ownership';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDeckOwnership} from '../../hooks/useDecks';
 import type {RootScreenProps} from '../../navigation/routes';
@@ -48,7 +51,7 @@ function MissingCardList({ownership}: {ownership: DeckOwnership}): ReactElement 
         </AppText>
       </Panel>
       <ListGroup>
-        {mergePrintings(missingCards).map(deckCard => (
+        {listMissingNames(missingCards).map(deckCard => (
           <DeckCardRow
             key={deckCard.cardId}
             deckCard={deckCard}

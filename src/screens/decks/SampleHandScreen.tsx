@@ -9,6 +9,7 @@ import {Screen, ScreenFooter} from '../../components/common/Screen';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {DeckGate} from '../../components/decks/DeckGate';
 import {HandCard} from '../../components/decks/HandCard';
+import {getHandCardWidth} from '../../components/decks/handLayout';
 import {useServices} from '../../context/AppContext';
 import type {Card} from '../../domain/cards/card';
 import type {Catalog} from '../../domain/cards/catalog';
@@ -29,7 +30,8 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {SCREEN_MARGIN} from '../../theme/tokens';
 
 const TITLE = 'Sample hand';
-const MIN_WIDTH_FOR_ONE_ROW = 600;
+/** The header, the instruction and the footer. */
+const RESERVED_HEIGHT = 172;
 
 function HandSimulator({deck, catalog}: {deck: Deck; catalog: Catalog}): ReactElement {
   const {getRandomBytes} = useServices();
@@ -38,9 +40,9 @@ function HandSimulator({deck, catalog}: {deck: Deck; catalog: Catalog}): ReactEl
   const [selectedIndexes, setSelectedIndexes] = useState<number[]>([]);
   const [previewCard, setPreviewCard] = useState<Card>();
   const scrollRef = useRef<ScrollView>(null);
-  const {width} = useContentFrame();
-  const columnCount = width >= MIN_WIDTH_FOR_ONE_ROW ? OPENING_HAND_SIZE : OPENING_HAND_SIZE / 2;
+  const {width, height} = useContentFrame();
   const {hand, drawPile, canMulligan} = sampleHand;
+  const cardWidth = getHandCardWidth(hand.length, {width, height: height - RESERVED_HEIGHT});
 
   function showHand(nextHand: SampleHand): void {
     setSampleHand(nextHand);
@@ -57,27 +59,28 @@ function HandSimulator({deck, catalog}: {deck: Deck; catalog: Catalog}): ReactEl
 
   return (
     <>
+      <AppText color="textMuted" aria-live="polite" className="px-4 pb-2 text-center">
+        {canMulligan
+          ? `Tap up to ${MAX_MULLIGAN_COUNT} cards to mulligan`
+          : `${formatCount(hand.length, 'card')} in hand · ${drawPile.length} left in the deck`}
+      </AppText>
       <ScrollView
         ref={scrollRef}
         onContentSizeChange={() =>
           hand.length > OPENING_HAND_SIZE && scrollRef.current?.scrollToEnd()
         }
         contentContainerStyle={{
-          gap: 10,
+          flexGrow: 1,
+          justifyContent: 'center',
           paddingHorizontal: SCREEN_MARGIN,
-          paddingBottom: SCREEN_MARGIN,
+          paddingBottom: TILE_GAP,
         }}>
-        <AppText color="textMuted" aria-live="polite" className="text-center">
-          {canMulligan
-            ? `Tap up to ${MAX_MULLIGAN_COUNT} cards to mulligan, or draw to keep.`
-            : `${formatCount(hand.length, 'card')} in hand · ${drawPile.length} left in the deck`}
-        </AppText>
-        <View className="flex-row flex-wrap" style={{gap: TILE_GAP}}>
+        <View className="flex-row flex-wrap justify-center" style={{gap: TILE_GAP}}>
           {hand.map((deckCard, index) => (
             <HandCard
               key={`${index} ${deckCard.cardId}`}
               deckCard={deckCard}
-              width={Math.floor((width + TILE_GAP) / columnCount - TILE_GAP)}
+              width={cardWidth}
               isSelected={canMulligan ? selectedIndexes.includes(index) : undefined}
               onPress={() => (canMulligan ? toggleSelection(index) : setPreviewCard(deckCard.card))}
             />

@@ -19,7 +19,7 @@ const HERO_SHARE_OF_SCREEN = 0.3;
 const SCRIM_STOPS: GradientStop[] = [
   {offset: 0, color: FIXED_COLORS.black, opacity: 0.5},
   {offset: 0.3, color: FIXED_COLORS.black, opacity: 0},
-  {offset: 0.5, color: FIXED_COLORS.black, opacity: 0.1},
+  {offset: 0.55, color: FIXED_COLORS.black, opacity: 0.25},
   {offset: 1, color: FIXED_COLORS.black, opacity: 0.92},
 ];
 
@@ -38,15 +38,26 @@ export function DeckHero({deck, legend}: DeckHeroProps): ReactElement {
   const isWide = useSafeAreaFrame().width >= MAX_CONTENT_WIDTH;
   return (
     <ThemeScope scheme="dark">
-      {isWide ? <FadedArt card={legend} /> : <ArtBackdrop card={legend} />}
-      <Gradient direction="down" stops={SCRIM_STOPS} />
+      {isWide ? (
+        <FadedArt card={legend} />
+      ) : (
+        <>
+          <ArtBackdrop card={legend} />
+          <Gradient direction="down" stops={SCRIM_STOPS} />
+        </>
+      )}
       <View
         className="justify-end gap-1 pb-3"
         style={[CONTENT_COLUMN_STYLE, {minHeight: useHeroHeight(), paddingTop: insets.top + 56}]}>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={3}
+          className={isWide ? 'max-w-[58%]' : ''}>
           {deck.name}
         </AppText>
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View
+          className={`flex-row flex-wrap items-center gap-x-3 gap-y-2 ${isWide ? '' : 'justify-between'}`}>
           <LegendLine legend={legend} deckName={deck.name} />
           <DeckValidityBadge isValid={deck.isValid} format={deck.format} />
         </View>

@@ -38,7 +38,14 @@ export function DeckOverview({deck, catalog, onEdit}: DeckOverviewProps): ReactE
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
-        <Button label="Edit" icon="pencil" isCompact onPress={() => onEdit()} className="grow" />
+        <Button
+          label="Edit"
+          accessibilityLabel="Edit deck"
+          icon="pencil"
+          isCompact
+          onPress={() => onEdit()}
+          className="grow"
+        />
         <View className="grow-[3] flex-row gap-2">
           <Button
             label="Export Text"
@@ -66,7 +73,7 @@ export function DeckOverview({deck, catalog, onEdit}: DeckOverviewProps): ReactE
       )}
       <BannedCardNote deckList={deck} catalog={catalog} />
       <View className="flex-row gap-2">
-        <EnergyCurvePanel profile={profile} className="flex-[1.9]" />
+        <EnergyCurvePanel profile={profile} />
         {ownership && (
           <OwnershipTile
             ownership={ownership}

@@ -9,10 +9,9 @@ const MIN_BAR_HEIGHT = 3;
 
 interface EnergyCurvePanelProps {
   profile: DeckProfile;
-  className?: string;
 }
 
-export function EnergyCurvePanel({profile, className = ''}: EnergyCurvePanelProps): ReactElement {
+export function EnergyCurvePanel({profile}: EnergyCurvePanelProps): ReactElement {
   const {energyCurve, averageCost} = profile;
   const maxCount = Math.max(1, ...energyCurve.map(({count}) => count));
   const title =
@@ -23,7 +22,7 @@ export function EnergyCurvePanel({profile, className = ''}: EnergyCurvePanelProp
     <Panel
       accessible
       aria-label={`${title}: ${description}`}
-      className={`justify-between gap-1.5 ${className}`}>
+      className="flex-[1.9] justify-between gap-1.5">
       <AppText variant="caption" color="textMuted">
         {title}
       </AppText>

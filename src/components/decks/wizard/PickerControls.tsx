@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
-import type {Card} from '../../../domain/cards/card';
+import {type Card, splitCardName} from '../../../domain/cards/card';
 import {type Catalog, getPrintings} from '../../../domain/cards/catalog';
 import {
   countCardCopies,
@@ -12,6 +12,7 @@ import {
 import type {DeckStep} from '../../../domain/decks/steps';
 import type {DraftEditor} from '../../../hooks/useDraftEditor';
 import {CardCaption} from '../../cards/CardCaption';
+import {AppText} from '../../common/AppText';
 import {Badge} from '../../common/Badge';
 import {Button} from '../../common/Button';
 import {Icon} from '../../common/Icon';
@@ -65,7 +66,9 @@ interface TileFooterProps extends CardControlProps {
 export function TileFooter({onPreview, ...props}: TileFooterProps): ReactElement {
   const {card, step, catalog} = props;
   const isChosen = useCardQty(props) > 0;
-  const caption = <CardCaption label={card.name} printings={getPrintings(catalog, card)} />;
+  const {shortName, title} = splitCardName(card.name);
+  const label = hasQuantities(step) ? card.name : shortName;
+  const caption = <CardCaption label={label} printings={getPrintings(catalog, card)} />;
   return (
     <>
       {hasQuantities(step) ? (
@@ -77,8 +80,15 @@ export function TileFooter({onPreview, ...props}: TileFooterProps): ReactElement
         <Touchable
           aria-label={`Preview ${card.name}${isChosen ? ', chosen' : ''}`}
           onPress={() => onPreview(card)}
-          className={`min-h-11 flex-row items-center gap-1 rounded-xl px-2 ${isChosen ? 'bg-primaryContainer' : 'bg-surface'}`}>
-          <View className="flex-1">{caption}</View>
+          className={`min-h-11 flex-row items-center gap-0.5 rounded-xl px-2 ${isChosen ? 'bg-primaryContainer' : 'bg-surface'}`}>
+          <View className="flex-1">
+            {caption}
+            {title && (
+              <AppText variant="small" color="textMuted" numberOfLines={1}>
+                {title}
+              </AppText>
+            )}
+          </View>
           <Icon name="magnify-plus-outline" size={18} color={isChosen ? 'primary' : 'textMuted'} />
         </Touchable>
       )}

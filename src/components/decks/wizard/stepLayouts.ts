@@ -27,7 +27,7 @@ export const STEP_LAYOUTS: Record<DeckStep, StepLayout> = {
   },
   champion: {
     title: 'Champion',
-    instruction: 'Your Champion matches your Legend, and is one of the 40 cards.',
+    instruction: 'Your Champion counts as one of the 40 cards.',
     sort: 'cost',
     minTileWidth: LARGE_TILE_WIDTH,
   },

@@ -47,7 +47,7 @@ export function useWizardExit(editor: DraftEditor, isSavedDeck: boolean): Wizard
   const exitDialog = blockedAction && (
     <Dialog
       title="Save your changes?"
-      message="You can save an unfinished deck and complete it later."
+      message="An unfinished deck can be saved too."
       onClose={closeDialog}>
       <Button label="Save deck" onPress={finishDeck} />
       <Button
