@@ -21,10 +21,10 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function launchBrowser(): Promise<Browser> {
+export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-quic', '--font-render-hinting=none'],
+    args: ['--disable-quic', '--font-render-hinting=none', ...extraArguments],
   });
 }
 

@@ -9,12 +9,12 @@ export interface Preview {
   stop(): Promise<void>;
 }
 
-/** Builds the preview, with React's warnings on, and serves it on a free port. */
-export async function startPreview(apiUrl: string): Promise<Preview> {
-  Object.assign(process.env, {API_URL: apiUrl, NODE_ENV: 'development'});
+/** Builds the preview and serves it on a free port. `development` has React's warnings on. */
+export async function startPreview(apiUrl: string, mode: 'development' | 'production' = 'development'): Promise<Preview> {
+  Object.assign(process.env, {API_URL: apiUrl, NODE_ENV: mode});
   const {build, preview} = await import('vite');
   const outDir = await mkdtemp(path.join(tmpdir(), 'runetally-preview-'));
-  const config = {configFile: CONFIG_FILE, mode: 'development', logLevel: 'error'} as const;
+  const config = {configFile: CONFIG_FILE, mode, logLevel: 'error'} as const;
   await build({...config, build: {outDir, reportCompressedSize: false}});
   const server = await preview({...config, build: {outDir}, preview: {host: '127.0.0.1', port: 0}});
   return {

@@ -1,10 +1,9 @@
 import path from 'node:path';
-import type {Browser, Page} from 'playwright-core';
+import type {Browser} from 'playwright-core';
 import type {Catalog} from '../../src/domain/cards/catalog';
-import type {StoredData} from '../../src/domain/storedData/collections';
 import type {ColorScheme} from '../../src/theme/tokens';
 import {createAppPage} from '../automation/browser';
-import {DATABASE_NAME, OBJECT_STORE_NAME} from '../preview/browserStorage';
+import {writeBrowserStorage} from '../automation/storage';
 import {createDeviceEmulator, DEVICES} from './devices';
 import type {Scene} from './scene';
 
@@ -19,22 +18,6 @@ export interface RunOptions {
   themes: ColorScheme[];
   scale: number;
   outputDirectory: string;
-}
-
-async function writeBrowserStorage(page: Page, data: Partial<StoredData>): Promise<void> {
-  const entries = Object.entries(data).map(([key, records]) => [key, JSON.stringify(records)]);
-  await page.evaluate(
-    storage =>
-      new Promise(resolve => {
-        const request = indexedDB.open(storage.databaseName);
-        request.addEventListener('upgradeneeded', () => {
-          const store = request.result.createObjectStore(storage.storeName);
-          storage.entries.forEach(([key, value]) => store.put(value, key));
-        });
-        request.addEventListener('success', () => resolve(null));
-      }),
-    {databaseName: DATABASE_NAME, storeName: OBJECT_STORE_NAME, entries},
-  );
 }
 
 /** Resolves to the problems that the scene met: a failed step, console errors and warnings. */
@@ -59,9 +42,8 @@ export async function runScene(scene: Scene, options: RunOptions): Promise<strin
   }
 
   try {
-    // Any page of the preview's origin can write its storage.
-    await page.goto(`${previewUrl}health`);
-    await writeBrowserStorage(page, scene.getData?.(catalog, new Date()) ?? {});
+    const data = scene.getData?.(catalog, new Date()) ?? {};
+    await writeBrowserStorage(page, previewUrl, Object.entries(data).map(([key, records]) => [key, JSON.stringify(records)]));
     await emulateDevice(DEVICES.phone);
     await scene.prepare?.(page);
     await page.goto(previewUrl);

@@ -46,7 +46,7 @@ export function DeletableRow({
       rightThreshold={DELETE_THRESHOLD}
       overshootRight={false}
       renderRightActions={renderSwipeBackground}
-      onSwipeableOpen={onDelete}>
+      onSwipeableWillOpen={onDelete}>
       <View className="flex-row items-center bg-surface">
         <View className="flex-1">{children}</View>
         {isEditing && (

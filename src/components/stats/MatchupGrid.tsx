@@ -1,7 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {ScrollView, View} from 'react-native';
-import Animated, {useAnimatedRef, useAnimatedStyle, useScrollOffset} from 'react-native-reanimated';
+import Animated, {useAnimatedScrollHandler, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {scheduleOnRN} from 'react-native-worklets';
 import {createRange} from '../../domain/common/lists';
 import type {LegendMatchups, LegendName} from '../../domain/stats/leaderboard';
 import {MatchupCell, MatchupHeaderCell} from './MatchupCells';
@@ -66,8 +67,14 @@ export function MatchupGrid({
   const rowIndexes = listMountedIndexes(firstRowIndex, visibleRowCount, legendCount);
   const columnIndexes = listMountedIndexes(firstColumnIndex, visibleColumnCount, legendCount);
 
-  const columnsRef = useAnimatedRef<Animated.ScrollView>();
-  const columnOffset = useScrollOffset(columnsRef);
+  const columnOffset = useSharedValue(0);
+  const handleColumnScroll = useAnimatedScrollHandler(({contentOffset}) => {
+    const columnIndex = Math.floor(contentOffset.x / pitch);
+    if (columnIndex !== Math.floor(columnOffset.value / pitch)) {
+      scheduleOnRN(setFirstColumnIndex, columnIndex);
+    }
+    columnOffset.value = contentOffset.x;
+  });
   const columnHeaderStyle = useAnimatedStyle(() => ({
     transform: [{translateX: -columnOffset.value}],
   }));
@@ -118,15 +125,12 @@ export function MatchupGrid({
               {rowIndexes.map(index => renderHeader(index, 0, index * pitch))}
             </View>
             <Animated.ScrollView
-              ref={columnsRef}
               aria-label="Matchup columns"
               horizontal
               bounces={false}
               showsHorizontalScrollIndicator={false}
               scrollEventThrottle={16}
-              onScroll={({nativeEvent}) =>
-                setFirstColumnIndex(Math.floor(nativeEvent.contentOffset.x / pitch))
-              }
+              onScroll={handleColumnScroll}
               style={{width: viewportWidth}}>
               <View style={{width: contentSize, height: contentSize}}>
                 {rowIndexes.flatMap(rowIndex =>
