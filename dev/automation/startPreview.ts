@@ -10,7 +10,10 @@ export interface Preview {
 }
 
 /** Builds the preview and serves it on a free port. `development` has React's warnings on. */
-export async function startPreview(apiUrl: string, mode: 'development' | 'production' = 'development'): Promise<Preview> {
+export async function startPreview(
+  apiUrl: string,
+  mode: 'development' | 'production' = 'development',
+): Promise<Preview> {
   Object.assign(process.env, {API_URL: apiUrl, NODE_ENV: mode});
   const {build, preview} = await import('vite');
   const outDir = await mkdtemp(path.join(tmpdir(), 'runetally-preview-'));

@@ -43,7 +43,11 @@ export async function runScene(scene: Scene, options: RunOptions): Promise<strin
 
   try {
     const data = scene.getData?.(catalog, new Date()) ?? {};
-    await writeBrowserStorage(page, previewUrl, Object.entries(data).map(([key, records]) => [key, JSON.stringify(records)]));
+    await writeBrowserStorage(
+      page,
+      previewUrl,
+      Object.entries(data).map(([key, records]) => [key, JSON.stringify(records)]),
+    );
     await emulateDevice(DEVICES.phone);
     await scene.prepare?.(page);
     await page.goto(previewUrl);

@@ -4,7 +4,12 @@ import {renderComponent} from '../../../test/renderApp';
 import {DeckRecordSection} from './DeckRecordSection';
 
 const GAMES = [0, 0, 1].map((winnerSeat, index) =>
-  buildFinishedGame({id: `game-${index}`, winnerSeat, legendNames: ['A', 'B'], players: [{deckId: 'deck-1'}]}),
+  buildFinishedGame({
+    id: `game-${index}`,
+    winnerSeat,
+    legendNames: ['A', 'B'],
+    players: [{deckId: 'deck-1'}],
+  }),
 );
 
 it("shows the deck's record and matchups", async () => {

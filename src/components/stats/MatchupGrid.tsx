@@ -1,6 +1,10 @@
 import {type ReactElement, useState} from 'react';
 import {ScrollView, View} from 'react-native';
-import Animated, {useAnimatedScrollHandler, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {createRange} from '../../domain/common/lists';

@@ -9,7 +9,9 @@ const A_BEATS_B = {legendNames: ['A', 'B']};
 const A_BEATS_57_LEGENDS = createRange(57).map(index => ({legendNames: ['A', `L${index + 10}`]}));
 
 async function renderLeaderboard(overrides: GameOverrides[]) {
-  const games = overrides.map((fields, index) => buildFinishedGame({id: `game-${index}`, ...fields}));
+  const games = overrides.map((fields, index) =>
+    buildFinishedGame({id: `game-${index}`, ...fields}),
+  );
   await renderApp({data: {games}});
   await openStatsView('Leaderboard');
 }
@@ -76,7 +78,9 @@ it('says so when the last game of a cell is deleted', async () => {
 it('mounts only the columns near the scroll position', async () => {
   await renderMatchups(...A_BEATS_57_LEGENDS);
 
-  fireEvent.scroll(screen.getByLabelText('Matchup columns'), {nativeEvent: {contentOffset: {x: 2800, y: 0}}});
+  fireEvent.scroll(screen.getByLabelText('Matchup columns'), {
+    nativeEvent: {contentOffset: {x: 2800, y: 0}},
+  });
 
   expect(screen.getByLabelText('A against L66: 1–0')).toBeOnTheScreen();
   expect(screen.queryByLabelText('A against L10: 1–0')).toBeNull();

@@ -1,5 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {buildFinishedGame, buildMatch, buildMatchGames, type GameOverrides} from '../../../test/fixtures/games';
+import {
+  buildFinishedGame,
+  buildMatch,
+  buildMatchGames,
+  type GameOverrides,
+} from '../../../test/fixtures/games';
 import {press} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {openStatsView} from '../../../test/steps/stats';
@@ -8,7 +13,14 @@ import type {StoredData} from '../../domain/storedData/collections';
 const NAMES = ['Sam', 'Mara'];
 
 function buildGames(...overrides: GameOverrides[]) {
-  return overrides.map((fields, index) => buildFinishedGame({id: `game-${index}`, names: NAMES, startedAt: new Date(2026, 2, 10, index).toISOString(), ...fields}));
+  return overrides.map((fields, index) =>
+    buildFinishedGame({
+      id: `game-${index}`,
+      names: NAMES,
+      startedAt: new Date(2026, 2, 10, index).toISOString(),
+      ...fields,
+    }),
+  );
 }
 
 async function renderSam(data: Partial<StoredData>) {
@@ -37,7 +49,9 @@ it('shows the results by month', async () => {
 });
 
 it("separates the player's Legend from the same Legend of an opponent", async () => {
-  await renderSam({games: buildGames({legendNames: ['Jinx']}, {legendNames: [null, 'Jinx'], winnerSeat: 1})});
+  await renderSam({
+    games: buildGames({legendNames: ['Jinx']}, {legendNames: [null, 'Jinx'], winnerSeat: 1}),
+  });
 
   expect(screen.getByRole('button', {name: 'Jinx: 1–0, 100.0%'})).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'vs Jinx: 0–1, 0.0%'})).toBeOnTheScreen();

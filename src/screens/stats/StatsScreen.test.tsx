@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {generateGameHistory} from '../../../test/fixtures/gameHistory';
-import {buildFinishedGame, buildMatch, buildMatchGames, type GameOverrides} from '../../../test/fixtures/games';
+import {
+  buildFinishedGame,
+  buildMatch,
+  buildMatchGames,
+  type GameOverrides,
+} from '../../../test/fixtures/games';
 import {press} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {openStatsView} from '../../../test/steps/stats';
@@ -10,18 +15,30 @@ import {readStoredData} from '../../../test/storedData';
 const VEXA = 'Vexa, Ember Queen';
 const ORRIN = 'Orrin, Tide Warden';
 const DUEL = {names: ['Sam', 'Mara'], legendNames: [VEXA, ORRIN], scores: [8, 6]};
-const THREE_PLAYERS = {names: ['Ines', 'Theo', 'Noor'], legendNames: [null, VEXA], scores: [3, 8, 5], winnerSeat: 1};
+const THREE_PLAYERS = {
+  names: ['Ines', 'Theo', 'Noor'],
+  legendNames: [null, VEXA],
+  scores: [3, 8, 5],
+  winnerSeat: 1,
+};
 const MATCH_DATA = {games: buildMatchGames([0, 1, 0], DUEL), matches: [buildMatch()]};
 const LEADERBOARD_ROW = /: \d+ games?, /;
 
 /** Games that started at 10:00 on the fake device's today, unless they say otherwise. */
 function buildGames(...overrides: GameOverrides[]) {
   return overrides.map((fields, index) =>
-    buildFinishedGame({id: `game-${index + 1}`, startedAt: new Date(2027, 0, 11, 10).toISOString(), ...fields}),
+    buildFinishedGame({
+      id: `game-${index + 1}`,
+      startedAt: new Date(2027, 0, 11, 10).toISOString(),
+      ...fields,
+    }),
   );
 }
 
-async function renderView(viewName: Parameters<typeof openStatsView>[0], ...overrides: GameOverrides[]) {
+async function renderView(
+  viewName: Parameters<typeof openStatsView>[0],
+  ...overrides: GameOverrides[]
+) {
   const device = await renderApp({data: {games: buildGames(...overrides)}});
   await openStatsView(viewName);
   return device;
@@ -42,13 +59,24 @@ describe('History', () => {
     ['a duel', DUEL, 'Sam (Vexa) won 8, Mara (Orrin) 6'],
     ['three players', THREE_PLAYERS, 'Theo (Vexa) won 8, Noor 5, Ines 3'],
     ['a draw', {scores: [6, 6], winnerSeat: null}, 'Player 1 6, Player 2 6, Draw'],
-    ['an abandoned game', {winnerSeat: null, status: 'abandoned'}, 'Player 1 0, Player 2 0, Abandoned'],
-    ['a team game', {names: ['A', 'B', 'C', 'D'], scores: [9, 9, 11, 11], isTeamGame: true, winnerSeat: 2}, 'C & D won 11, A & B 9'],
-  ] as [string, GameOverrides, string][])('shows the result of %s', async (_, overrides, expectedResult) => {
-    await renderView('History', overrides);
+    [
+      'an abandoned game',
+      {winnerSeat: null, status: 'abandoned'},
+      'Player 1 0, Player 2 0, Abandoned',
+    ],
+    [
+      'a team game',
+      {names: ['A', 'B', 'C', 'D'], scores: [9, 9, 11, 11], isTeamGame: true, winnerSeat: 2},
+      'C & D won 11, A & B 9',
+    ],
+  ] as [string, GameOverrides, string][])(
+    'shows the result of %s',
+    async (_, overrides, expectedResult) => {
+      await renderView('History', overrides);
 
-    expect(getButtonLabels(/10:00 AM/)).toEqual([`${expectedResult}, 10:00 AM`]);
-  });
+      expect(getButtonLabels(/10:00 AM/)).toEqual([`${expectedResult}, 10:00 AM`]);
+    },
+  );
 
   it('heads a game that crossed midnight with the day on which it started', async () => {
     await renderView('History', {startedAt: new Date(2027, 0, 10, 23, 50).toISOString()});
@@ -60,7 +88,12 @@ describe('History', () => {
     await renderApp({data: MATCH_DATA});
     await openStatsView('History');
 
-    expect(getButtonLabels(/ won |^Game \d/)).toEqual(['Sam (Vexa) won 2, Mara (Orrin) 1, Best of 3', 'Game 1, 8–6', 'Game 2, 8–6', 'Game 3, 8–6']);
+    expect(getButtonLabels(/ won |^Game \d/)).toEqual([
+      'Sam (Vexa) won 2, Mara (Orrin) 1, Best of 3',
+      'Game 1, 8–6',
+      'Game 2, 8–6',
+      'Game 3, 8–6',
+    ]);
   });
 
   it('filters by player count', async () => {
@@ -126,7 +159,11 @@ describe('History', () => {
     await press('Export games as CSV');
 
     expect(device.savedFiles).toEqual([
-      {name: 'runetally-games-2027-01-11.csv', mimeType: 'text/csv', text: expect.stringContaining('2027-01-11 10:00,2027-01-11 10:20,2,1v1,8,Win,Sam')},
+      {
+        name: 'runetally-games-2027-01-11.csv',
+        mimeType: 'text/csv',
+        text: expect.stringContaining('2027-01-11 10:00,2027-01-11 10:20,2,1v1,8,Win,Sam'),
+      },
     ]);
   });
 
@@ -151,7 +188,10 @@ describe('Leaderboard', () => {
     await renderApp({device, data: {games: buildGames(THREE_PLAYERS)}});
     await openStatsView('Leaderboard');
 
-    expect(getButtonLabels(LEADERBOARD_ROW)).toEqual([`${VEXA}: 1 game, 1 win, 100.0%, small sample`, 'Unassigned: 1 game, 0 wins, 0.0%, small sample']);
+    expect(getButtonLabels(LEADERBOARD_ROW)).toEqual([
+      `${VEXA}: 1 game, 1 win, 100.0%, small sample`,
+      'Unassigned: 1 game, 0 wins, 0.0%, small sample',
+    ]);
   });
 
   it('does not mark five games as a small sample', async () => {
