@@ -4,8 +4,9 @@ import {useServices} from '../../context/AppContext';
 import {formatRelativeDay} from '../../domain/common/dates';
 import type {Game} from '../../domain/games/game';
 import {getSides} from '../../domain/games/sides';
+import {getStatusLabel, rankSides} from '../../domain/games/standings';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {getStatusLabel, rankSides, ResultRow} from './ResultRow';
+import {ResultRow} from './ResultRow';
 
 interface GameRowProps {
   game: Game;

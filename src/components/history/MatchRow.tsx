@@ -4,10 +4,11 @@ import type {Game} from '../../domain/games/game';
 import type {Match} from '../../domain/games/match';
 import {getMatchResult, getMatchSides} from '../../domain/games/matchResult';
 import {getSide, isWinningSeat, type Side} from '../../domain/games/sides';
+import {getStatusLabel, rankSides} from '../../domain/games/standings';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
-import {getStatusLabel, rankSides, ResultRow} from './ResultRow';
+import {ResultRow} from './ResultRow';
 
 interface MatchGameButtonProps {
   game: Game;

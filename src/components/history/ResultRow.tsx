@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {splitCardName} from '../../domain/cards/card';
-import {sortBy} from '../../domain/common/lists';
-import type {Game, GamePlayer} from '../../domain/games/game';
+import type {GamePlayer} from '../../domain/games/game';
 import {getSideName, type Side} from '../../domain/games/sides';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
@@ -51,15 +50,6 @@ function describeSide(side: Side, isWinner: boolean): string {
   );
   const legends = legendNames.length === 0 ? '' : ` (${legendNames.join(' & ')})`;
   return `${getSideName(side)}${legends} ${isWinner ? 'won ' : ''}${side.score}`;
-}
-
-/** The winner first, then by score. */
-export function rankSides(sides: readonly Side[], winnerSeat: number | null): Side[] {
-  return sortBy(sides, side => (hasSeat(side, winnerSeat) ? Infinity : side.score), 'descending');
-}
-
-function hasSeat(side: Side, seat: number | null): boolean {
-  return side.players.some(player => player.seat === seat);
 }
 
 interface ResultRowProps {
@@ -113,10 +103,4 @@ export function ResultRow({
       ) : null}
     </Touchable>
   );
-}
-
-/** The mark of a game or match that has no winner. */
-export function getStatusLabel(result: Pick<Game, 'status' | 'winnerSeat'>): string | undefined {
-  const labels = {finished: 'Draw', abandoned: 'Abandoned', inProgress: 'Unfinished'};
-  return result.winnerSeat === null ? labels[result.status] : undefined;
 }

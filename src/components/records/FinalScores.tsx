@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {Game, GamePlayer} from '../../domain/games/game';
 import type {PointKind} from '../../domain/games/pointTrack';
 import {getSideName, getSides, isWinningSeat, type Side} from '../../domain/games/sides';
+import {rankSides} from '../../domain/games/standings';
 import {useCollectionSelector} from '../../hooks/useCollection';
 import {POINT_STYLES} from '../../theme/domains';
 import {AppText} from '../common/AppText';
@@ -10,7 +11,6 @@ import {Badge} from '../common/Badge';
 import {Icon} from '../common/Icon';
 import {LegendAvatar} from '../common/LegendAvatar';
 import {ListGroup} from '../common/ListGroup';
-import {rankSides} from '../history/ResultRow';
 import {EventIcon} from './EventIcon';
 
 const POINT_KINDS = Object.keys(POINT_STYLES) as PointKind[];

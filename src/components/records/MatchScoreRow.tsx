@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import type {Game} from '../../domain/games/game';
 import {getMatchSides, type MatchResult} from '../../domain/games/matchResult';
 import {getSideName} from '../../domain/games/sides';
+import {rankSides} from '../../domain/games/standings';
 import {ListGroup} from '../common/ListGroup';
 import {ListRow} from '../common/ListRow';
-import {rankSides} from '../history/ResultRow';
 
 function describeMatchScore(result: MatchResult): string {
   const [leader, other] = rankSides(getMatchSides(result), result.winnerSeat);

@@ -4,13 +4,13 @@ import {ThemeScope} from '../../context/ThemeContext';
 import {splitCardName} from '../../domain/cards/card';
 import type {Game, GamePlayer} from '../../domain/games/game';
 import {formatWin, getSideName, type Side} from '../../domain/games/sides';
+import {rankSides} from '../../domain/games/standings';
 import {useLegendCard} from '../../hooks/useLegendCard';
 import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {ArtBackdrop} from '../common/ArtBackdrop';
 import {Gradient, type GradientStop} from '../common/Gradient';
 import {Icon} from '../common/Icon';
-import {rankSides} from '../history/ResultRow';
 import {Confetti} from './Confetti';
 
 const SCRIM_STOPS: GradientStop[] = [

@@ -7,7 +7,6 @@ import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {Section} from '../../components/common/Section';
 import {StatTile} from '../../components/common/StatTile';
 import {GameRow} from '../../components/history/GameRow';
-import {rankSides} from '../../components/history/ResultRow';
 import {NextGameActions} from '../../components/play/NextGameActions';
 import {RecordPlaceholder} from '../../components/records/RecordPlaceholder';
 import {ResultHero} from '../../components/records/ResultHero';
@@ -16,6 +15,7 @@ import {formatDate, formatDuration} from '../../domain/common/dates';
 import {sumBy} from '../../domain/common/lists';
 import {getMatchSides} from '../../domain/games/matchResult';
 import {getSide} from '../../domain/games/sides';
+import {rankSides} from '../../domain/games/standings';
 import {getGameDurationMs} from '../../domain/games/timeline';
 import {useCollectionSelector} from '../../hooks/useCollection';
 import {useDeleteAndLeave} from '../../hooks/useDeleteAndLeave';
@@ -49,13 +49,31 @@ export function MatchSummaryScreen({
 
   return (
     <ResultLayout
-      header={<ScreenHeader title={TITLE} subtitle={formatDate(games[0].startedAt)} trailing={<IconButton icon="trash-can-outline" label="Delete match" onPress={() => deleteAndLeave(games)} />} />}
+      header={
+        <ScreenHeader
+          title={TITLE}
+          subtitle={formatDate(games[0].startedAt)}
+          trailing={
+            <IconButton
+              icon="trash-can-outline"
+              label="Delete match"
+              onPress={() => deleteAndLeave(games)}
+            />
+          }
+        />
+      }
       hero={<ResultHero result={result} sides={sides} overline="Best of three" />}
       actions={
         <>
           <NextGameActions matchId={matchId} />
-{resumeGame && <Button label="Resume" icon="play" onPress={resumeGame} />}
-{result.status !== 'inProgress' && <Button label="Rematch" icon="repeat" onPress={() => startRematch(games[games.length - 1])} />}
+          {resumeGame && <Button label="Resume" icon="play" onPress={resumeGame} />}
+          {result.status !== 'inProgress' && (
+            <Button
+              label="Rematch"
+              icon="repeat"
+              onPress={() => startRematch(games[games.length - 1])}
+            />
+          )}
         </>
       }>
       <Section title="Games">
