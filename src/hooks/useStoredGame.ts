@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import type {ActiveGame, Game, ScoreEvent} from '../domain/games/game';
+import {selectGameEvents} from '../domain/games/timeline';
 import {useCollection, useCollectionSelector} from './useCollection';
 
 /** `undefined` while loading, `null` if no record matches. */
@@ -29,7 +30,7 @@ export function useGameEvents(gameId: string): ScoreEvent[] | undefined {
   const unarchivedGame = useUnarchivedGame(gameId);
   const events = useCollection('events');
   return useMemo(
-    () => unarchivedGame?.events ?? events?.filter(event => event.gameId === gameId),
+    () => unarchivedGame?.events ?? (events && selectGameEvents(events, gameId)),
     [unarchivedGame, events, gameId],
   );
 }

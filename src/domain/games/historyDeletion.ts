@@ -8,12 +8,15 @@ export interface Deletion {
 
 /** Returns `items` itself as the remainder when none is deleted, so that it is not rewritten. */
 function splitItems<Item>(items: Item[], isDeleted: (item: Item) => boolean): [Item[], Item[]] {
-  const remainingItems: Item[] = [];
-  const deletedItems: Item[] = [];
-  for (const item of items) {
-    (isDeleted(item) ? deletedItems : remainingItems).push(item);
+  const deletedItems = items.filter(isDeleted);
+  if (deletedItems.length === 0) {
+    return [items, deletedItems];
   }
-  return [deletedItems.length === 0 ? items : remainingItems, deletedItems];
+  // A game's events are adjacent, so nearly all items are copied without a second test.
+  const startIndex = items.indexOf(deletedItems[0]);
+  const endIndex = items.indexOf(deletedItems[deletedItems.length - 1], startIndex) + 1;
+  const itemsBetween = items.slice(startIndex, endIndex).filter(item => !isDeleted(item));
+  return [items.slice(0, startIndex).concat(itemsBetween, items.slice(endIndex)), deletedItems];
 }
 
 function listMatchIds({

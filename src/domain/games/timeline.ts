@@ -19,6 +19,10 @@ export function getGameDurationMs({startedAt, endedAt}: Game): number {
   return getElapsedMs(startedAt, endedAt ?? startedAt);
 }
 
+export function selectGameEvents(events: readonly ScoreEvent[], gameId: string): ScoreEvent[] {
+  return events.filter(event => event.gameId === gameId);
+}
+
 export function buildTimeline(game: Game, events: readonly ScoreEvent[]): TimelineEntry[] {
   const sides = getSides(game);
   const effectiveEvents = new Set(getEffectiveEvents(events));
