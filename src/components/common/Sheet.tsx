@@ -4,12 +4,15 @@ import {KeyboardAvoidingView, Pressable, StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useThemeColors} from '../../context/ThemeContext';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {SCREEN_MARGIN} from '../../theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
 
 const MAX_SHEET_WIDTH = 560;
+// After a resize the library ignores a position of 0, which would leave a tall sheet off screen.
+const MIN_SHEET_POSITION = 1;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 interface SheetProps {
@@ -27,6 +30,8 @@ interface SheetProps {
 export function Sheet({title, isFullHeight = false, onClose, children}: SheetProps): ReactElement {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const [containerSize, handleLayout] = useLayoutSize();
+  const topInset = insets.top + 8;
   const sideMargin = Math.max(0, (useSafeAreaFrame().width - MAX_SHEET_WIDTH) / 2);
 
   const header = (
@@ -44,14 +49,21 @@ export function Sheet({title, isFullHeight = false, onClose, children}: SheetPro
         <Pressable aria-hidden focusable={false} onPress={onClose} className="flex-1 bg-black/60" />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{flex: 1}}>
-        <View pointerEvents="box-none" className="flex-1" style={{marginHorizontal: sideMargin}}>
+        <View
+          pointerEvents="box-none"
+          onLayout={handleLayout}
+          className="flex-1"
+          style={{marginHorizontal: sideMargin}}>
           <BottomSheet
             // An accessible container would hide its controls from VoiceOver.
             accessible={false}
             enablePanDownToClose
             enableDynamicSizing={!isFullHeight}
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-            topInset={insets.top + 8}
+            topInset={topInset}
+            maxDynamicContentSize={
+              containerSize ? containerSize.height - topInset - MIN_SHEET_POSITION : undefined
+            }
             backgroundStyle={{backgroundColor: colors.background, borderRadius: 22}}
             handleIndicatorStyle={{backgroundColor: colors.textMuted}}
             onClose={onClose}>

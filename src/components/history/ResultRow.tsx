@@ -20,7 +20,9 @@ interface PlayerNamesProps {
 }
 
 function PlayerNames({players, alignment, isWinner = false}: PlayerNamesProps): ReactElement {
-  const isWide = useSafeAreaFrame().width >= WIDE_SCREEN_WIDTH;
+  const {width, height} = useSafeAreaFrame();
+  // In landscape, a row often has only one of two columns.
+  const isWide = width >= WIDE_SCREEN_WIDTH && width < height;
   const legendName = players.length === 1 ? players[0].legendName : null;
   return (
     <View className={`flex-1 ${alignment === 'left' ? 'items-start' : 'items-end'}`}>
