@@ -10,13 +10,18 @@ import type {ActiveGame} from '../../src/domain/games/game';
 import type {StoredData} from '../../src/domain/storedData/collections';
 import {generateGameHistory} from '../../test/fixtures/gameHistory';
 import {createSeededRandomSource} from '../../test/fixtures/random';
-import {buildActiveGame} from './demoActiveGame';
 import {buildDemoDeckList, getDemoDeckName, listBasePrintings} from './demoDecks';
+import {playScript, type GameScript} from './recordedGames';
 
 const LEGEND_COUNT = 10;
 const DECK_COUNT = 5;
 const SEASON_DAY_COUNT = 120;
 const OWNED_PERCENT_BY_RARITY = {Common: 85, Uncommon: 70, Rare: 45, Epic: 25, Showcase: 6};
+const UNFINISHED_GAME: GameScript = {
+  names: ['Sam', 'Mara'],
+  moves: 'c0 c1 c0 h1 h0 p0 c1 h0 c0',
+  firstSeat: 0,
+};
 
 export type DemoData = Pick<
   StoredData,
@@ -62,6 +67,11 @@ export function buildDemoData(catalog: Catalog, now: Date, gameCount = 180): Dem
     dayCount: SEASON_DAY_COUNT,
     abandonedPercent: 2,
   });
-  const activeGames: ActiveGame[] = [buildActiveGame(legends, subMinutes(now, 18))];
+  const activeGames: ActiveGame[] = [
+    playScript(UNFINISHED_GAME, legends, null, {
+      id: 'demo-game',
+      at: subMinutes(now, 18).toISOString(),
+    }),
+  ];
   return {...history, decks, activeGames, owned: buildCollection(catalog, now, random)};
 }

@@ -7,11 +7,7 @@ import type {ActiveGame, RecordStamp} from '../../src/domain/games/game';
 import {archiveEndedGames, type GameRecords} from '../../src/domain/games/history';
 import type {GameResult} from '../../src/domain/games/historyEdits';
 import {applyScoreEvent, undoLastEvent, type ScoreKind} from '../../src/domain/games/scoring';
-import {
-  createGame,
-  DEFAULT_TARGET_SCORE,
-  TEAM_TARGET_SCORE,
-} from '../../src/domain/games/setup';
+import {createGame, DEFAULT_TARGET_SCORE, TEAM_TARGET_SCORE} from '../../src/domain/games/setup';
 import {listBasePrintings} from './demoDecks';
 
 const MATCH_ID = 'recorded-match';
@@ -30,13 +26,22 @@ export interface GameScript {
   moves: string;
   /** Absent for a game in progress. */
   result?: GameResult;
+  firstSeat?: number;
   isTeamGame?: boolean;
   hasLegends?: boolean;
   note?: string;
 }
 
-function playScript(
-  {names, moves, result, isTeamGame = false, hasLegends = true, note = ''}: GameScript,
+export function playScript(
+  {
+    names,
+    moves,
+    result,
+    firstSeat = 1,
+    isTeamGame = false,
+    hasLegends = true,
+    note = '',
+  }: GameScript,
   legends: Card[],
   matchId: string | null,
   start: RecordStamp,
@@ -52,14 +57,20 @@ function playScript(
     deckId: null,
   }));
   const targetScore = isTeamGame ? TEAM_TARGET_SCORE : DEFAULT_TARGET_SCORE;
-  const newGame = createGame({players, isTeamGame, targetScore, firstSeat: 1, matchId}, start);
-  const {game, events} = moves.split(' ').reduce<ActiveGame>(
-    (activeGame, [key, seat], index) =>
-      key === 'u'
-        ? undoLastEvent(activeGame, getStamp(index))
-        : applyScoreEvent(activeGame, {kind: SCORE_KINDS[key], seat: Number(seat)}, getStamp(index)),
-    {game: {...newGame, note}, events: []},
-  );
+  const newGame = createGame({players, isTeamGame, targetScore, firstSeat, matchId}, start);
+  const {game, events} = moves
+    .split(' ')
+    .reduce<ActiveGame>(
+      (activeGame, [key, seat], index) =>
+        key === 'u'
+          ? undoLastEvent(activeGame, getStamp(index))
+          : applyScoreEvent(
+              activeGame,
+              {kind: SCORE_KINDS[key], seat: Number(seat)},
+              getStamp(index),
+            ),
+      {game: {...newGame, note}, events: []},
+    );
   if (result === undefined) {
     return {game, events};
   }

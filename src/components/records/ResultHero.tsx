@@ -23,8 +23,8 @@ const TITLE_FONT_SIZE = {min: 24, max: 38};
 const TITLE_LINE_CAPACITY = 480;
 
 const STATUSES_WITHOUT_WINNER = {
-  finished: {title: 'Draw', icon: 'scale-balance'},
-  abandoned: {title: 'Abandoned', icon: 'flag-off-outline'},
+  finished: {title: 'Draw', icon: 'equal'},
+  abandoned: {title: 'Abandoned', icon: 'cancel'},
   inProgress: {title: 'Not decided yet', icon: 'timer-sand'},
 } as const;
 
@@ -89,7 +89,7 @@ export function ResultHero({
           ))}
         </View>
         {hasWinner && isCelebrating && <Confetti />}
-        <View className="flex-row items-end gap-3 px-4 pb-3.5 pt-14">
+        <View className="flex-row items-end gap-3 px-4 pb-3.5 pt-10">
           <Gradient direction="down" stops={SCRIM_STOPS} />
           <View className="flex-1">
             <View className="flex-row items-center gap-1.5">

@@ -4,7 +4,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {Screen, ScreenFooter, ScreenScrollView} from '../common/Screen';
 
 const MAX_HERO_HEIGHT = 360;
-const HERO_HEIGHT_SHARE = 0.33;
+const HERO_HEIGHT_SHARE = 0.36;
 
 interface ResultLayoutProps {
   header: ReactNode;

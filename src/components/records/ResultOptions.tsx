@@ -36,7 +36,7 @@ export function ResultOptions({
         ))}
         <OptionRow
           title="Draw"
-          icon="scale-balance"
+          icon="equal"
           isSelected={result === 'draw'}
           onPress={() => onChange('draw')}
         />

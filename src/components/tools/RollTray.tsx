@@ -66,7 +66,7 @@ export function RollTray({spec, result}: RollTrayProps): ReactElement {
         onLayout={handleLayout}
         className="flex-1 items-center pb-2 pt-3">
         <View key={result?.roll.id} className="flex-1 justify-center">
-          {itemSize && <TrayContent spec={spec} result={result} size={itemSize} />}
+          {itemSize !== null && <TrayContent spec={spec} result={result} size={itemSize} />}
         </View>
         <View className="h-12 flex-row items-center gap-2">
           {(!result || itemCount > 1) && (

@@ -24,13 +24,18 @@ export interface PastGameInput extends Pick<GameSetup, 'players' | 'isTeamGame' 
   note: string;
 }
 
-/** A finished game without events or duration. Its points count as `other`. */
-export function createPastGame(input: PastGameInput, id: string): Game {
+/** The game at its final scores, before it has a result. Its points count as `other`. */
+export function createScoredGame(input: Omit<PastGameInput, 'result'>, id: string): Game {
   const emptyGame = createGame({...input, matchId: null}, {id, at: input.playedAt});
-  const game = getSides(emptyGame).reduce((current, {seat}, index) => {
+  return getSides(emptyGame).reduce((current, {seat}, index) => {
     const score = input.scores[index];
     return updateSide(current, seat, {score, points: {conquer: 0, hold: 0, other: score}});
   }, emptyGame);
+}
+
+/** A finished game without events or duration. */
+export function createPastGame(input: PastGameInput, id: string): Game {
+  const game = createScoredGame(input, id);
   const outcome = createOutcome(game, input.result === 'draw' ? null : input.result);
   return {...endGame(game, outcome, input.playedAt), note: normalizeNote(input.note)};
 }

@@ -1,9 +1,9 @@
 import {createRange} from '../common/lists';
 import {MAX_PLAYER_COUNT, type Game} from './game';
-import type {PastGameInput} from './historyEdits';
+import {createScoredGame, type PastGameInput} from './historyEdits';
 import {changeSeating, type Seating} from './seating';
-import {createGame, DEFAULT_GAME_SETUP} from './setup';
-import {getLead, getSides, updateSide} from './sides';
+import {DEFAULT_GAME_SETUP} from './setup';
+import {getLead, getSides} from './sides';
 
 /** A past game while it is being entered. */
 export interface PastGameDraft extends Omit<PastGameInput, 'result'> {
@@ -31,11 +31,7 @@ export function createPastGameDraft(playedAt: string): PastGameDraft {
 
 /** The draft's players and scores as an unstored game, for the rules that take one. */
 export function previewDraft(draft: PastGameDraft): Game {
-  const game = createGame({...draft, matchId: null}, {id: 'draft', at: draft.playedAt});
-  return getSides(game).reduce(
-    (current, {seat}, index) => updateSide(current, seat, {score: draft.scores[index]}),
-    game,
-  );
+  return createScoredGame(draft, 'draft');
 }
 
 /** The chosen result, else the side in the lead. `null` while the top score is tied. */

@@ -39,7 +39,7 @@ function EditGameForm({game}: {game: Game}): ReactElement {
         <OptionRow
           title="No result"
           subtitle="Left out of your stats"
-          icon="flag-off-outline"
+          icon="cancel"
           isSelected={result === 'noResult'}
           onPress={() => addChanges({result: 'noResult'})}
         />

@@ -9,6 +9,7 @@ import {
 } from '../../../test/fixtures/games';
 import {press} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
+import {endGameWith} from '../../../test/steps/play';
 import {readStoredData} from '../../../test/storedData';
 import type {StoredData} from '../../domain/storedData/collections';
 
@@ -33,11 +34,6 @@ async function winOnPoints() {
   await press('Confirm winner');
 }
 
-async function endGame(result: RegExp) {
-  await press('End game');
-  await press(result);
-}
-
 /** Sam wins game 2 of a best of three. */
 async function winSecondGame(firstWinnerSeat: number) {
   await resumeGame(
@@ -60,12 +56,12 @@ describe('the result', () => {
   });
 
   it.each([
-    [/^Draw/, 'Draw'],
-    [/^No result/, 'Abandoned'],
+    ['Draw', 'Draw'],
+    ['No result', 'Abandoned'],
   ])('after %s is "%s"', async (result, title) => {
     await resumeGame();
 
-    await endGame(result);
+    await endGameWith(result);
 
     expect(screen.getByRole('heading', {name: title})).toBeOnTheScreen();
   });
@@ -83,7 +79,7 @@ describe('the result', () => {
 
   it('stores a reason that is chosen afterwards', async () => {
     const device = await resumeGame();
-    await endGame(/^Mara wins/);
+    await endGameWith('Mara wins');
 
     await press('Concession');
 
@@ -93,7 +89,7 @@ describe('the result', () => {
 
   it('clears the reason on a second tap', async () => {
     const device = await resumeGame();
-    await endGame(/^Mara wins/);
+    await endGameWith('Mara wins');
     await press('Concession');
 
     await press('Concession');
