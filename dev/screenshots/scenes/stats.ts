@@ -1,7 +1,7 @@
 import type {Page} from 'playwright-core';
 import {generateGameHistory} from '../../../test/fixtures/gameHistory';
 import {buildFinishedGame, buildMatch, type GameOverrides} from '../../../test/fixtures/games';
-import {openTab, press} from '../../automation/controls';
+import {findControl, openTab, press} from '../../automation/controls';
 import {buildDemoData} from '../../demo/demoData';
 import {listBasePrintings} from '../../demo/demoDecks';
 import type {Scene, SceneContext} from '../scene';
@@ -22,6 +22,13 @@ const UNUSUAL_GAMES: GameOverrides[] = [
 
 function scrollToHeading(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('heading', {name}).evaluate(heading => heading.scrollIntoView());
+}
+
+/** Drags the first finished game to the left, and leaves the pointer down. */
+async function dragFirstGame(page: Page): Promise<void> {
+  await findControl(page, / won /, 'button').hover({position: {x: 300, y: 30}});
+  await page.mouse.down();
+  await page.mouse.move(120, 300, {steps: 10});
 }
 
 async function captureViews({page, capture}: SceneContext): Promise<void> {
@@ -75,6 +82,11 @@ export const SCENES: Scene[] = [
       }),
     async run({page, capture}) {
       await openTab(page, 'Stats');
+      await dragFirstGame(page);
+      await capture('swiping');
+      await page.mouse.up();
+      await findControl(page, 'Undo', 'button').waitFor();
+      await capture('deleted');
       await press(page, 'Legend: All Legends');
       await capture('legend-filter');
       await press(page, 'Close Legend');

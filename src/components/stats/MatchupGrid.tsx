@@ -9,8 +9,8 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {createRange} from '../../domain/common/lists';
 import type {LegendMatchups, LegendName} from '../../domain/stats/leaderboard';
+import {useContentColumn} from '../../hooks/useContentColumn';
 import {MatchupCell, MatchupHeaderCell} from './MatchupCells';
-import {useContentColumn} from './ScreenList';
 
 const PADDING = 8;
 const CELL_GAP = 4;

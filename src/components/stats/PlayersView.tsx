@@ -2,11 +2,9 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {formatCount} from '../../domain/common/text';
 import type {PlayerRow} from '../../domain/stats/playerStats';
-import {formatTally, formatWinRate, isSmallSample} from '../../domain/stats/tally';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePlayerRows} from '../../hooks/usePlayerRows';
 import {AppText} from '../common/AppText';
-import {Icon} from '../common/Icon';
 import {ListGroupItem} from '../common/ListGroup';
 import {SectionHeader} from '../common/Section';
 import {Touchable} from '../common/Touchable';
@@ -15,6 +13,7 @@ import {NoGamesState} from './NoGamesState';
 import {PlayerAvatar} from './PlayerAvatar';
 import {RecentForm} from './RecentForm';
 import {ScreenList} from './ScreenList';
+import {TallyFigures} from './TallyRow';
 import {describeTally} from './statsLabels';
 
 interface PlayerListRowProps {
@@ -28,7 +27,7 @@ function PlayerListRow({player}: PlayerListRowProps): ReactElement {
     <Touchable
       aria-label={`${latest.name}: ${describeTally(tally)}`}
       onPress={() => navigation.navigate('PlayerDetail', {playerName: latest.name})}
-      className="flex-row items-center gap-3 py-3 pl-3 pr-1.5">
+      className="flex-row items-center gap-3 p-3">
       <PlayerAvatar player={player} size={48} />
       <View className="flex-1 gap-1.5">
         <AppText variant="subheading" numberOfLines={1}>
@@ -36,15 +35,7 @@ function PlayerListRow({player}: PlayerListRowProps): ReactElement {
         </AppText>
         <RecentForm outcomes={recentForm} />
       </View>
-      <View className="-mr-2 items-end">
-        <AppText variant="figure" color={isSmallSample(tally) ? 'textMuted' : 'text'}>
-          {formatWinRate(tally)}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {formatTally(tally)}
-        </AppText>
-      </View>
-      <Icon name="chevron-right" color="textMuted" />
+      <TallyFigures tally={tally} />
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {useContentColumn} from '../../hooks/useContentColumn';
 import {StatTile} from '../common/StatTile';
-import {useContentColumn} from './ScreenList';
 import {getFigureSize} from './figureSize';
 
 const MAX_VALUE_SIZE = 30;

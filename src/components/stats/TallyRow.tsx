@@ -13,6 +13,24 @@ import {ProgressBar} from '../common/ProgressBar';
 import {Touchable} from '../common/Touchable';
 import {describeTally} from './statsLabels';
 
+interface TallyFiguresProps {
+  tally: Tally;
+}
+
+/** The win rate above the record. A small sample is muted. */
+export function TallyFigures({tally}: TallyFiguresProps): ReactElement {
+  return (
+    <View className="min-w-16 items-end">
+      <AppText variant="figure" color={isSmallSample(tally) ? 'textMuted' : 'text'}>
+        {formatWinRate(tally)}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {formatTally(tally)}
+      </AppText>
+    </View>
+  );
+}
+
 interface TallyRowProps {
   title: string;
   tally: Tally;
@@ -34,14 +52,7 @@ export function TallyRow({title, tally, leading, onPress}: TallyRowProps): React
         </AppText>
         <ProgressBar fraction={getWinRate(tally)} />
       </View>
-      <View className="min-w-16 items-end">
-        <AppText variant="figure" color={isSmallSample(tally) ? 'textMuted' : 'text'}>
-          {formatWinRate(tally)}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {formatTally(tally)}
-        </AppText>
-      </View>
+      <TallyFigures tally={tally} />
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import type {Deck} from '../decks/deck';
 import {END_REASON_LABELS} from '../games/ending';
 import {MAX_PLAYER_COUNT, type Game, type GamePlayer} from '../games/game';
 import {getSide, getSideName} from '../games/sides';
+import {getStatusLabel} from '../games/standings';
 
 const GAME_COLUMNS = [
   'Started',
@@ -43,13 +44,6 @@ function getModeLabel(game: Game): string {
   return game.playerCount === 2 ? '1v1' : 'Free-for-all';
 }
 
-function getResultLabel(game: Game): string {
-  if (game.status === 'abandoned') {
-    return 'Abandoned';
-  }
-  return game.winnerSeat === null ? 'Draw' : 'Win';
-}
-
 function formatSideAt(game: Game, seat: number | null): string {
   return seat === null ? '' : getSideName(getSide(game, seat));
 }
@@ -77,7 +71,7 @@ export async function formatGamesCsv(
       game.playerCount,
       getModeLabel(game),
       game.targetScore,
-      getResultLabel(game),
+      getStatusLabel(game) ?? 'Win',
       formatSideAt(game, game.winnerSeat),
       game.endReason === null ? '' : END_REASON_LABELS[game.endReason],
       formatSideAt(game, game.firstSeat),

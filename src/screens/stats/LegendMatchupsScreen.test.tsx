@@ -82,6 +82,17 @@ it('mounts only the columns near the scroll position', async () => {
     nativeEvent: {contentOffset: {x: 2800, y: 0}},
   });
 
-  expect(screen.getByLabelText('A against L66: 1–0')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('A against L66: 1–0')).toBeOnTheScreen();
   expect(screen.queryByLabelText('A against L10: 1–0')).toBeNull();
+});
+
+it('mounts only the rows near the scroll position', async () => {
+  await renderMatchups(...A_BEATS_57_LEGENDS);
+
+  fireEvent.scroll(screen.getByLabelText('Matchup rows'), {
+    nativeEvent: {contentOffset: {x: 0, y: 2800}},
+  });
+
+  expect(screen.getByLabelText('L66 against A: 0–1')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('L10 against A: 0–1')).toBeNull();
 });

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {generateGameHistory} from '../../../test/fixtures/gameHistory';
 import {
@@ -8,7 +8,7 @@ import {
   type GameOverrides,
 } from '../../../test/fixtures/games';
 import {press} from '../../../test/interactions';
-import {renderApp} from '../../../test/renderApp';
+import {flushPendingWork, renderApp} from '../../../test/renderApp';
 import {openStatsView} from '../../../test/steps/stats';
 import {readStoredData} from '../../../test/storedData';
 
@@ -131,6 +131,15 @@ describe('History', () => {
     await press('Delete game: Sam vs Mara');
 
     expect((await readStoredData(device.storage)).games.map(game => game.id)).toEqual(['game-2']);
+  });
+
+  it('deletes a game with a swipe', async () => {
+    const device = await renderView('History', DUEL);
+
+    fireEvent(screen.getByRole('button', {name: / won /}), 'swipeableWillOpen');
+    await flushPendingWork();
+
+    expect((await readStoredData(device.storage)).games).toEqual([]);
   });
 
   it('restores a deleted game on Undo', async () => {
