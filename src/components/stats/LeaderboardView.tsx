@@ -16,12 +16,12 @@ import {useFilteredGames} from '../../hooks/useFilteredGames';
 import {AppText} from '../common/AppText';
 import {Chip, ChipRow} from '../common/Chip';
 import {ListGroupItem} from '../common/ListGroup';
+import {ScreenList} from '../common/ScreenList';
 import {Touchable} from '../common/Touchable';
 import {FilterChip} from './FilterChip';
 import {LeaderboardHeader, LeaderboardRow} from './LeaderboardTable';
 import {ListSkeleton} from './ListSkeleton';
 import {NoFilterResults, NoGamesState} from './NoGamesState';
-import {ScreenList} from './ScreenList';
 import {StatsBanner} from './StatsBanner';
 import {
   describeTally,

@@ -6,13 +6,13 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePlayerRows} from '../../hooks/usePlayerRows';
 import {AppText} from '../common/AppText';
 import {ListGroupItem} from '../common/ListGroup';
+import {ScreenList} from '../common/ScreenList';
 import {SectionHeader} from '../common/Section';
 import {Touchable} from '../common/Touchable';
 import {ListSkeleton} from './ListSkeleton';
 import {NoGamesState} from './NoGamesState';
 import {PlayerAvatar} from './PlayerAvatar';
 import {RecentForm} from './RecentForm';
-import {ScreenList} from './ScreenList';
 import {TallyFigures} from './TallyRow';
 import {describeTally} from './statsLabels';
 

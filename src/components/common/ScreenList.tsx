@@ -2,7 +2,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import {type ReactElement, useRef} from 'react';
 import {useContentColumn} from '../../hooks/useContentColumn';
-import {ListCell} from '../common/ListCell';
+import {ListCell} from './ListCell';
 
 /** The virtualized counterpart of `ScreenScrollView`. */
 export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
