@@ -41,7 +41,7 @@ it('stores the outcome of a game while history cannot be read', async () => {
   const {game, database, storage} = await createLoadedStores({activeGames: [buildActiveGame()]});
   storage.isReadable = false;
 
-  game.endGame('game-1', NO_RESULT);
+  void game.endGame('game-1', NO_RESULT);
   await database.flush();
   const {activeGames} = await readStoredData(storage);
   database.close();

@@ -25,7 +25,7 @@ export interface GameStore {
   undoScoreEvent(gameId: string): void;
   editGame(gameId: string, change: (game: Game) => Game): void;
   /** Stores the outcome at once. The game moves to history when that has loaded. */
-  endGame(gameId: string, outcome: GameOutcome): void;
+  endGame(gameId: string, outcome: GameOutcome): Promise<void>;
   updateClock(matchId: string, change: (clock: RoundClock, at: string) => RoundClock): void;
 }
 

@@ -1,6 +1,5 @@
 import {screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
-import {createRange} from '../../src/domain/common/lists';
 import type {FakeDevice} from '../fakes/FakeDevice';
 import {buildActiveGame, type GameOverrides} from '../fixtures/games';
 import {press} from '../interactions';
@@ -27,7 +26,7 @@ export async function restartAndResume(device: FakeDevice) {
 }
 
 export async function scoreHolds(sideName: string, pointCount: number) {
-  for (const _ of createRange(pointCount)) {
+  for (let index = 0; index < pointCount; index++) {
     await press(`Hold for ${sideName}`);
   }
 }

@@ -56,7 +56,7 @@ function buildMatchData(catalog: Catalog, now: Date, elapsedMinutes: number): Pa
   const startedAt = subMinutes(now, elapsedMinutes).toISOString();
   return {
     matches: [buildMatch({clock: buildRoundClock({startedAt})})],
-    games: [buildFinishedGame({...fields, startedAt})],
+    games: [buildFinishedGame({...fields, startedAt, endReason: 'concession'})],
     activeGames: [buildActiveGame({...fields, id: 'game-2'})],
   };
 }
@@ -106,13 +106,20 @@ export const SCENES: Scene[] = [
         buildActiveGame(buildGameFields(catalog, now, 4, 'art')),
       ],
     }),
-    run: ({capture}) => capture('main'),
+    async run({page, capture}) {
+      await page.waitForLoadState('networkidle');
+      await capture('main');
+    },
   },
   {
     name: 'play-home-demo',
     getData: buildDemoData,
     async run({page, catalog, capture}) {
+      await page.waitForLoadState('networkidle');
       await capture('main');
+      await resumeGame(page);
+      await capture('board');
+      await press(page, 'Home');
       await press(page, 'New game');
       await press(page, /^Use .* as Player 1$/);
       await capture('new-game');
@@ -149,6 +156,9 @@ export const SCENES: Scene[] = [
       await press(page, 'Close End game');
       await press(page, 'Conquer for Mara');
       await capture('final-point');
+      await press(page, 'No, draw a card');
+      await capture('draw-a-card');
+      await press(page, 'Conquer for Mara');
       await press(page, 'Yes, take the point');
       await capture('winner');
       await press(page, 'Keep playing');

@@ -3,6 +3,7 @@ import {formatDuration, formatRelativeDay} from '../../domain/common/dates';
 import type {Game} from '../../domain/games/game';
 import {getElapsedMs, MINUTE_MS} from '../../domain/games/roundClock';
 import {getSideName, getSides} from '../../domain/games/sides';
+import {useActiveGame} from '../../hooks/useActiveGame';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {FIXED_COLORS, THEME_COLORS} from '../../theme/tokens';
@@ -22,19 +23,23 @@ function formatAge({startedAt}: Game, at: string): string {
 }
 
 interface ResumeCardProps {
-  game: Game;
+  gameId: string;
   height: number;
 }
 
-export function ResumeCard({game, height}: ResumeCardProps): ReactElement {
+export function ResumeCard({gameId, height}: ResumeCardProps): ReactElement | null {
   const navigation = useAppNavigation();
-  const age = useCurrentTime(at => formatAge(game, at));
+  const game = useActiveGame(gameId)?.game;
+  const age = useCurrentTime(at => (game ? formatAge(game, at) : ''));
+  if (!game) {
+    return null;
+  }
   const sides = getSides(game);
   return (
     <ScoreHero sides={sides} height={height}>
       <Touchable
         aria-label={`Resume ${sides.map(getSideName).join(' vs ')}`}
-        onPress={() => navigation.navigate('Scoreboard', {gameId: game.id})}
+        onPress={() => navigation.navigate('Scoreboard', {gameId})}
         className="min-h-12 flex-row items-center justify-center gap-2 rounded-xl bg-white">
         <Icon name="play" tint={FIXED_COLORS.ink} />
         <AppText variant="subheading" style={{color: FIXED_COLORS.ink}}>

@@ -13,18 +13,26 @@ const SCRIM_STOPS = [
   {offset: 1, color: FIXED_COLORS.black, opacity: 1},
 ];
 
+function PlayerNames({side, className}: {side: Side; className: string}): ReactElement {
+  return (
+    <View className="flex-1">
+      {side.players.map(({seat, name}) => (
+        <AppText key={seat} variant="subheading" numberOfLines={1} className={className}>
+          {name}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
 function OpposedScores({sides: [left, right]}: {sides: readonly Side[]}): ReactElement {
   return (
     <>
-      <AppText variant="subheading" numberOfLines={2} className="flex-1">
-        {getSideName(left)}
-      </AppText>
+      <PlayerNames side={left} className="text-left" />
       <AppText variant="title" maxFontSizeMultiplier={1} style={{fontSize: 52}}>
         {left.score} – {right.score}
       </AppText>
-      <AppText variant="subheading" numberOfLines={2} className="flex-1 text-right">
-        {getSideName(right)}
-      </AppText>
+      <PlayerNames side={right} className="text-right" />
     </>
   );
 }

@@ -23,10 +23,10 @@ const VERTICAL_SCRIM = createScrim([
   [1, 0.85],
 ]);
 // The names of a team span the frame, so its art starts below them.
-const TEAM_ART_TOP = '16%';
+const TEAM_ART_TOP = '20%';
 const TEAM_SCRIM = createScrim([
-  [0.16, 1],
-  [0.3, 0.1],
+  [0.2, 1],
+  [0.36, 0.1],
   [0.55, 0.05],
   [1, 0.85],
 ]);

@@ -10,7 +10,7 @@ import {PlayerLabel} from './PlayerLabel';
 import type {FrameMetrics} from './frameMetrics';
 import type {FrameActions} from './useBoardActions';
 
-const PILL_CLASS = 'h-9 min-w-9 flex-row items-center justify-center rounded-full bg-black/60';
+const PILL_CLASS = 'h-9 min-w-9 flex-row items-center justify-center rounded-full bg-[#1E1E1ECC]';
 
 interface FrameHeaderProps {
   side: Side;
@@ -21,15 +21,29 @@ interface FrameHeaderProps {
 }
 
 /** Lies over the top of the frame, so that its 44 dp controls take no height from the score. */
-export function FrameHeader({side, firstSeat, gameWinCount, metrics, actions}: FrameHeaderProps): ReactElement {
+export function FrameHeader({
+  side,
+  firstSeat,
+  gameWinCount,
+  metrics,
+  actions,
+}: FrameHeaderProps): ReactElement {
   const isTeam = side.players.length > 1;
   const isXpBelow = isTeam || metrics.infoWidth < 260;
 
   function renderXpButton({seat, name, xp}: GamePlayer): ReactElement | null {
     return xp === null ? null : (
-      <Touchable key={seat} aria-label={`Add XP for ${name}, now ${xp}`} onPress={() => actions.setXp(seat, xp + 1)} className="h-11 justify-center">
+      <Touchable
+        key={seat}
+        aria-label={`Add XP for ${name}, now ${xp}`}
+        onPress={() => actions.setXp(seat, xp + 1)}
+        className="h-11 justify-center">
         <View className={`${PILL_CLASS} gap-1 pl-3 pr-2`}>
-          <AppText variant="bodyStrong" allowFontScaling={false} numberOfLines={1} className="max-w-32">
+          <AppText
+            variant="bodyStrong"
+            allowFontScaling={false}
+            numberOfLines={1}
+            className="max-w-32">
             {isTeam ? `XP ${xp} · ${name}` : `XP ${xp}`}
           </AppText>
           <Icon name="plus" size={16} color="textMuted" />
@@ -44,13 +58,21 @@ export function FrameHeader({side, firstSeat, gameWinCount, metrics, actions}: F
         <View pointerEvents="box-none" className="flex-1 flex-row gap-3 pl-0.5">
           {side.players.map(player => (
             <View key={player.seat} pointerEvents="box-none" className="flex-1 flex-row">
-              <PlayerLabel player={player} isFirst={player.seat === firstSeat} metrics={metrics} onPress={() => actions.startRenaming(player)} />
+              <PlayerLabel
+                player={player}
+                isFirst={player.seat === firstSeat}
+                metrics={metrics}
+                onPress={() => actions.startRenaming(player)}
+              />
             </View>
           ))}
         </View>
         <View className="-mr-1 -mt-1 flex-row items-center gap-0.5">
           {gameWinCount > 0 && (
-            <View accessible aria-label={`${getSideName(side)}: ${formatCount(gameWinCount, 'game')} won`} className={PILL_CLASS}>
+            <View
+              accessible
+              aria-label={`${getSideName(side)}: ${formatCount(gameWinCount, 'game')} won`}
+              className={PILL_CLASS}>
               <Icon name="crown" size={20} color="winner" />
             </View>
           )}

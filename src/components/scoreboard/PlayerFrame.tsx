@@ -29,7 +29,17 @@ interface PlayerFrameProps {
   actions: FrameActions;
 }
 
-function PlayerFrameView({players, track, targetScore, firstSeat, gameWinCount, bounds, rotation, nameDraft, actions}: PlayerFrameProps): ReactElement {
+function PlayerFrameView({
+  players,
+  track,
+  targetScore,
+  firstSeat,
+  gameWinCount,
+  bounds,
+  rotation,
+  nameDraft,
+  actions,
+}: PlayerFrameProps): ReactElement {
   const {seat, score} = players[0];
   const side = {seat, score, players};
   const sideName = getSideName(side);
@@ -48,17 +58,39 @@ function PlayerFrameView({players, track, targetScore, firstSeat, gameWinCount, 
     .onStart(() => actions.openPrompt({kind: players.length > 1 ? 'menu' : 'legend', seat}));
 
   return (
-    <View role="group" aria-label={`Frame of ${sideName}`} className="absolute" style={{...bounds, zIndex: nameDraft ? 2 : 0}}>
+    <View
+      role="group"
+      aria-label={`Frame of ${sideName}`}
+      className="absolute"
+      style={{...bounds, zIndex: nameDraft ? 2 : 0}}>
       <View
         testID={`frame-${seat}`}
         className="absolute"
-        style={{...contentBounds, padding, gap, flexDirection: shape === 'wide' ? 'row' : 'column', transform: [{rotate: `${rotation}deg`}]}}>
+        style={{
+          ...contentBounds,
+          padding,
+          gap,
+          flexDirection: shape === 'wide' ? 'row' : 'column',
+          transform: [{rotate: `${rotation}deg`}],
+        }}>
         <FrameBackground players={players} shape={shape} isAtTarget={isAtTarget} />
         <GestureDetector gesture={longPress}>
           <View collapsable={false} className="flex-1 justify-end">
-            <View className={isTrackBeside ? 'flex-row items-end' : ''} style={{gap: gap * 1.25}}>
-              <ScoreFigure sideName={sideName} score={score} height={scoreHeight} isAtTarget={isAtTarget} />
-              <PointTrack track={track} targetScore={targetScore} width={trackWidth} maxPipSize={(isTrackBeside ? 20 : 24) * scale} />
+            <View
+              className={isTrackBeside ? 'flex-row items-end' : ''}
+              style={{gap: gap * 1.25, opacity: nameDraft ? 0 : 1}}>
+              <ScoreFigure
+                sideName={sideName}
+                score={score}
+                height={scoreHeight}
+                isAtTarget={isAtTarget}
+              />
+              <PointTrack
+                track={track}
+                targetScore={targetScore}
+                width={trackWidth}
+                maxPipSize={(isTrackBeside ? 20 : 24) * scale}
+              />
             </View>
             {nameDraft ? (
               <NameEditor
@@ -67,11 +99,21 @@ function PlayerFrameView({players, track, targetScore, firstSeat, gameWinCount, 
                 onDone={() => actions.finishRenaming(nameDraft)}
               />
             ) : (
-              <FrameHeader side={side} firstSeat={firstSeat} gameWinCount={gameWinCount} metrics={metrics} actions={actions} />
+              <FrameHeader
+                side={side}
+                firstSeat={firstSeat}
+                gameWinCount={gameWinCount}
+                metrics={metrics}
+                actions={actions}
+              />
             )}
           </View>
         </GestureDetector>
-        <ScoreButtons sideName={sideName} metrics={metrics} onScore={kind => actions.requestScore({seat, kind})} />
+        <ScoreButtons
+          sideName={sideName}
+          metrics={metrics}
+          onScore={kind => actions.requestScore({seat, kind})}
+        />
       </View>
     </View>
   );

@@ -8,7 +8,11 @@ import type {FrameMetrics} from './frameMetrics';
 
 // The frame's header has a fixed height.
 const MAX_LABEL_FONT_SCALE = 1.15;
-const ON_ART_STYLE: TextStyle = {color: FIXED_COLORS.white, textShadowColor: '#000000B3', textShadowRadius: 6};
+const ON_ART_STYLE: TextStyle = {
+  color: FIXED_COLORS.white,
+  textShadowColor: '#000000B3',
+  textShadowRadius: 6,
+};
 
 interface PlayerLabelProps {
   player: GamePlayer;
@@ -21,26 +25,37 @@ interface PlayerLabelProps {
 export function PlayerLabel({player, isFirst, metrics, onPress}: PlayerLabelProps): ReactElement {
   const {shape, scale, hasLegendLabel} = metrics;
   return (
-    <Touchable aria-label={`Rename ${player.name}`} onPress={onPress} className="min-h-11 min-w-11 shrink">
-      <View className="flex-row items-center gap-1.5">
+    <Touchable
+      aria-label={`Rename ${player.name}`}
+      onPress={onPress}
+      className="min-h-11 min-w-11 shrink">
+      <View
+        className={shape === 'narrow' ? 'items-start gap-0.5' : 'flex-row items-center gap-1.5'}>
         <AppText
           variant="heading"
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-          className="shrink"
+          className="max-w-full shrink"
           style={[ON_ART_STYLE, {fontSize: (shape === 'tall' ? 21 : 18) * scale}]}>
           {player.name}
         </AppText>
         {isFirst && (
           <View className="rounded-full bg-white px-1.5 py-px">
-            <AppText variant="captionStrong" allowFontScaling={false} style={{color: FIXED_COLORS.ink, fontSize: 12 * scale}}>
+            <AppText
+              variant="captionStrong"
+              allowFontScaling={false}
+              style={{color: FIXED_COLORS.ink, fontSize: 12 * scale}}>
               1st
             </AppText>
           </View>
         )}
       </View>
       {hasLegendLabel && player.legendName !== null && (
-        <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={[ON_ART_STYLE, {fontSize: 14 * scale, opacity: 0.9}]}>
+        <AppText
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={[ON_ART_STYLE, {fontSize: 14 * scale, opacity: 0.9}]}>
           {player.legendName}
         </AppText>
       )}

@@ -1,15 +1,31 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {useThemeColors} from "../../context/ThemeContext";
+import {useThemeColors} from '../../context/ThemeContext';
 import {createRange} from '../../domain/common/lists';
 import {countPoints, type PointKind} from '../../domain/games/pointTrack';
 import {POINT_STYLES} from '../../theme/domains';
 import {FIXED_COLORS} from '../../theme/tokens';
 import {Icon} from '../common/Icon';
 
-const MIN_PIP_SIZE = 11;
+const MIN_SINGLE_ROW_PIP_SIZE = 9;
+const MAX_DOUBLE_ROW_PIP_SIZE = 13;
 const GAP_SHARE = 0.22;
 const MAX_PIP_COUNT = 20;
+
+/** One row, or two even rows where one would make the pips too small. */
+function getPipGrid(
+  pipCount: number,
+  width: number,
+  maxPipSize: number,
+): {size: number; columnCount: number} {
+  const getFittingSize = (columnCount: number): number =>
+    Math.floor(width / columnCount / (1 + GAP_SHARE));
+  if (getFittingSize(pipCount) >= MIN_SINGLE_ROW_PIP_SIZE) {
+    return {size: Math.min(maxPipSize, getFittingSize(pipCount)), columnCount: pipCount};
+  }
+  const columnCount = Math.ceil(pipCount / 2);
+  return {size: Math.min(MAX_DOUBLE_ROW_PIP_SIZE, getFittingSize(columnCount)), columnCount};
+}
 
 interface PointTrackProps {
   track: readonly PointKind[];
@@ -18,10 +34,10 @@ interface PointTrackProps {
   maxPipSize: number;
 }
 
-/** One pip per point up to the target, filled by how it was scored. It wraps when they get too small. */
+/** One pip per point up to the target, filled by how it was scored. */
 export function PointTrack({track, targetScore, width, maxPipSize}: PointTrackProps): ReactElement {
   const pipCount = Math.min(MAX_PIP_COUNT, Math.max(targetScore, track.length));
-  const size = Math.max(MIN_PIP_SIZE, Math.min(maxPipSize, Math.floor(width / pipCount / (1 + GAP_SHARE))));
+  const {size, columnCount} = getPipGrid(pipCount, width, maxPipSize);
   const {conquer, hold, other} = countPoints(track);
   const winnerColor = useThemeColors().winner;
   return (
@@ -29,17 +45,25 @@ export function PointTrack({track, targetScore, width, maxPipSize}: PointTrackPr
       accessible
       role="img"
       aria-label={`Points: ${conquer} Conquer, ${hold} Hold, ${other} other`}
-      className="shrink flex-row flex-wrap"
-      style={{gap: size * GAP_SHARE}}>
+      className="flex-row flex-wrap"
+      style={{gap: size * GAP_SHARE, width: columnCount * size * (1 + GAP_SHARE)}}>
       {createRange(pipCount).map(index => {
         const point = index < track.length ? POINT_STYLES[track[index]] : null;
-        const borderColor = index === targetScore - 1 ? winnerColor : "#FFFFFF66";
+        const borderColor = index === targetScore - 1 ? winnerColor : '#FFFFFF66';
         return (
           <View
             key={index}
             className="items-center justify-center rounded-full"
-            style={{width: size, height: size, backgroundColor: point?.color ?? "#00000080", borderColor, borderWidth: point ? 0 : 1.5}}>
-            {point && <Icon name={point.icon} size={Math.round(size * 0.62)} tint={FIXED_COLORS.ink} />}
+            style={{
+              width: size,
+              height: size,
+              backgroundColor: point?.color ?? '#00000080',
+              borderColor,
+              borderWidth: point ? 0 : 1.5,
+            }}>
+            {point && (
+              <Icon name={point.icon} size={Math.round(size * 0.62)} tint={FIXED_COLORS.ink} />
+            )}
           </View>
         );
       })}

@@ -44,9 +44,9 @@ function getShape({width, height}: Size): FrameShape {
 }
 
 export function getFrameMetrics(size: Size): FrameMetrics {
-  const shape = getShape(size);
   const fittingScale = Math.min(size.width / PHONE_FRAME.width, size.height / PHONE_FRAME.height);
   const scale = Math.min(MAX_SCALE, Math.max(1, fittingScale));
+  const shape = getShape({width: size.width / scale, height: size.height / scale});
   const isCramped = Math.min(size.width, size.height) < 160;
   const gap = (isCramped ? 6 : 8) * scale;
   const padding = gap * (shape === 'tall' ? 1.75 : 1.35);

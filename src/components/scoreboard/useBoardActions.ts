@@ -105,7 +105,7 @@ export function useBoardActions(gameId: string): BoardState {
       },
       endGame(outcome) {
         if (gameStore.getActiveGame(gameId)?.game.status === 'inProgress') {
-          gameStore.endGame(gameId, outcome);
+          void gameStore.endGame(gameId, outcome);
           navigation.replace('GameSummary', {gameId});
         }
       },

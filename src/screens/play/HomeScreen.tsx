@@ -1,5 +1,6 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
 import {Button} from '../../components/common/Button';
 import {IconButton} from '../../components/common/IconButton';
 import {Screen, ScreenScrollView} from '../../components/common/Screen';
@@ -9,10 +10,11 @@ import {RecentGames} from '../../components/play/RecentGames';
 import {ResumeCard} from '../../components/play/ResumeCard';
 import {WelcomeCard} from '../../components/play/WelcomeCard';
 import {ToolsSheet} from '../../components/tools/ToolsSheet';
+import type {ActiveGame} from '../../domain/games/game';
 import {hasEnded} from '../../domain/games/history';
 import {getLatestGames} from '../../domain/games/recent';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useCollection} from '../../hooks/useCollection';
+import {useCollectionSelector} from '../../hooks/useCollection';
 import {useContentFrame} from '../../hooks/useContentFrame';
 import {useEndedGames} from '../../hooks/useEndedGames';
 import {useRematch} from '../../hooks/useRematch';
@@ -20,22 +22,30 @@ import {useRematch} from '../../hooks/useRematch';
 const RECENT_GAME_COUNT = 4;
 const OLDER_CARD_HEIGHT = 150;
 
+/** Newest first. */
+function selectUnfinishedGameIds(activeGames: ActiveGame[] = []): string[] {
+  return activeGames
+    .filter(activeGame => !hasEnded(activeGame))
+    .map(({game}) => game.id)
+    .reverse();
+}
+
 export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const startRematch = useRematch();
   const frame = useContentFrame();
   const [isToolsOpen, setIsToolsOpen] = useState(false);
-  const activeGames = useCollection('activeGames');
   const endedGames = useEndedGames();
   const recentGames = useMemo(
     () => endedGames && getLatestGames(endedGames, RECENT_GAME_COUNT),
     [endedGames],
   );
   const lastGame = recentGames?.[0];
-  const [newestGame, ...olderGames] = (activeGames ?? [])
-    .filter(activeGame => !hasEnded(activeGame))
-    .map(({game}) => game)
-    .reverse();
+  // Home stays mounted beneath the Scoreboard, so only a game's own card follows its score.
+  const [newestGameId, ...olderGameIds] = useCollectionSelector(
+    'activeGames',
+    useShallow(selectUnfinishedGameIds),
+  );
   const isLandscape = frame.width > frame.height;
   const cardHeight = Math.min(frame.width * 0.62, Math.max(frame.height * 0.3, 175));
   const columnClass = `gap-3 ${isLandscape ? 'flex-1' : ''}`;
@@ -51,8 +61,8 @@ export function HomeScreen(): ReactElement {
       <ScreenScrollView>
         <View className={isLandscape ? 'flex-row gap-4' : 'gap-3'}>
           <View className={columnClass}>
-            {recentGames?.length === 0 && !newestGame && <WelcomeCard />}
-            {newestGame && <ResumeCard game={newestGame} height={cardHeight} />}
+            {recentGames?.length === 0 && !newestGameId && <WelcomeCard />}
+            {newestGameId && <ResumeCard gameId={newestGameId} height={cardHeight} />}
             {lastGame?.matchId && <OpenMatchCard matchId={lastGame.matchId} height={cardHeight} />}
             <View className="flex-row gap-2.5">
               <Button
@@ -70,8 +80,8 @@ export function HomeScreen(): ReactElement {
                 />
               )}
             </View>
-            {olderGames.map(game => (
-              <ResumeCard key={game.id} game={game} height={OLDER_CARD_HEIGHT} />
+            {olderGameIds.map(gameId => (
+              <ResumeCard key={gameId} gameId={gameId} height={OLDER_CARD_HEIGHT} />
             ))}
           </View>
           <View className={columnClass}>

@@ -3,14 +3,13 @@ import {DoubleTapShield} from '../../components/common/DoubleTapShield';
 import {LightStatusBar} from '../../components/common/LightStatusBar';
 import {Board} from '../../components/scoreboard/Board';
 import {ThemeScope} from '../../context/ThemeContext';
-import {useCollectionSelector} from '../../hooks/useCollection';
+import {useActiveGame} from '../../hooks/useActiveGame';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import type {RootScreenProps} from '../../navigation/routes';
-import {selectActiveGame} from '../../stores/selectors';
 
 export function ScoreboardScreen({route}: RootScreenProps<'Scoreboard'>): ReactElement {
   // Absent only while this screen makes way for the Summary of a game that has moved to history.
-  const activeGame = useCollectionSelector('activeGames', activeGames => selectActiveGame(activeGames, route.params.gameId));
+  const activeGame = useActiveGame(route.params.gameId);
   useKeepAwake();
   return (
     <ThemeScope scheme="dark" className="flex-1 bg-black">

@@ -1,0 +1,8 @@
+import type {ActiveGame} from '../domain/games/game';
+import {selectActiveGame} from '../stores/selectors';
+import {useCollectionSelector} from './useCollection';
+
+/** `undefined` while loading, and once the game has moved to history. */
+export function useActiveGame(gameId: string): ActiveGame | undefined {
+  return useCollectionSelector('activeGames', activeGames => selectActiveGame(activeGames, gameId));
+}
