@@ -87,6 +87,8 @@ export const SCENES: Scene[] = [
       await page.mouse.up();
       await findControl(page, 'Undo', 'button').waitFor();
       await capture('deleted');
+      await press(page, 'Undo');
+      await capture('restored');
       await press(page, 'Legend: All Legends');
       await capture('legend-filter');
       await press(page, 'Close Legend');

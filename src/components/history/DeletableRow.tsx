@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useLayoutEffect, useRef} from 'react';
+import {type ReactElement, type ReactNode, useLayoutEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {AppText} from '../common/AppText';
@@ -28,7 +28,8 @@ interface DeletableRowProps {
   /** Shows a delete button, the alternative to the swipe. */
   isEditing: boolean;
   onDelete: () => void;
-  children: ReactNode;
+  /** The content must ignore presses while `isSwiping`, so that releasing a swipe does not open it. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 export function DeletableRow({
@@ -39,16 +40,25 @@ export function DeletableRow({
   children,
 }: DeletableRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  useLayoutEffect(() => swipeableRef.current?.reset(), [contentId]);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const isSwiping = swipedId === contentId;
+
+  useLayoutEffect(() => {
+    swipeableRef.current?.reset();
+    setSwipedId(null);
+  }, [contentId]);
+
   return (
     <Swipeable
       ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
       overshootRight={false}
       renderRightActions={renderSwipeBackground}
-      onSwipeableWillOpen={onDelete}>
+      onSwipeableOpenStartDrag={() => setSwipedId(contentId)}
+      onSwipeableClose={() => setSwipedId(null)}
+      onSwipeableOpen={() => isSwiping && onDelete()}>
       <View className="flex-row items-center bg-surface">
-        <View className="flex-1">{children}</View>
+        <View className="flex-1">{children(isSwiping)}</View>
         {isEditing && (
           <IconButton
             icon="trash-can-outline"

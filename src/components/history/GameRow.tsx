@@ -14,10 +14,11 @@ interface GameRowProps {
   caption?: 'day' | 'time';
   /** Replaces the default, which opens Game Detail. */
   onPress?: () => void;
+  isDisabled?: boolean;
 }
 
 /** An ended game of any mode, as one row of a `ListGroup`. */
-export function GameRow({game, caption = 'day', onPress}: GameRowProps): ReactElement {
+export function GameRow({game, caption = 'day', onPress, isDisabled}: GameRowProps): ReactElement {
   const navigation = useAppNavigation();
   const {getCurrentTime} = useServices();
   return (
@@ -30,6 +31,7 @@ export function GameRow({game, caption = 'day', onPress}: GameRowProps): ReactEl
           ? formatRelativeDay(game.startedAt, getCurrentTime())
           : lightFormat(game.startedAt, 'h:mm a')
       }
+      isDisabled={isDisabled}
       onPress={onPress ?? (() => navigation.push('GameDetail', {gameId: game.id}))}
     />
   );

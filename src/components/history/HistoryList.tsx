@@ -55,11 +55,13 @@ function EntryRow({entry: {id, match, games}, isEditing}: EntryRowProps): ReactE
       deleteLabel={`Delete ${match ? 'match' : 'game'}: ${names}`}
       isEditing={isEditing}
       onDelete={() => deleteGames(games.map(game => game.id))}>
-      {match ? (
-        <MatchRow match={match} games={games} />
-      ) : (
-        <GameRow game={games[0]} caption="time" />
-      )}
+      {isSwiping =>
+        match ? (
+          <MatchRow match={match} games={games} isDisabled={isSwiping} />
+        ) : (
+          <GameRow game={games[0]} caption="time" isDisabled={isSwiping} />
+        )
+      }
     </DeletableRow>
   );
 }

@@ -15,15 +15,22 @@ interface MatchGameButtonProps {
   gameNumber: number;
   /** In the order of the match's row. */
   sides: readonly Side[];
+  isDisabled: boolean;
 }
 
-function MatchGameButton({game, gameNumber, sides}: MatchGameButtonProps): ReactElement {
+function MatchGameButton({
+  game,
+  gameNumber,
+  sides,
+  isDisabled,
+}: MatchGameButtonProps): ReactElement {
   const navigation = useAppNavigation();
   const label = getStatusLabel(game) ?? `Game ${gameNumber}`;
   const scores = sides.map(({seat}) => getSide(game, seat).score);
   return (
     <Touchable
       aria-label={`${label}, ${scores.join('–')}`}
+      disabled={isDisabled}
       onPress={() => navigation.push('GameDetail', {gameId: game.id})}
       className="min-h-11 grow justify-center">
       <View className="min-h-8 flex-row items-center justify-center gap-1.5 rounded-lg bg-surfaceRaised px-2">
@@ -49,10 +56,11 @@ function MatchGameButton({game, gameNumber, sides}: MatchGameButtonProps): React
 interface MatchRowProps {
   match: Match;
   games: readonly Game[];
+  isDisabled: boolean;
 }
 
 /** A best of three: the games won by each side, above the score of each game. */
-export function MatchRow({match, games}: MatchRowProps): ReactElement {
+export function MatchRow({match, games, isDisabled}: MatchRowProps): ReactElement {
   const navigation = useAppNavigation();
   const result = getMatchResult(match, games);
   const sides = rankSides(getMatchSides(result), result.winnerSeat);
@@ -62,12 +70,19 @@ export function MatchRow({match, games}: MatchRowProps): ReactElement {
         sides={sides}
         hasWinner={result.winnerSeat !== null}
         caption="Best of 3"
+        isDisabled={isDisabled}
         status={getStatusLabel(result)}
         onPress={() => navigation.push('MatchSummary', {matchId: match.id})}
       />
       <View className="-mt-1.5 flex-row flex-wrap gap-x-1.5 px-3 pb-1.5">
         {result.games.map((game, index) => (
-          <MatchGameButton key={game.id} game={game} gameNumber={index + 1} sides={sides} />
+          <MatchGameButton
+            key={game.id}
+            game={game}
+            gameNumber={index + 1}
+            sides={sides}
+            isDisabled={isDisabled}
+          />
         ))}
       </View>
     </View>

@@ -61,6 +61,7 @@ interface ResultRowProps {
   caption: string;
   /** Marks a result without a winner, such as "Draw". */
   status?: string;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -70,6 +71,7 @@ export function ResultRow({
   hasWinner,
   caption,
   status,
+  isDisabled,
   onPress,
 }: ResultRowProps): ReactElement {
   const avatarSize = useSafeAreaFrame().width < NARROW_SCREEN_WIDTH ? 34 : 44;
@@ -79,6 +81,7 @@ export function ResultRow({
   return (
     <Touchable
       aria-label={[...descriptions, status, caption].filter(Boolean).join(', ')}
+      disabled={isDisabled}
       onPress={onPress}
       className="min-h-16 justify-center px-3 py-2.5">
       <View className="flex-row items-center gap-2">

@@ -23,6 +23,7 @@ import {
 import {buildLegendStats} from '../../domain/stats/legendStats';
 import {formatTally, getTotalCount, type Tally} from '../../domain/stats/tally';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useContentColumn} from '../../hooks/useContentColumn';
 import {useFilteredGames} from '../../hooks/useFilteredGames';
 import type {RootScreenProps, RootStackParamList} from '../../navigation/routes';
 
@@ -34,6 +35,7 @@ function formatTurnTally(tally: Tally): string {
 
 function LegendMatchups({games, legendName, filters}: LegendMatchupsProps): ReactElement {
   const navigation = useAppNavigation();
+  const {width} = useContentColumn();
   const table = useMemo(() => buildMatchupGrid(games), [games]);
   const stats = useMemo(() => buildLegendStats(games, legendName), [games, legendName]);
   const opponentRows = listOpponentRows(table, legendName);
@@ -68,6 +70,8 @@ function LegendMatchups({games, legendName, filters}: LegendMatchupsProps): Reac
       />
       <Section title="Row against column">
         <MatchupGrid
+          // Another width has another cell size, for which the scroll position is wrong.
+          key={width}
           legendNames={listGridLegends(table, legendName)}
           table={table}
           onLegendPress={selectLegend}

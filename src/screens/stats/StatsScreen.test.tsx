@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {generateGameHistory} from '../../../test/fixtures/gameHistory';
 import {
@@ -136,10 +137,19 @@ describe('History', () => {
   it('deletes a game with a swipe', async () => {
     const device = await renderView('History', DUEL);
 
-    fireEvent(screen.getByRole('button', {name: / won /}), 'swipeableWillOpen');
+    fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpenStartDrag');
+    fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpen');
     await flushPendingWork();
 
     expect((await readStoredData(device.storage)).games).toEqual([]);
+  });
+
+  it('ignores presses on a row during its swipe', async () => {
+    await renderView('History', DUEL);
+
+    fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpenStartDrag');
+
+    expect(screen.getByRole('button', {name: / won /})).toBeDisabled();
   });
 
   it('restores a deleted game on Undo', async () => {
