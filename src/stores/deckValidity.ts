@@ -6,8 +6,6 @@ import {refreshValidity} from '../domain/decks/savedDecks';
 import type {Database} from '../services/storage/database';
 import {selectCatalog} from './selectors';
 
-const VALIDATION_BATCH_SIZE = 25;
-
 /** Validates each deck record once per catalog. */
 const getRefreshFunction = memoizeByObject((catalog: Catalog) =>
   memoizeByObject((deck: Deck) => refreshValidity(deck, catalog)),
@@ -20,7 +18,7 @@ async function refreshStoredValidity(database: Database): Promise<void> {
     return;
   }
   const refreshDeck = getRefreshFunction(catalog);
-  const refreshedDecks = await mapInBatches(decks, refreshDeck, undefined, VALIDATION_BATCH_SIZE);
+  const refreshedDecks = await mapInBatches(decks, refreshDeck);
   if (refreshedDecks.some((deck, index) => deck !== decks[index])) {
     // A change during the batches has started a run of its own.
     await database.update(['cards', 'decks'], current =>

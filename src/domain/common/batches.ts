@@ -1,4 +1,5 @@
-const DEFAULT_BATCH_SIZE = 200;
+// Half a frame at 60 Hz.
+const BATCH_DURATION_MS = 8;
 
 /** Lets the app draw a frame and handle touches. */
 export function yieldToEventLoop(): Promise<void> {
@@ -10,15 +11,16 @@ export async function mapInBatches<Item, Value>(
   items: readonly Item[],
   mapItem: (item: Item, index: number) => Value,
   onProgress: (fraction: number) => void = () => {},
-  batchSize = DEFAULT_BATCH_SIZE,
 ): Promise<Value[]> {
   const values: Value[] = [];
-  for (const [index, item] of items.entries()) {
-    if (index > 0 && index % batchSize === 0) {
+  let batchStartTime = Date.now();
+  for (let index = 0; index < items.length; index++) {
+    if (Date.now() - batchStartTime >= BATCH_DURATION_MS) {
       onProgress(index / items.length);
       await yieldToEventLoop();
+      batchStartTime = Date.now();
     }
-    values.push(mapItem(item, index));
+    values.push(mapItem(items[index], index));
   }
   return values;
 }
