@@ -1,5 +1,7 @@
 import {useMemo} from 'react';
+import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
+import {useStores} from '../context/AppContext';
 import type {Game} from '../domain/games/game';
 import {hasEnded, listEndedGames} from '../domain/games/history';
 import {useCollection, useCollectionSelector} from './useCollection';
@@ -12,8 +14,11 @@ export function useEndedGames(): Game[] | undefined {
     useShallow(records => records?.filter(hasEnded)),
   );
   const games = useCollection('games');
-  return useMemo(
-    () => activeGames && games && listEndedGames({activeGames, games}),
-    [activeGames, games],
-  );
+  const {deletingIds} = useStore(useStores().history.state);
+  return useMemo(() => {
+    const endedGames = activeGames && games && listEndedGames({activeGames, games});
+    return deletingIds.length === 0
+      ? endedGames
+      : endedGames?.filter(({id}) => !deletingIds.includes(id));
+  }, [activeGames, games, deletingIds]);
 }

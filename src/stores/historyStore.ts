@@ -1,3 +1,4 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
 import {yieldToEventLoop} from '../domain/common/batches';
 import {createOutcome} from '../domain/games/ending';
 import type {EndReason, Game} from '../domain/games/game';
@@ -11,11 +12,16 @@ import {
 } from '../domain/games/historyEdits';
 import type {StoreContext} from './storeContext';
 
-const WITHOUT_EVENTS = ['activeGames', 'games', 'matches'] as const;
-const WITH_EVENTS = [...WITHOUT_EVENTS, 'events'] as const;
+const GAME_COLLECTION_NAMES = ['activeGames', 'games', 'events', 'matches'] as const;
+
+interface HistoryState {
+  /** Games that lists hide while their deletion waits for `events`, which can take seconds to load. */
+  deletingIds: readonly string[];
+}
 
 export interface HistoryStore {
-  /** Returns the function that reverses the deletion. */
+  state: StoreApi<HistoryState>;
+  /** Deletes the games and their events in one write. Returns the function that reverses it. */
   deleteGames(gameIds: readonly string[]): () => Promise<void>;
   correctGame(gameId: string, correction: GameCorrection): Promise<void>;
   /** For a finished game. */
@@ -24,45 +30,39 @@ export interface HistoryStore {
 }
 
 export function createHistoryStore({database, createId}: StoreContext): HistoryStore {
+  const state = createStore<HistoryState>(() => ({deletingIds: []}));
+
   function updateGame(gameId: string, change: (game: Game) => Game): Promise<void> {
     return database.update(['activeGames', 'games'], data =>
       updateStoredGame(data, gameId, change),
     );
   }
 
-  /** `events` can take seconds to load, so the games go first and their events follow. */
-  function deleteReversibly(gameIds: readonly string[]): () => Promise<void> {
-    let deleted: GameRecords;
-    let isRestored = false;
-
-    const gameDeletion = database.update(WITHOUT_EVENTS, data => {
-      const deletion = deleteGames({...data, events: []}, gameIds);
+  async function runDeletion(gameIds: readonly string[]): Promise<GameRecords> {
+    state.setState(({deletingIds}) => ({deletingIds: [...deletingIds, ...gameIds]}));
+    // The frame that hides the games is drawn before the events are searched.
+    await yieldToEventLoop();
+    let deleted: GameRecords = {activeGames: [], games: [], events: [], matches: []};
+    await database.update(GAME_COLLECTION_NAMES, records => {
+      const deletion = deleteGames(records, gameIds);
       deleted = deletion.deleted;
       return deletion.remaining;
     });
-
-    void gameDeletion.then(yieldToEventLoop).then(() =>
-      database.update(WITH_EVENTS, data => {
-        if (isRestored) {
-          return {};
-        }
-        const deletion = deleteGames(data, gameIds);
-        deleted = {...deleted, events: deletion.deleted.events};
-        return deletion.remaining;
-      }),
-    );
-
-    return async () => {
-      isRestored = true;
-      await gameDeletion;
-      await (deleted.events.length > 0
-        ? database.update(WITH_EVENTS, data => restoreGames(data, deleted))
-        : database.update(WITHOUT_EVENTS, data => restoreGames({...data, events: []}, deleted)));
-    };
+    state.setState(({deletingIds}) => ({
+      deletingIds: deletingIds.filter(id => !gameIds.includes(id)),
+    }));
+    return deleted;
   }
 
   return {
-    deleteGames: deleteReversibly,
+    state,
+    deleteGames(gameIds) {
+      const deletion = runDeletion(gameIds);
+      return async () => {
+        const deleted = await deletion;
+        await database.update(GAME_COLLECTION_NAMES, records => restoreGames(records, deleted));
+      };
+    },
     correctGame: (gameId, correction) => updateGame(gameId, game => correctGame(game, correction)),
     setEndReason: (gameId, endReason) =>
       updateGame(gameId, game => ({...game, ...createOutcome(game, game.winnerSeat, endReason)})),
