@@ -87,6 +87,34 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    name: 'decks-offline',
+    getData: buildDemoData,
+    prepare: page => page.route('**/cards/meta', route => route.abort()),
+    async run({page, capture}) {
+      await openTab(page, 'Decks');
+      await findControl(page, 'Retry', 'button').waitFor();
+      await capture('retry');
+    },
+  },
+  {
+    name: 'decks-blank',
+    async run({page, capture}) {
+      await openTab(page, 'Decks');
+      await press(page, 'New deck');
+      await press(page, 'Side', 'tab');
+      await press(page, 'Finish');
+      await capture('detail');
+      await press(page, '0 copies missing');
+      await capture('missing');
+      await press(page, 'Go back');
+      await press(page, /^Sample hand/);
+      await capture('hand');
+      await press(page, 'Go back');
+      await press(page, 'Go back');
+      await capture('list');
+    },
+  },
+  {
     name: 'decks-wizard',
     async run({page, capture}) {
       await openTab(page, 'Decks');

@@ -5,7 +5,6 @@ import type {Catalog} from '../../domain/cards/catalog';
 import type {Deck} from '../../domain/decks/deck';
 import {searchDecks} from '../../domain/decks/savedDecks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useCollection} from '../../hooks/useCollection';
 import {useContentColumn} from '../../hooks/useContentColumn';
 import {useDeck, useSortedDecks} from '../../hooks/useDecks';
 import {MAX_CONTENT_WIDTH} from '../../theme/tokens';
@@ -48,7 +47,6 @@ interface DeckLibraryProps {
 
 export function DeckLibrary({catalog}: DeckLibraryProps): ReactElement {
   const decks = useSortedDecks();
-  const drafts = useCollection('deckDrafts') ?? [];
   const columnCount = useSafeAreaFrame().width >= MAX_CONTENT_WIDTH ? 2 : 1;
   const {margin} = useContentColumn();
   const [query, setQuery] = useState('');
@@ -70,7 +68,7 @@ export function DeckLibrary({catalog}: DeckLibraryProps): ReactElement {
   if (decks.length === 0) {
     return (
       <ScreenScrollView>
-        <DraftList drafts={drafts} catalog={catalog} />
+        <DraftList catalog={catalog} />
         <EmptyState
           icon="layers-triple"
           title="Build your first deck."
@@ -102,7 +100,7 @@ export function DeckLibrary({catalog}: DeckLibraryProps): ReactElement {
                 onChangeText={setQuery}
               />
             )}
-            <DraftList drafts={drafts} catalog={catalog} />
+            <DraftList catalog={catalog} />
           </View>
         }
         ListEmptyComponent={

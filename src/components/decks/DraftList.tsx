@@ -1,22 +1,25 @@
 import type {ReactElement} from 'react';
 import type {Catalog} from '../../domain/cards/catalog';
-import type {DeckDraft} from '../../domain/decks/deck';
 import {getDraftName} from '../../domain/decks/deckName';
 import {countStepCopies, findLegend, resolveDeck} from '../../domain/decks/resolveDeck';
 import {MAIN_DECK_SIZE} from '../../domain/decks/validation/formatRules';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useCollection} from '../../hooks/useCollection';
 import {Avatar} from '../common/Avatar';
 import {ListGroup} from '../common/ListGroup';
 import {ListRow} from '../common/ListRow';
 
 interface DraftListProps {
-  drafts: readonly DeckDraft[];
   catalog: Catalog;
+  /** Limits the list to the draft of one deck. */
+  deckId?: string;
 }
 
 /** Leads back to work that was open in the wizard when the app was closed. */
-export function DraftList({drafts, catalog}: DraftListProps): ReactElement | null {
+export function DraftList({catalog, deckId}: DraftListProps): ReactElement | null {
   const navigation = useAppNavigation();
+  const allDrafts = useCollection('deckDrafts') ?? [];
+  const drafts = allDrafts.filter(({id}) => deckId === undefined || id === deckId);
   if (drafts.length === 0) {
     return null;
   }

@@ -36,7 +36,11 @@ export function HandCard({deckCard, width, isSelected, onPress}: HandCardProps):
             </AppText>
           </View>
         )}
-        {isSelected && <SelectionMark icon="swap-vertical-bold" />}
+        {isSelected && (
+          <View className="absolute inset-0 rounded-[10px] bg-black/50">
+            <SelectionMark icon="swap-vertical-bold" />
+          </View>
+        )}
       </Touchable>
     </Animated.View>
   );

@@ -11,7 +11,7 @@ interface LegendLineProps {
 
 /** The Legend's colors and name. It leaves out a champion's name that `deckName` already shows. */
 export function LegendLine({legend, deckName}: LegendLineProps): ReactElement {
-  const legendName = legend?.name ?? 'No Legend';
+  const legendName = legend?.name ?? 'Legend missing';
   const {shortName, title} = splitCardName(legendName);
   return (
     <View className="shrink flex-row items-center gap-1">

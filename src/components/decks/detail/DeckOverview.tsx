@@ -8,7 +8,7 @@ import {resolveDeck} from '../../../domain/decks/resolveDeck';
 import type {DeckStep} from '../../../domain/decks/steps';
 import {validateDeck} from '../../../domain/decks/validation/validateDeck';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {useDeckOwnership, useStoredDraft} from '../../../hooks/useDecks';
+import {useDeckOwnership} from '../../../hooks/useDecks';
 import {Button} from '../../common/Button';
 import {ListGroup} from '../../common/ListGroup';
 import {ListRow} from '../../common/ListRow';
@@ -29,7 +29,6 @@ interface DeckOverviewProps {
 export function DeckOverview({deck, catalog, onEdit}: DeckOverviewProps): ReactElement {
   const navigation = useAppNavigation();
   const {decks} = useStores();
-  const draft = useStoredDraft(deck.id);
   const ownership = useDeckOwnership(deck, catalog);
   const violations = useMemo(() => validateDeck(deck, catalog), [deck, catalog]);
   const profile = useMemo(() => getDeckProfile(resolveDeck(deck, catalog)), [deck, catalog]);
@@ -63,7 +62,7 @@ export function DeckOverview({deck, catalog, onEdit}: DeckOverviewProps): ReactE
           />
         </View>
       </View>
-      {draft && <DraftList drafts={[draft]} catalog={catalog} />}
+      <DraftList catalog={catalog} deckId={deckId} />
       {violations.length > 0 && (
         <ViolationList
           violations={violations}
