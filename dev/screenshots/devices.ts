@@ -33,10 +33,13 @@ export async function createDeviceEmulator(page: Page): Promise<(device: Device)
   };
 }
 
-/** Runs in the page. A browser has no system font scale, so each text is zoomed. */
+/**
+ * Runs in the page. A browser has no system font scale, so each text is zoomed, except on the
+ * Scoreboard, which sizes its text to its frames.
+ */
 function scaleFonts(fontScale: number): void {
   const style = document.getElementById('font-scale') ?? document.createElement('style');
   style.id = 'font-scale';
-  style.textContent = `[dir="auto"][class*="font-"]:not(input, textarea) {zoom: ${fontScale}}`;
+  style.textContent = `[dir="auto"][class*="font-"]:not(input, textarea, [data-testid="board"] *) {zoom: ${fontScale}}`;
   document.head.append(style);
 }

@@ -13,7 +13,7 @@ import {useMatch} from '../../hooks/useMatch';
 import {BoardPrompts} from './BoardPrompts';
 import {BoardToolbar} from './BoardToolbar';
 import {PlayerFrame} from './PlayerFrame';
-import {ToolbarClock} from './ToolbarClock';
+import {getClockCaptionParts} from './ToolbarClock';
 import {useBoardActions} from './useBoardActions';
 
 const MIN_BOARD_MARGIN = 6;
@@ -71,17 +71,14 @@ export function Board({activeGame: {game, events}}: BoardProps): ReactElement {
         );
       })}
       <BoardToolbar
-        position={layout.toolbar}
+        {...layout.toolbar}
+        startedAt={game.startedAt}
+        clock={clock}
+        isTimeUp={isTimeUp}
+        captionParts={getClockCaptionParts(game, clock, matchResult)}
         canUndo={findUndoableEvent(events) !== undefined}
-        actions={actions}>
-        <ToolbarClock
-          game={game}
-          clock={clock}
-          matchResult={matchResult}
-          shape={layout.toolbar.shape}
-          onPress={() => actions.openPrompt({kind: isTimeUp ? 'time' : 'options'})}
-        />
-      </BoardToolbar>
+        actions={actions}
+      />
       {nameDraft && (
         <Pressable
           aria-hidden

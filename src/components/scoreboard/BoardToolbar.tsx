@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {ToolbarPosition} from '../../domain/games/boardLayout';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -6,6 +6,8 @@ import type {IconName} from '../../theme/icons';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
+import {ToolbarClock, type ToolbarClockProps} from './ToolbarClock';
+import {memoByContent} from './memoByContent';
 import type {BoardActions} from './useBoardActions';
 
 const SHAPE_CLASSES = {
@@ -23,7 +25,11 @@ interface ToolbarButtonProps {
 
 function ToolbarButton({label, icon, onPress, isDisabled}: ToolbarButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} className="min-h-11 min-w-11 grow items-center justify-center">
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      className="min-h-11 min-w-11 grow items-center justify-center">
       <Icon name={icon} size={24} />
       <AppText variant="small" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {label}
@@ -32,27 +38,48 @@ function ToolbarButton({label, icon, onPress, isDisabled}: ToolbarButtonProps): 
   );
 }
 
-interface BoardToolbarProps {
-  position: ToolbarPosition;
+interface BoardToolbarProps extends ToolbarPosition, Omit<ToolbarClockProps, 'onPress'> {
   canUndo: boolean;
   actions: BoardActions;
-  /** The clock. */
-  children: ReactNode;
 }
 
-export function BoardToolbar({position: {bounds, shape}, canUndo, actions, children}: BoardToolbarProps): ReactElement {
+function BoardToolbarView({
+  bounds,
+  canUndo,
+  actions,
+  ...clockProps
+}: BoardToolbarProps): ReactElement {
+  const {shape, isTimeUp} = clockProps;
   const navigation = useAppNavigation();
   const leadingButtons = (
     <>
-      <ToolbarButton label="Home" icon="chevron-left" onPress={() => navigation.popTo('Tabs', {screen: 'Play'})} />
+      <ToolbarButton
+        label="Home"
+        icon="chevron-left"
+        onPress={() => navigation.popTo('Tabs', {screen: 'Play'})}
+      />
       <ToolbarButton label="Undo" icon="undo" isDisabled={!canUndo} onPress={actions.undoScore} />
     </>
   );
   const trailingButtons = (
     <>
-      <ToolbarButton label="Tools" icon="dice-multiple" onPress={() => actions.openPrompt({kind: 'tools'})} />
-      <ToolbarButton label="End game" icon="flag-checkered" onPress={() => actions.openPrompt({kind: 'endGame'})} />
+      <ToolbarButton
+        label="Tools"
+        icon="dice-multiple"
+        onPress={() => actions.openPrompt({kind: 'tools'})}
+      />
+      <ToolbarButton
+        label="End game"
+        icon="flag-checkered"
+        onPress={() => actions.openPrompt({kind: 'endGame'})}
+      />
     </>
+  );
+  const clock = (
+    <ToolbarClock
+      {...clockProps}
+      onPress={() => actions.openPrompt({kind: isTimeUp ? 'time' : 'options'})}
+    />
   );
   const groupClass = shape === 'row' ? 'flex-1 flex-row' : 'flex-1';
 
@@ -60,7 +87,7 @@ export function BoardToolbar({position: {bounds, shape}, canUndo, actions, child
     <View role="toolbar" className={`absolute ${SHAPE_CLASSES[shape]}`} style={bounds}>
       {shape === 'quadrant' ? (
         <>
-          {children}
+          {clock}
           <View className="w-full flex-row">
             {leadingButtons}
             {trailingButtons}
@@ -69,10 +96,12 @@ export function BoardToolbar({position: {bounds, shape}, canUndo, actions, child
       ) : (
         <>
           <View className={groupClass}>{leadingButtons}</View>
-          {children}
+          {clock}
           <View className={groupClass}>{trailingButtons}</View>
         </>
       )}
     </View>
   );
 }
+
+export const BoardToolbar = memoByContent(BoardToolbarView);

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View, type ViewStyle} from 'react-native';
 import {useThemeColors} from '../../context/ThemeContext';
 import type {GamePlayer} from '../../domain/games/game';
@@ -17,8 +17,8 @@ function createScrim(opacityByOffset: [number, number][]): GradientStop[] {
 }
 
 const VERTICAL_SCRIM = createScrim([
-  [0, 0.4],
-  [0.25, 0],
+  [0, 0.55],
+  [0.3, 0],
   [0.55, 0.05],
   [1, 0.85],
 ]);
@@ -68,8 +68,7 @@ interface FrameBackgroundProps {
   isAtTarget: boolean;
 }
 
-/** Legend art inside a border of the Legend's colors, which turns gold at the target. */
-export function FrameBackground({players, shape, isAtTarget}: FrameBackgroundProps): ReactElement {
+function FrameBackgroundView({players, shape, isAtTarget}: FrameBackgroundProps): ReactElement {
   const {winner} = useThemeColors();
   const cardColors = useLegendCard(players[0])?.colors ?? SEAT_DOMAINS[players[0].seat];
   const [firstColor, lastColor] = [cardColors[0], cardColors.at(-1)].map(
@@ -108,3 +107,13 @@ export function FrameBackground({players, shape, isAtTarget}: FrameBackgroundPro
     </View>
   );
 }
+
+/** Legend art inside a border of the Legend's colors, which turns gold at the target. */
+export const FrameBackground = memo(
+  FrameBackgroundView,
+  // Each point replaces the players, of whom only the Legends are drawn.
+  (previous, next) =>
+    previous.shape === next.shape &&
+    previous.isAtTarget === next.isAtTarget &&
+    previous.players.every(({legendId}, index) => legendId === next.players[index].legendId),
+);

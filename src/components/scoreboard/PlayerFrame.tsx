@@ -1,7 +1,6 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {shallow} from 'zustand/shallow';
 import {getUnrotatedBounds, type Rectangle} from '../../domain/games/boardLayout';
 import type {GamePlayer, Rotation} from '../../domain/games/game';
 import type {PointKind} from '../../domain/games/pointTrack';
@@ -13,6 +12,7 @@ import {PointTrack} from './PointTrack';
 import {ScoreButtons} from './ScoreButtons';
 import {getScoreWidth, ScoreFigure} from './ScoreFigure';
 import {getFrameMetrics} from './frameMetrics';
+import {memoByContent} from './memoByContent';
 import type {FrameActions, NameDraft} from './useBoardActions';
 
 interface PlayerFrameProps {
@@ -112,17 +112,12 @@ function PlayerFrameView({
         <ScoreButtons
           sideName={sideName}
           metrics={metrics}
-          onScore={kind => actions.requestScore({seat, kind})}
+          seat={seat}
+          onScore={actions.requestScore}
         />
       </View>
     </View>
   );
 }
 
-// The lists and the bounds are derived anew on each tap, so they are compared by content.
-function arePropsEqual(previous: PlayerFrameProps, next: PlayerFrameProps): boolean {
-  const names = Object.keys(next) as (keyof PlayerFrameProps)[];
-  return names.every(name => shallow(previous[name], next[name]));
-}
-
-export const PlayerFrame = memo(PlayerFrameView, arePropsEqual);
+export const PlayerFrame = memoByContent(PlayerFrameView);

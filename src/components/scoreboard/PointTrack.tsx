@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useThemeColors} from '../../context/ThemeContext';
 import {createRange} from '../../domain/common/lists';
@@ -27,6 +27,28 @@ function getPipGrid(
   return {size: Math.min(MAX_DOUBLE_ROW_PIP_SIZE, getFittingSize(columnCount)), columnCount};
 }
 
+interface PipProps {
+  /** `undefined` for a point that is not yet scored. */
+  kind: PointKind | undefined;
+  size: number;
+  isFinal: boolean;
+}
+
+const Pip = memo(function PipView({kind, size, isFinal}: PipProps): ReactElement {
+  const {winner} = useThemeColors();
+  const point = kind && POINT_STYLES[kind];
+  const style = point
+    ? {backgroundColor: point.color}
+    : {backgroundColor: '#00000080', borderWidth: 1.5, borderColor: isFinal ? winner : '#FFFFFF66'};
+  return (
+    <View
+      className="items-center justify-center rounded-full"
+      style={{width: size, height: size, ...style}}>
+      {point && <Icon name={point.icon} size={Math.round(size * 0.62)} tint={FIXED_COLORS.ink} />}
+    </View>
+  );
+});
+
 interface PointTrackProps {
   track: readonly PointKind[];
   targetScore: number;
@@ -39,7 +61,6 @@ export function PointTrack({track, targetScore, width, maxPipSize}: PointTrackPr
   const pipCount = Math.min(MAX_PIP_COUNT, Math.max(targetScore, track.length));
   const {size, columnCount} = getPipGrid(pipCount, width, maxPipSize);
   const {conquer, hold, other} = countPoints(track);
-  const winnerColor = useThemeColors().winner;
   return (
     <View
       accessible
@@ -47,26 +68,9 @@ export function PointTrack({track, targetScore, width, maxPipSize}: PointTrackPr
       aria-label={`Points: ${conquer} Conquer, ${hold} Hold, ${other} other`}
       className="flex-row flex-wrap"
       style={{gap: size * GAP_SHARE, width: columnCount * size * (1 + GAP_SHARE)}}>
-      {createRange(pipCount).map(index => {
-        const point = index < track.length ? POINT_STYLES[track[index]] : null;
-        const borderColor = index === targetScore - 1 ? winnerColor : '#FFFFFF66';
-        return (
-          <View
-            key={index}
-            className="items-center justify-center rounded-full"
-            style={{
-              width: size,
-              height: size,
-              backgroundColor: point?.color ?? '#00000080',
-              borderColor,
-              borderWidth: point ? 0 : 1.5,
-            }}>
-            {point && (
-              <Icon name={point.icon} size={Math.round(size * 0.62)} tint={FIXED_COLORS.ink} />
-            )}
-          </View>
-        );
-      })}
+      {createRange(pipCount).map(index => (
+        <Pip key={index} kind={track.at(index)} size={size} isFinal={index === targetScore - 1} />
+      ))}
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import type {ScoreKind} from '../../domain/games/scoring';
+import type {ScoreInput} from '../../domain/games/scoring';
 import {POINT_STYLES} from '../../theme/domains';
 import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 import {type FrameMetrics, MIN_TOUCH_SIZE} from './frameMetrics';
+import {memoByContent} from './memoByContent';
 
 const MIN_INLINE_LABEL_WIDTH = 96;
 const MIN_STACKED_LABEL_WIDTH = 52;
@@ -17,12 +18,13 @@ const MANUAL_BUTTONS = {
 } as const;
 
 interface ScoreButtonsProps {
+  seat: number;
   sideName: string;
   metrics: FrameMetrics;
-  onScore: (kind: ScoreKind) => void;
+  onScore: (input: ScoreInput) => void;
 }
 
-export function ScoreButtons({sideName, metrics, onScore}: ScoreButtonsProps): ReactElement {
+function ScoreButtonsView({seat, sideName, metrics, onScore}: ScoreButtonsProps): ReactElement {
   const {shape, scale, gap, buttonHeight, buttonsWidth} = metrics;
   const isGrid = shape === 'wide' || shape === 'narrow';
   const halfWidth = (buttonsWidth - gap) / 2;
@@ -40,7 +42,7 @@ export function ScoreButtons({sideName, metrics, onScore}: ScoreButtonsProps): R
     return (
       <Touchable
         aria-label={`${label} for ${sideName}`}
-        onPress={() => onScore(kind)}
+        onPress={() => onScore({seat, kind})}
         className={`items-center justify-center ${isLabelInline ? 'flex-row gap-1.5' : ''}`}
         style={{width: pointWidth, height: pointHeight, borderRadius, backgroundColor: color}}>
         <Icon
@@ -65,7 +67,7 @@ export function ScoreButtons({sideName, metrics, onScore}: ScoreButtonsProps): R
     return (
       <Touchable
         aria-label={`${label} for ${sideName}`}
-        onPress={() => onScore(kind)}
+        onPress={() => onScore({seat, kind})}
         className="items-center justify-center bg-[#3A3A3CCC]"
         style={{width: manualWidth, height: manualHeight, borderRadius}}>
         <Icon name={icon} size={24 * scale} />
@@ -93,3 +95,5 @@ export function ScoreButtons({sideName, metrics, onScore}: ScoreButtonsProps): R
     </View>
   );
 }
+
+export const ScoreButtons = memoByContent(ScoreButtonsView);

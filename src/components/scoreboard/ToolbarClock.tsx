@@ -3,7 +3,13 @@ import type {ToolbarPosition} from '../../domain/games/boardLayout';
 import type {Game} from '../../domain/games/game';
 import {EXTRA_TURN_COUNT, type RoundClock} from '../../domain/games/match';
 import type {MatchResult} from '../../domain/games/matchResult';
-import {formatClockTime, formatRemainingTime, getElapsedMs, isRoundOver, isTimeCalled} from '../../domain/games/roundClock';
+import {
+  formatClockTime,
+  formatRemainingTime,
+  getElapsedMs,
+  isRoundOver,
+  isTimeCalled,
+} from '../../domain/games/roundClock';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
@@ -16,38 +22,54 @@ const SHAPE_STYLES = {
   quadrant: {className: 'min-w-36 px-4 pb-2 pt-1', fontSize: 40},
 };
 
-function formatGameTime(game: Game, clock: RoundClock | null, at: string): string {
+function formatGameTime(startedAt: string, clock: RoundClock | null, at: string): string {
   if (!clock) {
-    const elapsedMs = getElapsedMs(game.startedAt, at);
-    return elapsedMs < DAY_MS ? formatClockTime(Math.floor(elapsedMs / 1000)) : `${Math.floor(elapsedMs / DAY_MS)} d`;
+    const elapsedMs = getElapsedMs(startedAt, at);
+    return elapsedMs < DAY_MS
+      ? formatClockTime(Math.floor(elapsedMs / 1000))
+      : `${Math.floor(elapsedMs / DAY_MS)} d`;
   }
   if (!isTimeCalled(clock, at)) {
     return formatRemainingTime(clock, at);
   }
-  return clock.endedTurnCount === 0 || isRoundOver(clock) ? 'Time' : `Turn ${clock.endedTurnCount}/${EXTRA_TURN_COUNT}`;
+  return clock.endedTurnCount === 0 || isRoundOver(clock)
+    ? 'Time'
+    : `Turn ${clock.endedTurnCount}/${EXTRA_TURN_COUNT}`;
 }
 
-function getCaptionParts(game: Game, clock: RoundClock | null, matchResult: MatchResult | undefined): string[] {
+/** The target or the match score. `matchResult` is present in a best of three. */
+export function getClockCaptionParts(
+  game: Game,
+  clock: RoundClock | null,
+  matchResult: MatchResult | undefined,
+): string[] {
   if (clock?.pausedAt) {
     return ['Paused'];
   }
-  return matchResult ? [`Game ${matchResult.games.length}`, matchResult.winCounts.join('–')] : [`First to ${game.targetScore}`];
+  return matchResult
+    ? [`Game ${matchResult.games.length}`, matchResult.winCounts.join('–')]
+    : [`First to ${game.targetScore}`];
 }
 
-interface ToolbarClockProps {
-  game: Game;
+export interface ToolbarClockProps {
+  startedAt: string;
   clock: RoundClock | null;
-  /** Present in a best of three. */
-  matchResult: MatchResult | undefined;
+  isTimeUp: boolean;
+  captionParts: string[];
   shape: ToolbarPosition['shape'];
   onPress: () => void;
 }
 
-/** The elapsed time or the round's countdown, over the target or the match score. */
-export function ToolbarClock({game, clock, matchResult, shape, onPress}: ToolbarClockProps): ReactElement {
-  const time = useCurrentTime(at => formatGameTime(game, clock, at));
-  const isTimeUp = useCurrentTime(at => clock !== null && isTimeCalled(clock, at));
-  const captionParts = getCaptionParts(game, clock, matchResult);
+/** The elapsed time, or the round's countdown and then its extra turns. */
+export function ToolbarClock({
+  startedAt,
+  clock,
+  isTimeUp,
+  captionParts,
+  shape,
+  onPress,
+}: ToolbarClockProps): ReactElement {
+  const time = useCurrentTime(at => formatGameTime(startedAt, clock, at));
   const {className, fontSize} = SHAPE_STYLES[shape];
   return (
     <Touchable
@@ -62,7 +84,11 @@ export function ToolbarClock({game, clock, matchResult, shape, onPress}: Toolbar
         style={{fontSize: isTimeUp ? fontSize * 0.85 : fontSize, fontVariant: ['tabular-nums']}}>
         {time}
       </AppText>
-      <AppText variant="small" color="textMuted" allowFontScaling={false} className="-mt-0.5 text-center">
+      <AppText
+        variant="small"
+        color="textMuted"
+        allowFontScaling={false}
+        className="-mt-0.5 text-center">
         {captionParts.join(shape === 'column' ? '\n' : ' · ')}
       </AppText>
     </Touchable>
