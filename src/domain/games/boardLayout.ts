@@ -12,7 +12,7 @@ export interface Rectangle extends Size {
   top: number;
 }
 
-export interface FramePosition {
+interface FramePosition {
   bounds: Rectangle;
   /** Toward the nearest long edge of the table, until the player turns the frame. */
   defaultRotation: Rotation;
@@ -88,7 +88,9 @@ export function getBoardLayout(sideCount: number, size: Size): BoardLayout {
 export function getSeatRotation(game: Game, seat: number, layout: BoardLayout): Rotation {
   const sideSeat = getSideSeat(game, seat);
   const index = getSides(game).findIndex(side => side.seat === sideSeat);
-  return game.players[sideSeat].rotation[layout.orientation] ?? layout.frames[index].defaultRotation;
+  return (
+    game.players[sideSeat].rotation[layout.orientation] ?? layout.frames[index].defaultRotation
+  );
 }
 
 export function addQuarterTurn(rotation: Rotation, degrees: 90 | -90): Rotation {

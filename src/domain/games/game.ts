@@ -1,14 +1,14 @@
 import {z} from 'zod';
 import {createTextSchema, idSchema, timestampSchema} from '../common/fields';
 
-export const MIN_PLAYER_COUNT = 2;
+const MIN_PLAYER_COUNT = 2;
 export const MAX_PLAYER_COUNT = 4;
 export const MIN_TARGET_SCORE = 5;
 export const MAX_TARGET_SCORE = 15;
 export const MAX_PLAYER_NAME_LENGTH = 20;
 export const MAX_NOTE_LENGTH = 500;
 
-export const seatSchema = z
+const seatSchema = z
   .int()
   .min(0)
   .max(MAX_PLAYER_COUNT - 1);

@@ -1,6 +1,6 @@
 import type {GameRecords} from './history';
 
-export interface Deletion {
+interface Deletion {
   remaining: GameRecords;
   /** What `restoreGames` needs to reverse the deletion. */
   deleted: GameRecords;

@@ -5,9 +5,10 @@ import {
   buildMatch,
   buildMatchGames,
 } from '../../../test/fixtures/games';
-import {press} from '../../../test/interactions';
+import {press, pressTwice} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {getScore, readActiveGame} from '../../../test/steps/play';
+import {readStoredData} from '../../../test/storedData';
 
 it('says that there are no games yet', async () => {
   await renderApp();
@@ -66,4 +67,12 @@ it('opens the Tools sheet', async () => {
   await press('Tools');
 
   expect(screen.getByRole('heading', {name: 'Tools'})).toBeOnTheScreen();
+});
+
+it('starts one game for a double tap on Rematch', async () => {
+  const device = await renderApp({data: {games: [buildFinishedGame()]}});
+
+  await pressTwice('Rematch');
+
+  expect((await readStoredData(device.storage)).activeGames).toHaveLength(1);
 });

@@ -1,9 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {buildDeck} from '../../../test/fixtures/decks';
 import {buildFinishedGame} from '../../../test/fixtures/games';
-import {enterText, press} from '../../../test/interactions';
-import {flushPendingWork, renderApp} from '../../../test/renderApp';
+import {enterText, press, pressTwice} from '../../../test/interactions';
+import {renderApp} from '../../../test/renderApp';
 import {readActiveGame, startGame} from '../../../test/steps/play';
 import {readStoredData} from '../../../test/storedData';
 
@@ -23,13 +23,8 @@ it('starts a default game in two taps', async () => {
 it('starts one game for a double tap on Start', async () => {
   const device = await renderApp();
   await press('New game');
-  const startButton = screen.getByRole('button', {name: 'Start'});
 
-  act(() => {
-    fireEvent.press(startButton);
-    fireEvent.press(startButton);
-  });
-  await flushPendingWork();
+  await pressTwice('Start');
 
   expect((await readStoredData(device.storage)).activeGames).toHaveLength(1);
 });

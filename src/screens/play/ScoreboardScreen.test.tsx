@@ -1,8 +1,8 @@
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {buildActiveGame} from '../../../test/fixtures/games';
-import {enterText, press} from '../../../test/interactions';
-import {flushPendingWork, LANDSCAPE, PORTRAIT, renderApp, setWindow} from '../../../test/renderApp';
+import {enterText, press, pressTwice} from '../../../test/interactions';
+import {LANDSCAPE, PORTRAIT, renderApp, setWindow} from '../../../test/renderApp';
 import {
   endGameWith,
   getRotation,
@@ -17,15 +17,6 @@ import {readStoredData} from '../../../test/storedData';
 import {mergeSettings} from '../../domain/settings/settings';
 
 const NAMES = ['Sam', 'Mara'];
-
-async function pressTwice(name: string) {
-  const button = await screen.findByRole('button', {name});
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await flushPendingWork();
-}
 
 describe('scoring', () => {
   it('shows on the point track how the points were scored', async () => {
