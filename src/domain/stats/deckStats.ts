@@ -3,7 +3,7 @@ import {buildLegendRows, getLegendName, type LegendRow} from './leaderboard';
 import {tallyOpponents} from './matchups';
 import {createTally, groupGames, type Tally} from './tally';
 
-export interface DeckStats {
+interface DeckStats {
   tally: Tally;
   /** The deck's tally against each opposing Legend. */
   matchups: LegendRow[];

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import {generateGameHistory} from '../../../test/fixtures/gameHistory';
 import {buildFinishedGame, type GameOverrides} from '../../../test/fixtures/games';
 import {formatGamesCsv} from './gamesCsv';
 
@@ -50,4 +51,10 @@ it('keeps a game whose deck was deleted', async () => {
     'P1 name': 'Player 1',
     'P1 deck': '',
   });
+});
+
+it('writes every game of a history that spans several batches', async () => {
+  const csv = await formatGamesCsv(generateGameHistory({gameCount: 250}).games, []);
+
+  expect(Papa.parse(csv, {header: true, skipEmptyLines: true}).data).toHaveLength(250);
 });

@@ -1,5 +1,5 @@
 import {lightFormat} from 'date-fns/lightFormat';
-import {mapInBatches} from '../common/batches';
+import {yieldToEventLoop} from '../common/batches';
 import {formatCsvRows} from '../common/csv';
 import {createRange, sortBy} from '../common/lists';
 import type {Deck} from '../decks/deck';
@@ -20,6 +20,7 @@ const GAME_COLUMNS = [
   'Went first',
 ];
 const PLAYER_COLUMNS = ['name', 'Legend', 'deck', 'score', 'Conquer', 'Hold', 'other'];
+const BATCH_SIZE = 100;
 const SEATS = createRange(MAX_PLAYER_COUNT);
 const HEADER = [
   ...GAME_COLUMNS,
@@ -48,7 +49,7 @@ function formatSideAt(game: Game, seat: number | null): string {
   return seat === null ? '' : getSideName(getSide(game, seat));
 }
 
-/** One row per ended game, oldest first. */
+/** One row per ended game, oldest first. Written in batches that each take less than a frame. */
 export async function formatGamesCsv(
   games: readonly Game[],
   decks: readonly Pick<Deck, 'id' | 'name'>[],
@@ -83,6 +84,12 @@ export async function formatGamesCsv(
   }
 
   const sortedGames = sortBy(games, game => game.startedAt);
-  const lines = await mapInBatches(sortedGames, game => formatCsvRows([getGameCells(game)]));
-  return BYTE_ORDER_MARK + formatCsvRows([HEADER]) + lines.join('');
+  let text = BYTE_ORDER_MARK + formatCsvRows([HEADER]);
+  for (let index = 0; index < sortedGames.length; index += BATCH_SIZE) {
+    if (index > 0) {
+      await yieldToEventLoop();
+    }
+    text += formatCsvRows(sortedGames.slice(index, index + BATCH_SIZE).map(getGameCells));
+  }
+  return text;
 }

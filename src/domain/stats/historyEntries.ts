@@ -15,7 +15,7 @@ export interface HistoryEntry {
   games: Game[];
 }
 
-export interface HistoryDay {
+interface HistoryDay {
   /** The instant at which the local day starts. */
   startedAt: string;
   entries: HistoryEntry[];

@@ -3,7 +3,7 @@ import {getSides, getSideSeat} from '../games/sides';
 import type {LegendName} from './leaderboard';
 import {createTally, groupGames, tallyGames, type Tally} from './tally';
 
-export interface LegendStats {
+interface LegendStats {
   /** The finished games of the Legend, in the order given. */
   games: Game[];
   tally: Tally;

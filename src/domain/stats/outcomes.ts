@@ -10,7 +10,7 @@ interface Pairing {
   outcome: Outcome;
 }
 
-export interface GameOutcomes {
+interface GameOutcomes {
   /** The winners come first. Empty unless the game is finished. */
   seats: {seat: number; outcome: Outcome}[];
   /** Each ordered pair with a result. Teammates have none, and neither do two losers. */
