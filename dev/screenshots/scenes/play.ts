@@ -21,6 +21,7 @@ const LONG_NAMES = [
   'Christopher Mowbrays',
   'Gwendolyn Hammersmit',
 ];
+const LONG_PRESS_MS = 900;
 const SCORES = [6, 7, 3, 2];
 
 type BoardVariant = 'art' | 'plain' | 'long-names';
@@ -59,6 +60,11 @@ function buildMatchData(catalog: Catalog, now: Date, elapsedMinutes: number): Pa
     games: [buildFinishedGame({...fields, startedAt, endReason: 'concession'})],
     activeGames: [buildActiveGame({...fields, id: 'game-2'})],
   };
+}
+
+/** Home appears before the first download of the cards has finished. */
+function waitForArt(page: Page): Promise<void> {
+  return page.locator('[style*="url("]').first().waitFor();
 }
 
 function resumeGame(page: Page): Promise<void> {
@@ -107,7 +113,7 @@ export const SCENES: Scene[] = [
       ],
     }),
     async run({page, capture}) {
-      await page.waitForLoadState('networkidle');
+      await waitForArt(page);
       await capture('main');
     },
   },
@@ -115,7 +121,7 @@ export const SCENES: Scene[] = [
     name: 'play-home-demo',
     getData: buildDemoData,
     async run({page, catalog, capture}) {
-      await page.waitForLoadState('networkidle');
+      await waitForArt(page);
       await capture('main');
       await resumeGame(page);
       await capture('board');
@@ -146,6 +152,9 @@ export const SCENES: Scene[] = [
       await enterText(page, 'Player name', 'Theodor');
       await capture('rename');
       await press(page, 'Save name');
+      await page.getByLabel('Sam score: 6').click({delay: LONG_PRESS_MS, force: true});
+      await capture('long-press');
+      await press(page, 'Close Legend for Sam');
       await press(page, 'Menu for Sam');
       await press(page, 'Track XP');
       await capture('menu');

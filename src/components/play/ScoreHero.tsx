@@ -9,7 +9,7 @@ import {PlayerBackdrop} from './PlayerBackdrop';
 
 const SCRIM_STOPS = [
   {offset: 0.25, color: FIXED_COLORS.black, opacity: 0},
-  {offset: 0.62, color: FIXED_COLORS.black, opacity: 0.55},
+  {offset: 0.6, color: FIXED_COLORS.black, opacity: 0.65},
   {offset: 1, color: FIXED_COLORS.black, opacity: 1},
 ];
 
