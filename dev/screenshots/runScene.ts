@@ -4,6 +4,7 @@ import type {Catalog} from '../../src/domain/cards/catalog';
 import type {ColorScheme} from '../../src/theme/tokens';
 import {createAppPage} from '../automation/browser';
 import {writeBrowserStorage} from '../automation/storage';
+import {auditControls} from './auditControls';
 import {createDeviceEmulator, DEVICES} from './devices';
 import type {Scene} from './scene';
 
@@ -20,10 +21,11 @@ export interface RunOptions {
   outputDirectory: string;
 }
 
-/** Resolves to the problems that the scene met: a failed step, console errors and warnings. */
+/** Resolves to the problems that the scene met: a failed step, a faulty control, console output. */
 export async function runScene(scene: Scene, options: RunOptions): Promise<string[]> {
   const {browser, previewUrl, catalog, deviceNames, themes, scale, outputDirectory} = options;
   const {page, consoleMessages} = await createAppPage(browser, scale);
+  const problems: string[] = [];
   const emulateDevice = await createDeviceEmulator(page);
 
   async function capture(stateName: string): Promise<void> {
@@ -37,6 +39,8 @@ export async function runScene(scene: Scene, options: RunOptions): Promise<strin
           path: path.join(outputDirectory, `${deviceName}-${theme}`, fileName),
         });
       }
+      const controlFaults = await page.evaluate(auditControls);
+      problems.push(...controlFaults.map(fault => `${deviceName}: ${fault}`));
     }
     await emulateDevice(DEVICES.phone);
   }
@@ -53,9 +57,9 @@ export async function runScene(scene: Scene, options: RunOptions): Promise<strin
     await page.goto(previewUrl);
     await scene.run({page, catalog, capture});
   } catch (error) {
-    consoleMessages.push(String(error));
+    problems.push(String(error));
     await page.screenshot({path: path.join(outputDirectory, `${scene.name}-failure.png`)});
   }
   await page.close();
-  return [...new Set(consoleMessages)];
+  return [...new Set([...problems, ...consoleMessages])];
 }
