@@ -21,16 +21,17 @@ const LANDSCAPE_CROP = {left: 0.12, top: 0.21, width: 0.76, height: 0.4};
 const TOP_SHARE_OF_OVERFLOW = 0.12;
 
 /** Where to put the whole card image so that its art covers `view`. */
-export function getArtFrame(cardType: CardType, view: Size): ImageFrame {
+export function getArtFrame(cardType: CardType, view: Size, isTopAligned = false): ImageFrame {
   const isLandscape = cardType === 'Battlefield';
   const crop = isLandscape ? LANDSCAPE_CROP : PORTRAIT_CROP;
   const aspectRatio = isLandscape ? 1 / CARD_ASPECT_RATIO : CARD_ASPECT_RATIO;
   const width = Math.max(view.width / crop.width, (view.height / crop.height) * aspectRatio);
   const height = width / aspectRatio;
+  const topShare = isTopAligned ? 0 : TOP_SHARE_OF_OVERFLOW;
   return {
     width,
     height,
     left: -(crop.left * width + (crop.width * width - view.width) / 2),
-    top: -(crop.top * height + (crop.height * height - view.height) * TOP_SHARE_OF_OVERFLOW),
+    top: -(crop.top * height + (crop.height * height - view.height) * topShare),
   };
 }

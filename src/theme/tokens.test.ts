@@ -25,6 +25,8 @@ const TOKEN_PAIRS = [
     [tone, 'text', 'textMuted'].map(foreground => [foreground, `${tone}Container`]),
   ),
   ['onPrimary', 'primary'],
+  ['onPrimary', 'success'],
+  ['onPrimary', 'error'],
 ];
 
 describe.each(Object.entries(THEME_COLORS))('the %s theme', (_scheme, colors) => {

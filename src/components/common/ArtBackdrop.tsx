@@ -11,10 +11,11 @@ interface ArtBackdropProps {
   card: Card | undefined;
   /** Selects the colors when there is no card. */
   seat?: number;
+  isTopAligned?: boolean;
 }
 
 /** Fills its parent with a card's art, over a dark domain gradient that stands in for it. */
-export function ArtBackdrop({card, seat = 0}: ArtBackdropProps): ReactElement {
+export function ArtBackdrop({card, seat = 0, isTopAligned}: ArtBackdropProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const cardColors = card?.colors ?? SEAT_DOMAINS[seat];
   const firstDomain = getDomainStyle(cardColors[0]);
@@ -38,7 +39,7 @@ export function ArtBackdrop({card, seat = 0}: ArtBackdropProps): ReactElement {
           tint="#FFFFFF1F"
         />
       )}
-      {card && size && <CardArt card={card} size={size} />}
+      {card && size && <CardArt card={card} size={size} isTopAligned={isTopAligned} />}
     </View>
   );
 }

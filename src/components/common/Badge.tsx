@@ -8,6 +8,8 @@ const TONES = {
   neutral: {backgroundClass: 'bg-surfaceRaised', contentColor: 'textMuted'},
   primary: {backgroundClass: 'bg-primaryContainer', contentColor: 'primary'},
   success: {backgroundClass: 'bg-successContainer', contentColor: 'success'},
+  successSolid: {backgroundClass: 'bg-success', contentColor: 'onPrimary'},
+  errorSolid: {backgroundClass: 'bg-error', contentColor: 'onPrimary'},
   error: {backgroundClass: 'bg-errorContainer', contentColor: 'error'},
   winner: {backgroundClass: 'bg-winnerContainer', contentColor: 'winner'},
 } as const;

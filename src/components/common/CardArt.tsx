@@ -11,10 +11,12 @@ interface CardArtProps {
   card: Card;
   /** The parent's size, where it is known. It saves a layout pass. */
   size?: Size;
+  /** Crops nothing from the top, for art that extends under the status bar. */
+  isTopAligned?: boolean;
 }
 
 /** The art of a card, cropped to fill its parent. The parent shows through until it loads. */
-export function CardArt({card, size}: CardArtProps): ReactElement {
+export function CardArt({card, size, isTopAligned}: CardArtProps): ReactElement {
   const [measuredSize, handleLayout] = useLayoutSize();
   const viewSize = size ?? measuredSize;
   return (
@@ -23,7 +25,7 @@ export function CardArt({card, size}: CardArtProps): ReactElement {
       onLayout={size ? undefined : handleLayout}
       className="pointer-events-none absolute inset-0 overflow-hidden">
       {viewSize && (
-        <View className="absolute" style={getArtFrame(card.type, viewSize)}>
+        <View className="absolute" style={getArtFrame(card.type, viewSize, isTopAligned)}>
           <CardPicture
             card={card}
             quality={viewSize.width > MAX_THUMBNAIL_WIDTH ? 'full' : 'thumbnail'}

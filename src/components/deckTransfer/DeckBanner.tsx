@@ -25,7 +25,7 @@ export function DeckBanner({name, legend, format, isValid}: DeckBannerProps): Re
             {name}
           </AppText>
           <LegendLine legend={legend} deckName={name} />
-          <DeckValidityBadge isValid={isValid} format={format} />
+          <DeckValidityBadge isValid={isValid} format={format} isSolid />
         </View>
       </ThemeScope>
     </View>

@@ -6,6 +6,8 @@ import {Badge} from '../common/Badge';
 interface DeckValidityBadgeProps {
   isValid: boolean;
   format: DeckFormat;
+  /** A solid fill, which stands out on art. */
+  isSolid?: boolean;
 }
 
 export function formatValidity({isValid, format}: DeckValidityBadgeProps): string {
@@ -13,10 +15,11 @@ export function formatValidity({isValid, format}: DeckValidityBadgeProps): strin
 }
 
 export function DeckValidityBadge(props: DeckValidityBadgeProps): ReactElement {
+  const tone = props.isValid ? 'success' : 'error';
   return (
     <Badge
       label={formatValidity(props)}
-      tone={props.isValid ? 'success' : 'error'}
+      tone={props.isSolid ? `${tone}Solid` : tone}
       icon={props.isValid ? 'check' : 'alert-circle'}
     />
   );

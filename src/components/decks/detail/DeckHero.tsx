@@ -42,7 +42,7 @@ export function DeckHero({deck, legend}: DeckHeroProps): ReactElement {
         <FadedArt card={legend} />
       ) : (
         <>
-          <ArtBackdrop card={legend} />
+          <ArtBackdrop card={legend} isTopAligned />
           <Gradient direction="down" stops={SCRIM_STOPS} />
         </>
       )}
@@ -59,7 +59,7 @@ export function DeckHero({deck, legend}: DeckHeroProps): ReactElement {
         <View
           className={`flex-row flex-wrap items-center gap-x-3 gap-y-2 ${isWide ? '' : 'justify-between'}`}>
           <LegendLine legend={legend} deckName={deck.name} />
-          <DeckValidityBadge isValid={deck.isValid} format={deck.format} />
+          <DeckValidityBadge isValid={deck.isValid} format={deck.format} isSolid />
         </View>
       </View>
     </ThemeScope>
