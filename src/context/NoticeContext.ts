@@ -18,3 +18,6 @@ export const NoticeContext = createContext<ShowNotice>(() => {
 export function useNotice(): ShowNotice {
   return use(NoticeContext);
 }
+
+/** Hides a notice that has a `rotation`, which would cover an overlay that opens after it. */
+export const HideCenteredNoticeContext = createContext<() => void>(() => {});

@@ -8,6 +8,7 @@ export function useIsKeyboardVisible(): boolean {
     const subscriptions = [
       Keyboard.addListener('keyboardWillShow', () => setIsVisible(true)),
       Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardWillHide', () => setIsVisible(false)),
       Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());

@@ -65,8 +65,7 @@ export interface HapticsService {
 /** The image fills its parent view, cropped to keep its aspect ratio. */
 export interface CachedImageProps {
   uri: string;
-  onLoad?: () => void;
-  onError?: () => void;
+  onError: () => void;
 }
 
 /** Everything that touches the device. The entry point supplies the implementations. */

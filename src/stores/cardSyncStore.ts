@@ -1,4 +1,4 @@
-import {isAxiosError} from 'axios';
+import {AxiosError, isAxiosError} from 'axios';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {getSettings, mergeSettings} from '../domain/settings/settings';
 import type {StoredData} from '../domain/storedData/collections';
@@ -29,7 +29,7 @@ function classifyFailure(error: unknown): CardSyncFailure {
   if (error.response) {
     return 'serverError';
   }
-  return error.code === 'ECONNABORTED' ? 'timeout' : 'unreachable';
+  return error.code === AxiosError.ERR_CANCELED ? 'timeout' : 'unreachable';
 }
 
 /** `null` when the stored list is missing or lost a corrupt page. */

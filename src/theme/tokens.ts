@@ -27,7 +27,7 @@ export const THEME_COLORS: Record<ColorScheme, ThemeColors> = {
     background: '#F5F5F5',
     surface: '#FFFFFF',
     surfaceRaised: '#ECEFF1',
-    border: '#E0E0E0',
+    border: '#D5D9DE',
     text: '#1F2124',
     textMuted: '#5F6368',
     primary: '#1565C0',

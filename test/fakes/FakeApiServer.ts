@@ -1,4 +1,4 @@
-import {type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig} from 'axios';
+import {type AxiosAdapter, AxiosError, CanceledError, type InternalAxiosRequestConfig} from 'axios';
 import type {Card} from '../../src/domain/cards/card';
 import {TEST_CARDS} from '../fixtures/cards';
 
@@ -33,8 +33,8 @@ export class FakeApiServer {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
     if (this.mode === 'slow') {
-      await new Promise(resolve => setTimeout(resolve, config.timeout));
-      throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config);
+      await new Promise(resolve => config.signal?.addEventListener?.('abort', resolve));
+      throw new CanceledError();
     }
     const {status, body, headers = {}} = this.createResponse(config);
     const response = {status, statusText: '', data: body, headers, config};

@@ -1,4 +1,5 @@
 import {Buffer} from 'node:buffer';
+import {useEffect} from 'react';
 import type {AppServices, HapticKind, OutputFile, PickedFile} from '../../src/services/AppServices';
 import {createSeededRandomSource} from '../fixtures/random';
 import {FakeApiServer} from './FakeApiServer';
@@ -15,6 +16,7 @@ export class FakeDevice {
   pickedFile: PickedFile | null = null;
   readonly savedFiles: OutputFile[] = [];
   readonly sharedTexts: string[] = [];
+  readonly loadedImageUris = new Set<string>();
   readonly haptics: HapticKind[] = [];
   private isConnected = true;
   private readonly connectivityListeners = new Set<(isConnected: boolean) => void>();
@@ -79,7 +81,16 @@ export class FakeDevice {
       },
       keepAwake: {setEnabled: isEnabled => (this.isKeptAwake = isEnabled)},
       haptics: {trigger: kind => this.haptics.push(kind)},
-      CachedImage: () => null,
+      CachedImage: ({uri, onError}) => {
+        useEffect(() => {
+          if (this.isConnected) {
+            this.loadedImageUris.add(uri);
+          } else {
+            onError();
+          }
+        }, [uri, onError]);
+        return null;
+      },
       setSystemTheme: () => {},
       getCurrentTime: () => this.currentTime,
       getRandomBytes: this.getRandomBytes,

@@ -66,8 +66,8 @@ export function CollectionOverview({catalog, onBrowse}: CollectionOverviewProps)
     <>
       {counts.size === 0 && <FirstCardsPrompt />}
       <View className="flex-row gap-2">
-        <StatTile label="Total owned" value={String(copyCount)} />
-        <StatTile label="Distinct cards" value={String(singleCount)} />
+        <StatTile label="Total owned" value={copyCount} />
+        <StatTile label="Distinct cards" value={singleCount} />
         <StatTile label="Complete" value={formatPercent(singleCount, cardCount)} />
       </View>
       {removedCardCount > 0 && (

@@ -70,9 +70,9 @@ export function ImportPreview({
         {fileName}
       </AppText>
       <View className="flex-row gap-2">
-        <StatTile label="Copies" value={String(countOwnedCopies(counts, catalog.cards))} />
-        <StatTile label="Distinct cards" value={String(counts.size)} />
-        <StatTile label="Copies skipped" value={String(sumBy(unmatchedRows, row => row.qty))} />
+        <StatTile label="Copies" value={countOwnedCopies(counts, catalog.cards)} />
+        <StatTile label="Distinct cards" value={counts.size} />
+        <StatTile label="Copies skipped" value={sumBy(unmatchedRows, row => row.qty)} />
       </View>
       <ListGroup>
         <OptionRow

@@ -9,7 +9,7 @@ import {Touchable} from './Touchable';
 
 const VARIANTS = {
   primary: {backgroundClass: 'bg-primary', contentColor: 'onPrimary'},
-  secondary: {backgroundClass: 'bg-surfaceRaised', contentColor: 'text'},
+  secondary: {backgroundClass: 'border border-border bg-surfaceRaised', contentColor: 'text'},
   danger: {backgroundClass: 'bg-errorContainer', contentColor: 'error'},
   text: {backgroundClass: 'bg-transparent', contentColor: 'primary'},
 } satisfies Record<string, {backgroundClass: string; contentColor: ColorToken}>;

@@ -1,8 +1,20 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useServices} from '../../context/AppContext';
 import type {Card} from '../../domain/cards/card';
+import {subscribeToReconnect} from '../../stores/subscribeToReconnect';
 
 export type ImageQuality = 'thumbnail' | 'full';
+
+/** An image that failed to load is mounted again when the device is back online. */
+function RetryingImage({uri}: {uri: string}): ReactElement | null {
+  const {CachedImage, connectivity} = useServices();
+  const [hasFailed, setHasFailed] = useState(false);
+  useEffect(
+    () => (hasFailed ? subscribeToReconnect(connectivity, () => setHasFailed(false)) : undefined),
+    [connectivity, hasFailed],
+  );
+  return hasFailed ? null : <CachedImage uri={uri} onError={() => setHasFailed(true)} />;
+}
 
 interface CardPictureProps {
   card: Card;
@@ -14,13 +26,12 @@ interface CardPictureProps {
  * full image, because it is smaller and more often cached.
  */
 export function CardPicture({card, quality}: CardPictureProps): ReactElement {
-  const {CachedImage} = useServices();
   const thumbnailUrl = card.thumbnailUrl ?? card.imageUrl;
   const uris = new Set(quality === 'full' ? [thumbnailUrl, card.imageUrl] : [thumbnailUrl]);
   return (
     <>
       {[...uris].filter(Boolean).map(uri => (
-        <CachedImage key={uri} uri={uri} />
+        <RetryingImage key={uri} uri={uri} />
       ))}
     </>
   );

@@ -13,6 +13,7 @@ export function DomainIcon({cardColor, size = 20}: DomainIconProps): ReactElemen
   const {color, icon} = getDomainStyle(cardColor);
   return (
     <View
+      accessible
       role="img"
       aria-label={cardColor}
       className="items-center justify-center rounded-full"

@@ -11,6 +11,7 @@ import {
 } from 'react';
 import {Keyboard, View} from 'react-native';
 import {useServices} from '../../context/AppContext';
+import {HideCenteredNoticeContext} from '../../context/NoticeContext';
 import {ThemeScope, useThemeScheme} from '../../context/ThemeContext';
 
 const HOST_NAME = 'overlays';
@@ -50,17 +51,19 @@ function VisibleOverlay({onClose, children}: OverlayProps): ReactElement {
   const scheme = useThemeScheme();
   const navigation = use(NavigationContext);
   const setOpenCount = use(OpenCountContext);
+  const hideCenteredNotice = use(HideCenteredNoticeContext);
   const handleBackPress = useEffectEvent(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
+    hideCenteredNotice();
     setOpenCount(count => count + 1);
     const unsubscribe = backButton.subscribe(() => handleBackPress());
     return () => {
       setOpenCount(count => count - 1);
       unsubscribe();
     };
-  }, [backButton, setOpenCount]);
+  }, [backButton, hideCenteredNotice, setOpenCount]);
 
   return (
     <Portal hostName={HOST_NAME}>

@@ -2,6 +2,9 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useThemeColors} from '../../context/ThemeContext';
 
+// A translucent track is visible on every surface.
+const TRACK_ALPHA_HEX = '40';
+
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
@@ -22,7 +25,8 @@ export function ProgressBar({fraction, label, tint}: ProgressBarProps): ReactEle
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      className="h-1.5 overflow-hidden rounded-full bg-surfaceRaised">
+      className="h-1.5 overflow-hidden rounded-full"
+      style={{backgroundColor: `${colors.textMuted}${TRACK_ALPHA_HEX}`}}>
       <View
         className="h-full rounded-full"
         style={{width: `${percent}%`, backgroundColor: tint ?? colors.primary}}

@@ -1,6 +1,8 @@
-import {type ReactElement, type ReactNode, type Ref} from 'react';
+import {type ReactElement, type ReactNode, type RefObject, useRef} from 'react';
 import {KeyboardAvoidingView, ScrollView, View, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useFocusedInputScroll} from '../../hooks/useFocusedInputScroll';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {MAX_CONTENT_WIDTH, SCREEN_MARGIN} from '../../theme/tokens';
 
 type Edge = 'top' | 'bottom';
@@ -39,14 +41,18 @@ export function Screen({edges = ['top', 'bottom'], children}: ScreenProps): Reac
 }
 
 interface ScreenScrollViewProps {
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
 export function ScreenScrollView({ref, children}: ScreenScrollViewProps): ReactElement {
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollRef = ref ?? defaultRef;
+  const focusedInputProps = useFocusedInputScroll(scrollRef);
   return (
     <ScrollView
-      ref={ref}
+      ref={scrollRef}
+      {...focusedInputProps}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[CONTENT_COLUMN_STYLE, {flexGrow: 1, gap: 12, paddingBottom: 24}]}>
       {children}
@@ -61,11 +67,12 @@ interface ScreenFooterProps {
 /** The main actions, fixed at the bottom of a `<Screen edges={['top']}>`. */
 export function ScreenFooter({children}: ScreenFooterProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   return (
     <View
       className="border-t border-border bg-surface pt-3"
       style={{
-        paddingBottom: Math.max(insets.bottom, 12),
+        paddingBottom: Math.max(bottomInset, 12),
         marginLeft: -insets.left,
         marginRight: -insets.right,
         paddingLeft: insets.left,

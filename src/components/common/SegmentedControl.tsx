@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-selected={role === 'tab' ? isSelected : undefined}
             aria-checked={role === 'radio' ? isSelected : undefined}
             onPress={() => onChange(option.value)}
-            className="min-h-11 grow basis-auto p-[3px]">
+            className="min-h-11 grow p-[3px]">
             <View
               className={`grow items-center justify-center rounded-[9px] px-2 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}>
               <AppText

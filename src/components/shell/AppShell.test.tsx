@@ -1,9 +1,14 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {press} from '../../../test/interactions';
 import {renderApp, renderComponent} from '../../../test/renderApp';
+import {useStores} from '../../context/AppContext';
 import {useNotice} from '../../context/NoticeContext';
 import {Button} from '../common/Button';
+import {Dialog} from '../common/Dialog';
 
 it('shows the five tabs', async () => {
   await renderApp();
@@ -29,6 +34,56 @@ it('tells the player when a write fails', async () => {
   await renderApp({device});
 
   expect(await screen.findByText(/not saved yet/)).toBeOnTheScreen();
+});
+
+it('adds the height of the storage banner to the top inset', async () => {
+  function InsetProbe() {
+    return <View testID="probe" style={{top: useSafeAreaInsets().top}} />;
+  }
+  const device = new FakeDevice();
+  device.storage.remainingWriteCount = 1;
+  await renderComponent(<InsetProbe />, {device});
+
+  const layout = {width: 390, height: 60};
+  fireEvent(await screen.findByText(/not saved yet/), 'layout', {nativeEvent: {layout}});
+
+  expect(screen.getByTestId('probe')).toHaveStyle({top: 107});
+});
+
+it('resolves a color class to the native color of a newly chosen theme', async () => {
+  function ThemeProbe() {
+    const {updateSettings} = useStores().settings;
+    return (
+      <View testID="probe" className="bg-surfaceRaised">
+        <Button label="Dark" onPress={() => updateSettings({theme: 'dark'})} />
+      </View>
+    );
+  }
+  await renderComponent(<ThemeProbe />);
+
+  await press('Dark');
+
+  expect(screen.getByTestId('probe')).toHaveStyle({backgroundColor: '#2A2A2C'});
+});
+
+it('hides a centered notice when a dialog opens', async () => {
+  function NoticeAndDialog() {
+    const showNotice = useNotice();
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Button label="Notify" onPress={() => showNotice({message: 'No point', rotation: 0})} />
+        <Button label="Open" onPress={() => setIsOpen(true)} />
+        {isOpen && <Dialog title="Time is up" onClose={() => {}} />}
+      </>
+    );
+  }
+  await renderComponent(<NoticeAndDialog />);
+  await press('Notify');
+
+  await press('Open');
+
+  expect(screen.queryByText('No point')).toBeNull();
 });
 
 it('runs the action of a notice', async () => {

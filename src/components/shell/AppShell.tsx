@@ -41,14 +41,15 @@ export function AppShell({children}: AppShellProps): ReactElement {
             />
           </Screen>
         )}
-        {hasSettings && (
-          <ErrorBoundary>
-            <NoticeProvider>
-              <OverlayHost>{children}</OverlayHost>
-            </NoticeProvider>
-          </ErrorBoundary>
-        )}
-        <StorageBanner />
+        <StorageBanner>
+          {hasSettings && (
+            <ErrorBoundary>
+              <NoticeProvider>
+                <OverlayHost>{children}</OverlayHost>
+              </NoticeProvider>
+            </ErrorBoundary>
+          )}
+        </StorageBanner>
       </View>
     </ThemeScope>
   );

@@ -2,12 +2,13 @@ import {type ReactElement, type ReactNode, useCallback, useEffect, useRef, useSt
 import {AccessibilityInfo, View} from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {type Notice, NoticeContext} from '../../context/NoticeContext';
+import {HideCenteredNoticeContext, type Notice, NoticeContext} from '../../context/NoticeContext';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {NoticeCard} from './NoticeCard';
 
 const NOTICE_DURATION_MS = 3000;
 const ACTION_NOTICE_DURATION_MS = 7000;
-// Clears the tab bar and a screen's footer.
+// Clears a screen's header, and the tab bar or footer.
 const EDGE_OFFSET = 80;
 
 interface NoticeProviderProps {
@@ -19,6 +20,11 @@ export function NoticeProvider({children}: NoticeProviderProps): ReactElement {
   const flashMessage = useRef<FlashMessage>(null);
   const [notice, setNotice] = useState<Notice | null>(null);
   const hideNotice = useCallback(() => setNotice(null), []);
+  const hideCenteredNotice = useCallback(
+    () => setNotice(current => (current?.rotation === undefined ? current : null)),
+    [],
+  );
+  const edgeClass = useIsKeyboardVisible() ? 'justify-start' : 'justify-end';
 
   useEffect(() => {
     if (!notice) {
@@ -36,16 +42,16 @@ export function NoticeProvider({children}: NoticeProviderProps): ReactElement {
     () => (
       <View
         pointerEvents="box-none"
-        className={`flex-1 items-center px-4 ${notice?.rotation === undefined ? 'justify-end' : 'justify-center'}`}>
+        className={`flex-1 items-center px-4 ${notice?.rotation === undefined ? edgeClass : 'justify-center'}`}>
         {notice && <NoticeCard notice={notice} onClose={hideNotice} />}
       </View>
     ),
-    [notice, hideNotice],
+    [notice, edgeClass, hideNotice],
   );
 
   return (
     <NoticeContext value={setNotice}>
-      {children}
+      <HideCenteredNoticeContext value={hideCenteredNotice}>{children}</HideCenteredNoticeContext>
       <FlashMessage
         ref={flashMessage}
         canRegisterAsDefault={false}

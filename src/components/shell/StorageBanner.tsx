@@ -1,8 +1,9 @@
-import {type ReactElement, useState} from 'react';
-import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {type ReactElement, type ReactNode, useEffect, useMemo, useState} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {useStores} from '../../context/AppContext';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import type {DatabaseState} from '../../services/storage/database';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
@@ -20,29 +21,52 @@ function selectMessage(state: DatabaseState): string | null {
     : null;
 }
 
-/** Tells the player of a storage fault, on whichever screen is open. */
-export function StorageBanner(): ReactElement | null {
+interface StorageBannerProps {
+  children: ReactNode;
+}
+
+/** Tells the player of a storage fault. `children` get a top inset that clears the banner. */
+export function StorageBanner({children}: StorageBannerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const message = useStore(useStores().database.state, selectMessage);
   const [dismissedMessage, setDismissedMessage] = useState<string | null>(null);
+  const [bannerSize, handleLayout] = useLayoutSize();
 
   if (dismissedMessage !== null && dismissedMessage !== message) {
     setDismissedMessage(null);
   }
-  if (message === null || message === dismissedMessage) {
-    return null;
-  }
+  const isVisible = message !== null && message !== dismissedMessage;
+  const bannerHeight = isVisible && bannerSize ? bannerSize.height : 0;
+  const contentInsets = useMemo(
+    () => ({...insets, top: insets.top + bannerHeight}),
+    [insets, bannerHeight],
+  );
+
+  useEffect(() => {
+    if (message !== null) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   return (
-    <View
-      role="alert"
-      aria-live="assertive"
-      className="absolute flex-row items-center gap-2.5 rounded-xl border border-error bg-errorContainer pl-3"
-      style={{top: insets.top + 8, left: insets.left + 12, right: insets.right + 12}}>
-      <Icon name="database-alert" color="error" />
-      <AppText variant="label" className="flex-1 py-2.5">
-        {message}
-      </AppText>
-      <IconButton icon="close" label="Dismiss" onPress={() => setDismissedMessage(message)} />
-    </View>
+    <>
+      <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      {isVisible && (
+        <View
+          onLayout={handleLayout}
+          className="absolute px-3 py-1"
+          style={{top: insets.top, left: insets.left, right: insets.right}}>
+          <View
+            role="alert"
+            className="flex-row items-center gap-2.5 rounded-xl border border-error bg-errorContainer pl-3">
+            <Icon name="database-alert" color="error" />
+            <AppText variant="label" className="flex-1 py-2.5">
+              {message}
+            </AppText>
+            <IconButton icon="close" label="Dismiss" onPress={() => setDismissedMessage(message)} />
+          </View>
+        </View>
+      )}
+    </>
   );
 }

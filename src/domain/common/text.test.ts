@@ -1,4 +1,4 @@
-import {foldText, formatPercent, getNameKey} from './text';
+import {formatInteger, foldText, formatPercent, getNameKey} from './text';
 
 it('folds case, accents and punctuation', () => {
   expect(foldText('Kai’Sa - Survivór!')).toBe('kaisa survivor');
@@ -14,4 +14,12 @@ it.each([
   [0, 0, '0.0%'],
 ])('formats %i of %i as %s', (count, totalCount, expectedText) => {
   expect(formatPercent(count, totalCount)).toBe(expectedText);
+});
+
+it.each([
+  [999, '999'],
+  [1394, '1,394'],
+  [1_000_000, '1,000,000'],
+])('formats the integer %d as %s', (value, expected) => {
+  expect(formatInteger(value)).toBe(expected);
 });

@@ -1,6 +1,7 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['‘’‛`´ʼ′]/g;
 const NON_WORD_CHARACTERS = /[^a-z0-9]+/g;
+const THOUSANDS_BOUNDARIES = /\B(?=(\d{3})+$)/g;
 
 /** Lower-case words without accents or punctuation: "Kai’Sa - Survivor" → "kaisa survivor". */
 export function foldText(text: string): string {
@@ -18,8 +19,13 @@ export function getNameKey(name: string): string {
   return foldText(name).replaceAll(' ', '');
 }
 
+/** An integer with thousands separators: 1394 → "1,394". `toLocaleString` is slow on Hermes. */
+export function formatInteger(value: number): string {
+  return String(value).replace(THOUSANDS_BOUNDARIES, ',');
+}
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** One decimal, rounded half up: 2 of 3 → "66.7%". */

@@ -80,7 +80,7 @@ describe('Browse', () => {
 
     await openCards({}, device);
 
-    expect(screen.getByText('1000 cards')).toBeOnTheScreen();
+    expect(screen.getByText('1,000 cards')).toBeOnTheScreen();
     expect(getTileCodes().length).toBeLessThan(100);
   });
 });

@@ -37,7 +37,7 @@ function BackupContent({summary}: {summary: DataSummary}): ReactElement {
       <Section title="On this device">
         <View className="flex-row gap-2">
           {SUMMARY_FIELDS.map(({key, label}) => (
-            <StatTile key={key} label={label} value={String(summary[key])} />
+            <StatTile key={key} label={label} value={summary[key]} />
           ))}
         </View>
         <AppText color="textMuted">

@@ -16,7 +16,10 @@ export interface CardDownload {
 
 export type FeedbackOutcome = 'accepted' | 'rejected' | 'undelivered';
 
-/** The card requests reject with an `AxiosError`, or with another error for an invalid body. */
+/**
+ * The card requests reject with an `AxiosError` (a `CanceledError` after the timeout), or with
+ * another error for an invalid body.
+ */
 export interface ApiClient {
   fetchCardMeta(): Promise<CardDataMeta>;
   fetchCards(onProgress: ProgressListener): Promise<CardDownload>;
@@ -27,27 +30,47 @@ function parseEtag(header: unknown): string | null {
   return typeof header === 'string' ? header.replace(/^W\/|"/g, '') || null : null;
 }
 
+/**
+ * Aborts `request` after `API_TIMEOUT_MS`. The `timeout` option of axios is not equivalent on a
+ * phone: iOS restarts it with every received byte, and Android reports it as a network error.
+ */
+async function runWithTimeout<Value>(
+  request: (config: {signal: AbortSignal}) => Promise<Value>,
+): Promise<Value> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), API_TIMEOUT_MS);
+  try {
+    return await request({signal: controller.signal});
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 export function createApiClient({
   apiBaseUrl,
   httpAdapter,
 }: Pick<AppServices, 'apiBaseUrl' | 'httpAdapter'>): ApiClient {
-  const http = axios.create({baseURL: apiBaseUrl, adapter: httpAdapter, timeout: API_TIMEOUT_MS});
+  const http = axios.create({baseURL: apiBaseUrl, adapter: httpAdapter});
 
   return {
     async fetchCardMeta() {
-      const response = await http.get<Schemas['CardDataMeta']>('/cards/meta');
+      const response = await runWithTimeout(config =>
+        http.get<Schemas['CardDataMeta']>('/cards/meta', config),
+      );
       return cardDataMetaSchema.parse(response.data);
     },
 
     async fetchCards(onProgress) {
-      const response = await http.get<Schemas['Card'][]>('/cards');
+      const response = await runWithTimeout(config =>
+        http.get<Schemas['Card'][]>('/cards', config),
+      );
       const cards = await parseCardList(response.data, onProgress);
       return {cards, version: parseEtag(response.headers.etag)};
     },
 
     async postFeedback(feedback) {
       try {
-        await http.post('/feedback', feedback);
+        await runWithTimeout(config => http.post('/feedback', feedback, config));
         return 'accepted';
       } catch (error) {
         const status = axios.isAxiosError(error) ? error.response?.status : undefined;

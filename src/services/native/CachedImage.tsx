@@ -3,13 +3,12 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {CachedImageProps} from '../AppServices';
 
-export function CachedImage({uri, onLoad, onError}: CachedImageProps): ReactElement {
+export function CachedImage({uri, onError}: CachedImageProps): ReactElement {
   return (
     <FastImage
       source={{uri}}
       resizeMode="cover"
       style={StyleSheet.absoluteFill}
-      onLoad={onLoad}
       onError={onError}
     />
   );
