@@ -4,7 +4,9 @@ import {
   buildMatchGames,
   buildScoreEvent,
 } from '../../../test/fixtures/games';
+import type {GameRecords} from './history';
 import {deleteGames, restoreGames} from './historyDeletion';
+import {getMatchResult} from './matchResult';
 
 const RECORDS = {
   activeGames: [],
@@ -13,7 +15,27 @@ const RECORDS = {
   matches: [buildMatch()],
 };
 
+const FINISHED_MATCH_RECORDS = {...RECORDS, games: buildMatchGames([0, 1, 0])};
+
+function getMatchStatus({matches, games}: GameRecords) {
+  return getMatchResult(matches[0], games).status;
+}
+
 describe('deleteGames', () => {
+  it.each([
+    ['game-1', 'abandoned'],
+    ['game-2', 'finished'],
+    ['game-3', 'abandoned'],
+  ])('leaves a 2–1 match without %s %s', (gameId, expectedStatus) => {
+    expect(getMatchStatus(deleteGames(FINISHED_MATCH_RECORDS, [gameId]).remaining)).toBe(
+      expectedStatus,
+    );
+  });
+
+  it('leaves an undecided match in progress', () => {
+    expect(getMatchStatus(deleteGames(RECORDS, ['game-2']).remaining)).toBe('inProgress');
+  });
+
   it('deletes one game of a match with its events and keeps the match', () => {
     expect(deleteGames(RECORDS, ['game-1']).remaining).toMatchObject({
       games: [{id: 'game-2'}],
@@ -46,6 +68,12 @@ describe('deleteGames', () => {
 });
 
 describe('restoreGames', () => {
+  it('restores the result of a finished match', () => {
+    const {remaining, deleted} = deleteGames(FINISHED_MATCH_RECORDS, ['game-3']);
+
+    expect(getMatchStatus(restoreGames(remaining, deleted))).toBe('finished');
+  });
+
   it('reverses the deletion of a match', () => {
     const {remaining, deleted} = deleteGames(RECORDS, ['game-1', 'game-2']);
 

@@ -1,4 +1,7 @@
+import type {Game} from './game';
 import type {GameRecords} from './history';
+import type {Match} from './match';
+import {getMatchResult} from './matchResult';
 
 interface Deletion {
   remaining: GameRecords;
@@ -19,11 +22,18 @@ function splitItems<Item>(items: Item[], isDeleted: (item: Item) => boolean): [I
   return [items.slice(0, startIndex).concat(itemsBetween, items.slice(endIndex)), deletedItems];
 }
 
-function listMatchIds({
-  activeGames,
-  games,
-}: Pick<GameRecords, 'activeGames' | 'games'>): Set<string | null> {
-  return new Set(games.concat(activeGames.map(({game}) => game)).map(game => game.matchId));
+function listAllGames({activeGames, games}: Pick<GameRecords, 'activeGames' | 'games'>): Game[] {
+  return games.concat(activeGames.map(({game}) => game));
+}
+
+function listMatchIds(records: Pick<GameRecords, 'activeGames' | 'games'>): Set<string | null> {
+  return new Set(listAllGames(records).map(game => game.matchId));
+}
+
+/** Keeps a finished match from waiting for a next game once one of its games is missing. */
+function closeFinishedMatch(match: Match, records: GameRecords): Match {
+  const {status} = getMatchResult(match, listAllGames(records));
+  return status === 'finished' ? {...match, isClosed: true} : match;
 }
 
 /** Deletes the games with their events, and each match that has no game left. */
@@ -35,8 +45,10 @@ export function deleteGames(records: GameRecords, gameIds: readonly string[]): D
   const [games, deletedGames] = splitItems(records.games, game => ids.has(game.id));
   const [events, deletedEvents] = splitItems(records.events, event => ids.has(event.gameId));
   const remainingMatchIds = listMatchIds({activeGames, games});
-  const [matches] = splitItems(records.matches, ({id}) => !remainingMatchIds.has(id));
   const affectedMatchIds = listMatchIds({activeGames: deletedActiveGames, games: deletedGames});
+  const matches = records.matches
+    .filter(({id}) => remainingMatchIds.has(id))
+    .map(match => (affectedMatchIds.has(match.id) ? closeFinishedMatch(match, records) : match));
   return {
     remaining: {activeGames, games, events, matches},
     deleted: {

@@ -22,6 +22,8 @@ export const matchSchema = z.object({
   id: idSchema,
   winsRequired: z.literal([1, 2]),
   clock: roundClockSchema.nullable(),
+  /** Present once a game of the finished match was deleted. No further game follows. */
+  isClosed: z.literal(true).optional(),
 });
 
 export type Match = z.infer<typeof matchSchema>;

@@ -37,7 +37,10 @@ function getMatchStatus(match: Match, games: Game[], highestWinCount: number): G
   if (lastGame.status === 'abandoned') {
     return 'abandoned';
   }
-  return match.winsRequired === 1 || isEndedByTime(match, lastGame) ? 'finished' : 'inProgress';
+  if (match.winsRequired === 1 || isEndedByTime(match, lastGame)) {
+    return 'finished';
+  }
+  return match.isClosed ? 'abandoned' : 'inProgress';
 }
 
 /**
