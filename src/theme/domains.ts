@@ -36,3 +36,5 @@ export const POINT_STYLES = {
   hold: {label: 'Hold', color: FIXED_COLORS.hold, icon: 'shield'},
   other: {label: 'Other', color: FIXED_COLORS.manual, icon: 'plus'},
 } as const;
+
+export const POINT_KINDS = ['conquer', 'hold', 'other'] as const;

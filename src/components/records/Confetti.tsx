@@ -7,9 +7,9 @@ import {FIXED_COLORS, THEME_COLORS} from '../../theme/tokens';
 
 const PIECE_COUNT = 22;
 const DURATION_MS = 2000;
-const MIN_FALL_HEIGHT = 130;
-const FALL_HEIGHT_RANGE = 190;
-const PIECE_COLORS = [THEME_COLORS.dark.winner, FIXED_COLORS.white, FIXED_COLORS.conquer];
+const MIN_FALL_HEIGHT = 220;
+const FALL_HEIGHT_RANGE = 260;
+const PIECE_COLORS = [THEME_COLORS.dark.winner, FIXED_COLORS.hold, FIXED_COLORS.conquer];
 // Its multiples spread evenly over 0 to 1 without a visible pattern.
 const GOLDEN_RATIO = 1.618034;
 

@@ -1,19 +1,16 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Game, GamePlayer} from '../../domain/games/game';
-import type {PointKind} from '../../domain/games/pointTrack';
 import {getSideName, getSides, isWinningSeat, type Side} from '../../domain/games/sides';
 import {rankSides} from '../../domain/games/standings';
 import {useCollectionSelector} from '../../hooks/useCollection';
-import {POINT_STYLES} from '../../theme/domains';
+import {POINT_KINDS, POINT_STYLES} from '../../theme/domains';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
 import {Icon} from '../common/Icon';
 import {LegendAvatar} from '../common/LegendAvatar';
 import {ListGroup} from '../common/ListGroup';
 import {EventIcon} from './EventIcon';
-
-const POINT_KINDS = Object.keys(POINT_STYLES) as PointKind[];
 
 function PlayerLine({player, isFirst}: {player: GamePlayer; isFirst: boolean}): ReactElement {
   const deckName = useCollectionSelector(

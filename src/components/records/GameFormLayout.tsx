@@ -1,6 +1,6 @@
-import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import type {ScrollView} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {DiscardGuard} from '../common/DiscardGuard';
 import {Screen, ScreenScrollView} from '../common/Screen';
@@ -9,8 +9,7 @@ import {ScreenHeader} from '../common/ScreenHeader';
 interface GameFormLayoutProps {
   title: string;
   hasChanges: boolean;
-  /** Stays in view below the header. */
-  error?: string | null;
+  scrollViewRef?: Ref<ScrollView>;
   /** Returns whether the input was valid and is saved. */
   onSave: () => boolean;
   children: ReactNode;
@@ -20,7 +19,7 @@ interface GameFormLayoutProps {
 export function GameFormLayout({
   title,
   hasChanges,
-  error,
+  scrollViewRef,
   onSave,
   children,
 }: GameFormLayoutProps): ReactElement {
@@ -49,12 +48,7 @@ export function GameFormLayout({
           />
         }
       />
-      {error ? (
-        <AppText role="alert" variant="label" color="error" className="px-4 pb-2 text-center">
-          {error}
-        </AppText>
-      ) : null}
-      <ScreenScrollView>{children}</ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>{children}</ScreenScrollView>
       <DiscardGuard
         hasChanges={hasChanges && !isSaved}
         title="Discard your changes?"

@@ -4,7 +4,7 @@ import {formatDuration} from '../../domain/common/dates';
 import {END_REASON_LABELS} from '../../domain/games/ending';
 import type {Game} from '../../domain/games/game';
 import {getSides} from '../../domain/games/sides';
-import {getGameDurationMs} from '../../domain/games/timeline';
+import {getGameDurationMs, isLoggedGame} from '../../domain/games/timeline';
 import {StatTile} from '../common/StatTile';
 import {EndReasonChips} from './EndReasonChips';
 import {FinalScores} from './FinalScores';
@@ -20,10 +20,10 @@ function getOverline({endReason, winnerSeat}: Game): string {
 }
 
 function GameFacts({game}: {game: Game}): ReactElement {
-  const durationMs = getGameDurationMs(game);
+  const duration = isLoggedGame(game) ? 'Not timed' : formatDuration(getGameDurationMs(game));
   return (
     <View className="flex-row gap-2">
-      <StatTile label="Duration" value={durationMs === 0 ? 'Not timed' : formatDuration(durationMs)} />
+      <StatTile label="Duration" value={duration} />
       <StatTile label="Target score" value={String(game.targetScore)} />
     </View>
   );
@@ -33,31 +33,17 @@ interface GameReportProps {
   game: Game;
   header: ReactNode;
   actions: ReactNode;
-  isCelebrating?: boolean;
   /** Stands between the result and the scores. */
   children?: ReactNode;
 }
 
 /** A whole screen about one ended game. */
-export function GameReport({
-  game,
-  header,
-  actions,
-  isCelebrating,
-  children,
-}: GameReportProps): ReactElement {
+export function GameReport({game, header, actions, children}: GameReportProps): ReactElement {
   return (
     <ResultLayout
       header={header}
       actions={actions}
-      hero={
-        <ResultHero
-          result={game}
-          sides={getSides(game)}
-          overline={getOverline(game)}
-          isCelebrating={isCelebrating}
-        />
-      }>
+      hero={<ResultHero result={game} sides={getSides(game)} overline={getOverline(game)} />}>
       {children}
       <FinalScores game={game} />
       <EndReasonChips game={game} />

@@ -11,7 +11,6 @@ import {AppText} from '../common/AppText';
 import {ArtBackdrop} from '../common/ArtBackdrop';
 import {Gradient, type GradientStop} from '../common/Gradient';
 import {Icon} from '../common/Icon';
-import {Confetti} from './Confetti';
 
 const SCRIM_STOPS: GradientStop[] = [
   {offset: 0, color: FIXED_COLORS.black, opacity: 0},
@@ -55,16 +54,10 @@ interface ResultHeroProps {
   /** With points for a game, and with game wins for a match. */
   sides: readonly Side[];
   overline: string;
-  isCelebrating?: boolean;
 }
 
 /** The result on the winner's Legend art, or on everyone's. It fills its parent. */
-export function ResultHero({
-  result,
-  sides,
-  overline,
-  isCelebrating = false,
-}: ResultHeroProps): ReactElement {
+export function ResultHero({result, sides, overline}: ResultHeroProps): ReactElement {
   const [leader, ...others] = rankSides(sides, result.winnerSeat);
   const hasWinner = result.winnerSeat !== null;
   const players = hasWinner ? leader.players : [leader, ...others].flatMap(side => side.players);
@@ -88,7 +81,6 @@ export function ResultHero({
             <PlayerArt key={player.seat} player={player} />
           ))}
         </View>
-        {hasWinner && isCelebrating && <Confetti />}
         <View className="flex-row items-end gap-3 px-4 pb-3.5 pt-10">
           <Gradient direction="down" stops={SCRIM_STOPS} />
           <View className="flex-1">

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import type {Game} from '../../domain/games/game';
 import type {GameResult} from '../../domain/games/historyEdits';
 import {getSideName, getSides} from '../../domain/games/sides';
+import {AppText} from '../common/AppText';
 import {ListGroup} from '../common/ListGroup';
 import {OptionRow} from '../common/OptionRow';
 import {Section} from '../common/Section';
@@ -10,6 +11,7 @@ import {AvatarGroup} from '../history/AvatarGroup';
 interface ResultOptionsProps {
   game: Game;
   result: GameResult | null;
+  error?: string;
   onChange: (result: number | 'draw') => void;
   /** A further `OptionRow`. */
   children?: ReactNode;
@@ -19,11 +21,17 @@ interface ResultOptionsProps {
 export function ResultOptions({
   game,
   result,
+  error,
   onChange,
   children,
 }: ResultOptionsProps): ReactElement {
   return (
     <Section title="Result">
+      {error ? (
+        <AppText role="alert" variant="label" color="error" className="-mt-2">
+          {error}
+        </AppText>
+      ) : null}
       <ListGroup>
         {getSides(game).map(side => (
           <OptionRow

@@ -19,6 +19,11 @@ export function getGameDurationMs({startedAt, endedAt}: Game): number {
   return getElapsedMs(startedAt, endedAt ?? startedAt);
 }
 
+/** A game that is logged afterwards ends at the instant at which it starts. */
+export function isLoggedGame({startedAt, endedAt}: Game): boolean {
+  return startedAt === endedAt;
+}
+
 export function selectGameEvents(events: readonly ScoreEvent[], gameId: string): ScoreEvent[] {
   return events.filter(event => event.gameId === gameId);
 }

@@ -9,7 +9,7 @@ import {
   type GameOverrides,
 } from '../../../test/fixtures/games';
 import {enterText, openTab, press} from '../../../test/interactions';
-import {renderApp} from '../../../test/renderApp';
+import {LANDSCAPE, renderApp, setWindow} from '../../../test/renderApp';
 import {readStoredData} from '../../../test/storedData';
 import {createRange} from '../../domain/common/lists';
 import type {StoredData} from '../../domain/storedData/collections';
@@ -67,6 +67,16 @@ describe('Game Detail', () => {
     expect(listTimelineLabels()).toHaveLength(40);
   });
 
+  it('keeps an expanded timeline through a rotation', async () => {
+    const events = createRange(40).map(index => buildScoreEvent({id: `event-${index}`}));
+    await openGame({}, {events});
+    await press('Show more events');
+
+    setWindow(LANDSCAPE);
+
+    expect(listTimelineLabels()).toHaveLength(40);
+  });
+
   it('charts the scores of a game with events', async () => {
     await openGame({}, {events: [buildScoreEvent()]});
 
@@ -87,7 +97,7 @@ describe('Game Detail', () => {
 
   it('restores a deleted game with its events on Undo', async () => {
     const device = await openGame({}, {events: [buildScoreEvent()]});
-    await press('Delete');
+    await press('Delete game');
     await waitFor(async () => expect((await readStoredData(device.storage)).events).toEqual([]));
 
     await press('Undo');
@@ -160,7 +170,7 @@ describe('Edit game', () => {
 
     await press('Close');
 
-    expect(screen.getByRole('heading', {name: 'Game Detail'})).toBeOnTheScreen();
+    expect(screen.getByRole('heading', {name: 'Game detail'})).toBeOnTheScreen();
   });
 });
 
@@ -180,13 +190,13 @@ describe('Match Summary', () => {
     expect(await readStoredData(device.storage)).toMatchObject({games: [], matches: []});
   });
 
-  it('is undecided again after its last game is deleted', async () => {
+  it('is abandoned after its deciding game is deleted', async () => {
     await openMatch([1, 0, 1]);
     fireEvent.press(screen.getAllByRole('button', {name: /^Mara won /})[1]);
 
-    await press('Delete');
+    await press('Delete game');
 
-    expect(screen.getByRole('heading', {name: 'Not decided yet'})).toBeOnTheScreen();
+    expect(screen.getByRole('heading', {name: 'Abandoned'})).toBeOnTheScreen();
   });
 
   it('leaves the Game Detail below it saying that the game was deleted', async () => {

@@ -141,11 +141,20 @@ describe('in a best of three', () => {
     expect(screen.queryByRole('button', {name: 'Rematch'})).toBeNull();
   });
 
+  it('offers no next game on Home after the deciding game is deleted', async () => {
+    await winSecondGame(0);
+
+    await press('Delete');
+
+    expect(screen.getByRole('button', {name: 'New game'})).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Mara first'})).toBeNull();
+  });
+
   it('leads to the Match Summary once the match is decided', async () => {
     await winSecondGame(0);
 
     await press('Match summary');
 
-    expect(screen.getByRole('heading', {name: 'Match Summary'})).toBeOnTheScreen();
+    expect(screen.getByRole('heading', {name: 'Match summary'})).toBeOnTheScreen();
   });
 });

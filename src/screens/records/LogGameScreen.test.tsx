@@ -35,7 +35,7 @@ it('asks for the result while the scores are tied', async () => {
   const games = await saveGame(device);
 
   expect(games).toEqual([]);
-  expect(screen.getByText('Under Result, choose the winner or a draw')).toBeOnTheScreen();
+  expect(screen.getByText('Choose the winner or a draw')).toBeOnTheScreen();
 });
 
 it('logs a draw', async () => {

@@ -1,4 +1,5 @@
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
+import {AccessibilityInfo, Keyboard, type ScrollView, View} from 'react-native';
 import {ListGroup} from '../../components/common/ListGroup';
 import {ListRow} from '../../components/common/ListRow';
 import {Section} from '../../components/common/Section';
@@ -24,6 +25,7 @@ import {getSeating} from '../../domain/games/seating';
 import {getSideName, getSides} from '../../domain/games/sides';
 
 const MAX_SCORE = 99;
+const MISSING_RESULT_ERROR = 'Choose the winner or a draw';
 
 export function LogGameScreen(): ReactElement {
   const {history} = useStores();
@@ -32,12 +34,21 @@ export function LogGameScreen(): ReactElement {
   const [initialDraft] = useState(() => createPastGameDraft(getCurrentTime().toISOString()));
   const [draft, setDraft] = useState(initialDraft);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const resultOffsetRef = useRef(0);
   const game = previewDraft(draft);
   const result = getDraftResult(draft);
 
-  function saveGame(): boolean {
+  function showResultError(): void {
     setHasTriedSaving(true);
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollTo({y: resultOffsetRef.current});
+    AccessibilityInfo.announceForAccessibility(MISSING_RESULT_ERROR);
+  }
+
+  function saveGame(): boolean {
     if (result === null) {
+      showResultError();
       return false;
     }
     void history.logPastGame({...draft, result});
@@ -49,7 +60,7 @@ export function LogGameScreen(): ReactElement {
     <GameFormLayout
       title="Log a game"
       hasChanges={draft !== initialDraft}
-      error={hasTriedSaving && result === null ? 'Under Result, choose the winner or a draw' : null}
+      scrollViewRef={scrollViewRef}
       onSave={saveGame}>
       <Section title="Players">
         <SeatingControl
@@ -62,11 +73,14 @@ export function LogGameScreen(): ReactElement {
           onChange={players => setDraft({...draft, players})}
         />
       </Section>
-      <ResultOptions
-        game={game}
-        result={result}
-        onChange={chosenResult => setDraft(chooseDraftResult(draft, chosenResult))}
-      />
+      <View onLayout={({nativeEvent}) => (resultOffsetRef.current = nativeEvent.layout.y)}>
+        <ResultOptions
+          game={game}
+          result={result}
+          error={hasTriedSaving && result === null ? MISSING_RESULT_ERROR : undefined}
+          onChange={chosenResult => setDraft(chooseDraftResult(draft, chosenResult))}
+        />
+      </View>
       <Section title="Final scores">
         <ListGroup>
           {getSides(game).map((side, index) => (

@@ -23,7 +23,7 @@ import {useMatchResult} from '../../hooks/useMatch';
 import {useRematch} from '../../hooks/useRematch';
 import type {RootScreenProps} from '../../navigation/routes';
 
-const TITLE = 'Match Summary';
+const TITLE = 'Match summary';
 
 export function MatchSummaryScreen({
   route,
