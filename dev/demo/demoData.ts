@@ -1,3 +1,4 @@
+import {set} from 'date-fns/set';
 import {subDays} from 'date-fns/subDays';
 import {subMinutes} from 'date-fns/subMinutes';
 import type {Card} from '../../src/domain/cards/card';
@@ -16,6 +17,9 @@ import {playScript, type GameScript} from './recordedGames';
 const LEGEND_COUNT = 10;
 const DECK_COUNT = 5;
 const SEASON_DAY_COUNT = 120;
+const SESSION_END_TIME = {hours: 21, minutes: 30};
+/** Gives the demo's player a winning record. */
+const FIRST_PLAYER_BONUS = 3;
 const OWNED_PERCENT_BY_RARITY = {Common: 85, Uncommon: 70, Rare: 45, Epic: 25, Showcase: 6};
 const UNFINISHED_GAME: GameScript = {
   names: ['Sam', 'Mara'],
@@ -52,6 +56,12 @@ function buildCollection(catalog: Catalog, now: Date, random: RandomSource): Own
     }));
 }
 
+/** The end of the latest evening of play before `date`. */
+function getSessionEnd(date: Date): Date {
+  const sessionEnd = set(date, SESSION_END_TIME);
+  return sessionEnd <= date ? sessionEnd : subDays(sessionEnd, 1);
+}
+
 /** A season of play on any catalog: games, decks, a collection and one unfinished game. */
 export function buildDemoData(catalog: Catalog, now: Date, gameCount = 180): DemoData {
   const random = createSeededRandomSource();
@@ -63,9 +73,10 @@ export function buildDemoData(catalog: Catalog, now: Date, gameCount = 180): Dem
     gameCount,
     legends,
     decks,
-    endDate: subMinutes(now, 30),
+    endDate: getSessionEnd(subMinutes(now, 30)),
     dayCount: SEASON_DAY_COUNT,
     abandonedPercent: 2,
+    firstPlayerBonus: FIRST_PLAYER_BONUS,
   });
   const activeGames: ActiveGame[] = [
     playScript(UNFINISHED_GAME, legends, null, {
