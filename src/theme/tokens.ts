@@ -11,9 +11,9 @@ const DARK_COLORS = {
   onPrimary: '#06182A',
   primaryContainer: '#14304A',
   success: '#5CC96B',
-  successContainer: '#1D3D2A',
+  successContainer: '#224736',
   error: '#FF7A70',
-  errorContainer: '#4A2224',
+  errorContainer: '#582A2C',
   winner: '#F5C542',
   winnerContainer: '#3D3312',
 };

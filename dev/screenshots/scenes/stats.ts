@@ -43,6 +43,7 @@ async function captureViews({page, capture}: SceneContext): Promise<void> {
 async function captureViewsAndMatchups(context: SceneContext): Promise<void> {
   await captureViews(context);
   await press(context.page, LEADERBOARD_ROW);
+  await findControl(context.page, 'See all games', 'button').waitFor();
   await context.capture('matchups');
 }
 

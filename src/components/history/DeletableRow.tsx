@@ -7,6 +7,8 @@ import {IconButton} from '../common/IconButton';
 
 /** A shorter swipe springs back. */
 const DELETE_THRESHOLD = 120;
+/** Never reached, which leaves a swipe to the right to iOS's back gesture. */
+const RIGHT_DRAG_OFFSET = 10_000;
 
 function renderSwipeBackground(): ReactElement {
   return (
@@ -52,6 +54,7 @@ export function DeletableRow({
     <Swipeable
       ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
+      dragOffsetFromLeftEdge={RIGHT_DRAG_OFFSET}
       overshootRight={false}
       renderRightActions={renderSwipeBackground}
       onSwipeableOpenStartDrag={() => setSwipedId(contentId)}

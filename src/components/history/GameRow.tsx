@@ -32,7 +32,7 @@ export function GameRow({game, caption = 'day', onPress, isDisabled}: GameRowPro
           : lightFormat(game.startedAt, 'h:mm a')
       }
       isDisabled={isDisabled}
-      onPress={onPress ?? (() => navigation.push('GameDetail', {gameId: game.id}))}
+      onPress={onPress ?? (() => navigation.navigate('GameDetail', {gameId: game.id}))}
     />
   );
 }

@@ -5,6 +5,7 @@ import {formatRelativeDay} from '../../domain/common/dates';
 import {getSideName, getSides} from '../../domain/games/sides';
 import {groupEntriesByDay, type HistoryEntry} from '../../domain/stats/historyEntries';
 import {useDeleteGames} from '../../hooks/useDeleteGames';
+import {DoubleTapShield} from '../common/DoubleTapShield';
 import {ListGroupItem} from '../common/ListGroup';
 import {ScreenList} from '../common/ScreenList';
 import {SectionHeader} from '../common/Section';
@@ -85,25 +86,29 @@ export function HistoryList({
   const [entryCount, setEntryCount] = useState(PAGE_SIZE);
   const items = useMemo(() => buildItems(entries.slice(0, entryCount)), [entries, entryCount]);
   return (
-    <ScreenList
-      data={items}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
-      onEndReached={
-        entryCount < entries.length ? () => setEntryCount(entryCount + PAGE_SIZE) : undefined
-      }
-      onEndReachedThreshold={3}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      renderItem={({item}) =>
-        item.type === 'day' ? (
-          <SectionHeader title={formatDayTitle(item.startedAt, getCurrentTime())} />
-        ) : (
-          <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-            <EntryRow entry={item.entry} isEditing={isEditing} />
-          </ListGroupItem>
-        )
-      }
-    />
+    <>
+      <ScreenList
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        onEndReached={
+          entryCount < entries.length ? () => setEntryCount(entryCount + PAGE_SIZE) : undefined
+        }
+        onEndReachedThreshold={3}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        renderItem={({item}) =>
+          item.type === 'day' ? (
+            <SectionHeader title={formatDayTitle(item.startedAt, getCurrentTime())} />
+          ) : (
+            <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+              <EntryRow entry={item.entry} isEditing={isEditing} />
+            </ListGroupItem>
+          )
+        }
+      />
+      {/* A deletion moves the next row's delete button under the finger. */}
+      {isEditing && <DoubleTapShield key={entries.length} />}
+    </>
   );
 }

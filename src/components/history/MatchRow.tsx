@@ -31,7 +31,7 @@ function MatchGameButton({
     <Touchable
       aria-label={`${label}, ${scores.join('–')}`}
       disabled={isDisabled}
-      onPress={() => navigation.push('GameDetail', {gameId: game.id})}
+      onPress={() => navigation.navigate('GameDetail', {gameId: game.id})}
       className="min-h-11 grow justify-center">
       <View className="min-h-8 flex-row items-center justify-center gap-1.5 rounded-lg bg-surfaceRaised px-2">
         <AppText variant="small" color="textMuted">
@@ -72,7 +72,7 @@ export function MatchRow({match, games, isDisabled}: MatchRowProps): ReactElemen
         caption="Best of 3"
         isDisabled={isDisabled}
         status={getStatusLabel(result)}
-        onPress={() => navigation.push('MatchSummary', {matchId: match.id})}
+        onPress={() => navigation.navigate('MatchSummary', {matchId: match.id})}
       />
       <View className="-mt-1.5 flex-row flex-wrap gap-x-1.5 px-3 pb-1.5">
         {result.games.map((game, index) => (

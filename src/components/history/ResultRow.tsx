@@ -12,25 +12,43 @@ import {AvatarGroup} from './AvatarGroup';
 
 const NARROW_SCREEN_WIDTH = 360;
 const WIDE_SCREEN_WIDTH = 600;
+/** The characters of a name that fit in half a row on a phone. The crown takes two. */
+const HALF_ROW_LENGTH = 10;
+const CROWN_LENGTH = 2;
+/** Leaves room for a Legend's name below a short player name. */
+const MIN_COLUMN_LENGTH = 7;
+
+function getColumnLength(players: readonly GamePlayer[], isWinner: boolean): number {
+  const nameLength = Math.max(...players.map(({name}) => name.length));
+  return Math.max(MIN_COLUMN_LENGTH, nameLength + (isWinner ? CROWN_LENGTH : 0));
+}
 
 interface PlayerNamesProps {
   players: readonly GamePlayer[];
   alignment: 'left' | 'right';
   isWinner?: boolean;
+  isWide: boolean;
+  /** A name of the row exceeds half of it. The columns then share the width by their length. */
+  isCrowded: boolean;
 }
 
-function PlayerNames({players, alignment, isWinner = false}: PlayerNamesProps): ReactElement {
-  const {width, height} = useSafeAreaFrame();
-  // In landscape, a row often has only one of two columns.
-  const isWide = width >= WIDE_SCREEN_WIDTH && width < height;
+function PlayerNames({
+  players,
+  alignment,
+  isWinner = false,
+  isWide,
+  isCrowded,
+}: PlayerNamesProps): ReactElement {
   const legendName = players.length === 1 ? players[0].legendName : null;
   return (
-    <View className={`flex-1 ${alignment === 'left' ? 'items-start' : 'items-end'}`}>
+    <View
+      className={alignment === 'left' ? 'items-start' : 'items-end'}
+      style={{flex: isCrowded ? getColumnLength(players, isWinner) : 1}}>
       {players.map(({seat, name}) => (
         <View key={seat} className="max-w-full flex-row items-center gap-1">
           {isWinner && <Icon name="crown" size={15} color="winner" />}
           <AppText
-            variant={players.length > 2 ? 'captionStrong' : 'bodyStrong'}
+            variant={isCrowded || players.length > 2 ? 'captionStrong' : 'bodyStrong'}
             numberOfLines={1}
             className="shrink">
             {name}
@@ -74,9 +92,17 @@ export function ResultRow({
   isDisabled,
   onPress,
 }: ResultRowProps): ReactElement {
-  const avatarSize = useSafeAreaFrame().width < NARROW_SCREEN_WIDTH ? 34 : 44;
+  const {width, height} = useSafeAreaFrame();
+  const avatarSize = width < NARROW_SCREEN_WIDTH ? 34 : 44;
   const [leader, ...others] = sides;
   const otherPlayers = others.flatMap(side => side.players);
+  // In landscape, a row often has only one of two columns.
+  const isWide = width >= WIDE_SCREEN_WIDTH && width < height;
+  const columnLengths = [
+    getColumnLength(leader.players, hasWinner),
+    getColumnLength(otherPlayers, false),
+  ];
+  const layout = {isWide, isCrowded: !isWide && Math.max(...columnLengths) > HALF_ROW_LENGTH};
   const descriptions = sides.map(side => describeSide(side, hasWinner && side === leader));
   return (
     <Touchable
@@ -86,7 +112,7 @@ export function ResultRow({
       className="min-h-16 justify-center px-3 py-2.5">
       <View className="flex-row items-center gap-2">
         <AvatarGroup players={leader.players} size={avatarSize} />
-        <PlayerNames players={leader.players} alignment="left" isWinner={hasWinner} />
+        <PlayerNames players={leader.players} alignment="left" isWinner={hasWinner} {...layout} />
         <View className="items-center">
           <AppText variant="figure" color={hasWinner ? 'text' : 'textMuted'}>
             {leader.score}
@@ -98,7 +124,7 @@ export function ResultRow({
             {caption}
           </AppText>
         </View>
-        <PlayerNames players={otherPlayers} alignment="right" />
+        <PlayerNames players={otherPlayers} alignment="right" {...layout} />
         <AvatarGroup players={otherPlayers} size={avatarSize} />
       </View>
       {status ? (

@@ -54,7 +54,7 @@ export function DeckRecordSection({deckId}: DeckRecordSectionProps): ReactElemen
       title={TITLE}
       action={{
         label: 'See games',
-        onPress: () => navigation.push('GameList', {title, query: {subject: {deckId}}}),
+        onPress: () => navigation.navigate('GameList', {title, query: {subject: {deckId}}}),
       }}>
       <StatTileRow
         tiles={[
@@ -67,7 +67,7 @@ export function DeckRecordSection({deckId}: DeckRecordSectionProps): ReactElemen
         rows={stats.matchups}
         isOpposing
         onPress={legendName =>
-          navigation.push('GameList', {
+          navigation.navigate('GameList', {
             title,
             subtitle: `vs ${getLegendLabel(legendName)}`,
             query: {subject: {deckId}, opponent: {legendName}},

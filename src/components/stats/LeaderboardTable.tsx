@@ -83,6 +83,8 @@ interface LeaderboardRowProps {
   row: LegendRow;
   rank: number;
   isTopLegend: boolean;
+  /** Tells the Legend from another one with the same short name. */
+  hasTitle: boolean;
   onPress: () => void;
 }
 
@@ -90,6 +92,7 @@ export function LeaderboardRow({
   row: {legendName, tally},
   rank,
   isTopLegend,
+  hasTitle,
   onPress,
 }: LeaderboardRowProps): ReactElement {
   const {widths, isCompact} = useTableLayout();
@@ -120,12 +123,12 @@ export function LeaderboardRow({
         <AppText variant="bodyStrong" numberOfLines={1}>
           {shortName}
         </AppText>
-        {title !== null && (
+        {hasTitle && (
           <AppText variant="caption" color="textMuted" numberOfLines={1} style={{fontSize: 12}}>
             {title}
           </AppText>
         )}
-        <View className="pt-1">
+        <View className="pt-1.5">
           <ProgressBar fraction={getWinRate(tally)} />
         </View>
       </View>

@@ -1,5 +1,6 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {View} from 'react-native';
+import {groupBy} from '../../domain/common/lists';
 import {DEFAULT_STATS_FILTERS, type Period, type StatsFilters} from '../../domain/stats/filters';
 import {
   buildLeaderboard,
@@ -72,6 +73,7 @@ export function LeaderboardView({filters, onFiltersChange}: LeaderboardViewProps
   const leaderboard = useMemo(() => buildLeaderboard(games ?? []), [games]);
   const rows = useMemo(() => sortLegendRows(leaderboard, sort), [leaderboard, sort]);
   const topLegend = findTopLegend(leaderboard);
+  const rowsByShortLabel = groupBy(leaderboard, row => getShortLegendLabel(row.legendName));
 
   function openMatchups(legendName: LegendName): void {
     navigation.navigate('LegendMatchups', {legendName, filters});
@@ -118,6 +120,7 @@ export function LeaderboardView({filters, onFiltersChange}: LeaderboardViewProps
             row={item}
             rank={index + 1}
             isTopLegend={item === topLegend}
+            hasTitle={rowsByShortLabel.get(getShortLegendLabel(item.legendName))?.length !== 1}
             onPress={() => openMatchups(item.legendName)}
           />
         </ListGroupItem>

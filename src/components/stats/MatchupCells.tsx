@@ -105,7 +105,7 @@ export const MatchupCell = memo(function MatchupCellView({
   if (!tally) {
     return (
       <View
-        className="absolute items-center justify-center rounded-[10px] bg-surfaceRaised opacity-50"
+        className="absolute items-center justify-center rounded-[10px] bg-surfaceRaised"
         style={style}>
         <View className="h-1 w-1 rounded-full bg-textMuted" />
       </View>

@@ -10,6 +10,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {createRange} from '../../domain/common/lists';
 import type {LegendMatchups, LegendName} from '../../domain/stats/leaderboard';
 import {useContentColumn} from '../../hooks/useContentColumn';
+import {useDeferredMount} from '../../hooks/useDeferredMount';
 import {MatchupCell, MatchupHeaderCell} from './MatchupCells';
 
 const PADDING = 8;
@@ -34,10 +35,11 @@ function listMountedIndexes(
   firstIndex: number,
   visibleCount: number,
   totalCount: number,
+  overscanCount: number,
 ): number[] {
   return createRange(totalCount).slice(
-    Math.max(0, firstIndex - OVERSCAN_COUNT),
-    firstIndex + Math.ceil(visibleCount) + OVERSCAN_COUNT,
+    Math.max(0, firstIndex - overscanCount),
+    firstIndex + Math.ceil(visibleCount) + overscanCount,
   );
 }
 
@@ -68,8 +70,14 @@ export function MatchupGrid({
 
   const [firstRowIndex, setFirstRowIndex] = useState(0);
   const [firstColumnIndex, setFirstColumnIndex] = useState(0);
-  const rowIndexes = listMountedIndexes(firstRowIndex, visibleRowCount, legendCount);
-  const columnIndexes = listMountedIndexes(firstColumnIndex, visibleColumnCount, legendCount);
+  const overscanCount = useDeferredMount() ? OVERSCAN_COUNT : 0;
+  const rowIndexes = listMountedIndexes(firstRowIndex, visibleRowCount, legendCount, overscanCount);
+  const columnIndexes = listMountedIndexes(
+    firstColumnIndex,
+    visibleColumnCount,
+    legendCount,
+    overscanCount,
+  );
 
   const columnOffset = useSharedValue(0);
   const handleColumnScroll = useAnimatedScrollHandler(({contentOffset}) => {

@@ -2,72 +2,53 @@ import {format} from 'date-fns/format';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {MonthTally} from '../../domain/stats/playerStats';
-import {getTotalCount, getWinRate} from '../../domain/stats/tally';
+import {formatTally, getTotalCount, getWinRate, isSmallSample} from '../../domain/stats/tally';
 import {AppText} from '../common/AppText';
 import {Panel} from '../common/Panel';
 import {describeTally} from './statsLabels';
 
-const MAX_BAR_HEIGHT = 96;
 const MAX_MONTHS_WITH_NAMES = 6;
-
-/** From the top of a bar to its base. */
-const SEGMENTS = [
-  {outcome: 'loss', label: 'Losses', colorClass: 'bg-textMuted opacity-40'},
-  {outcome: 'draw', label: 'Draws', colorClass: 'bg-winner'},
-  {outcome: 'win', label: 'Wins', colorClass: 'bg-primary'},
-] as const;
 
 interface MonthChartProps {
   months: readonly MonthTally[];
 }
 
-/** One bar per month: its height is the number of games, and its label the win rate. */
+/** One bar per month, filled to its win rate. A small sample is muted. */
 export function MonthChart({months}: MonthChartProps): ReactElement {
-  const gameHeight = MAX_BAR_HEIGHT / Math.max(...months.map(({tally}) => getTotalCount(tally)));
   const isDense = months.length > MAX_MONTHS_WITH_NAMES;
   return (
-    <Panel className="gap-3">
-      <View className="flex-row items-end justify-center">
-        {months.map(({startDate, tally}) => (
+    <Panel className="flex-row justify-center">
+      {months.map(({startDate, tally}) => {
+        const gameCount = getTotalCount(tally);
+        const percent = Math.round(getWinRate(tally) * 100);
+        return (
           <View
             key={startDate.getTime()}
             accessible
             role="img"
-            aria-label={`${format(startDate, 'MMMM yyyy')}: ${describeTally(tally)}`}
+            aria-label={`${format(startDate, 'MMMM yyyy')}: ${gameCount === 0 ? 'no games' : describeTally(tally)}`}
             className="max-w-24 flex-1 items-center gap-1">
             <AppText
               variant="figure"
+              color={isSmallSample(tally) ? 'textMuted' : 'text'}
               allowFontScaling={!isDense}
               style={{fontSize: isDense ? 13 : 17}}>
-              {getTotalCount(tally) === 0
-                ? '–'
-                : `${Math.round(getWinRate(tally) * 100)}${isDense ? '' : '%'}`}
+              {gameCount === 0 ? '–' : `${percent}${isDense ? '' : '%'}`}
             </AppText>
-            <View className="w-3/5 overflow-hidden rounded-md">
-              {SEGMENTS.filter(({outcome}) => tally[outcome] > 0).map(({outcome, colorClass}) => (
-                <View
-                  key={outcome}
-                  className={colorClass}
-                  style={{height: Math.max(2, tally[outcome] * gameHeight)}}
-                />
-              ))}
+            <View className="h-24 w-3/5 justify-end overflow-hidden rounded-md bg-surfaceRaised">
+              <View className="bg-primary" style={{height: `${percent}%`}} />
             </View>
-            <AppText variant="small" color="textMuted">
+            <AppText variant="captionStrong">
               {format(startDate, isDense ? 'MMMMM' : 'MMM')}
             </AppText>
+            {!isDense && gameCount > 0 && (
+              <AppText variant="small" color="textMuted" className="-mt-1 text-center">
+                {formatTally(tally)}
+              </AppText>
+            )}
           </View>
-        ))}
-      </View>
-      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4">
-        {[...SEGMENTS].reverse().map(({label, colorClass}) => (
-          <View key={label} className="flex-row items-center gap-1.5">
-            <View className={`h-2.5 w-2.5 rounded-sm ${colorClass}`} />
-            <AppText variant="caption" color="textMuted">
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </View>
+        );
+      })}
     </Panel>
   );
 }

@@ -15,6 +15,7 @@ import {formatTally, getTotalCount} from '../../domain/stats/tally';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCatalog} from '../../hooks/useCatalog';
 import {useCollection} from '../../hooks/useCollection';
+import {useEndedGames} from '../../hooks/useEndedGames';
 import {usePlayerRows} from '../../hooks/usePlayerRows';
 import {Avatar} from '../common/Avatar';
 import {Section} from '../common/Section';
@@ -36,7 +37,7 @@ function useOpenGames({
 }: PlayerRow): (subtitle: string, query: Partial<GameQuery>) => void {
   const navigation = useAppNavigation();
   return (subtitle, {subject, opponent}) =>
-    navigation.push('GameList', {
+    navigation.navigate('GameList', {
       title: latest.name,
       subtitle,
       query: {subject: {...subject, playerKey}, opponent},
@@ -45,7 +46,12 @@ function useOpenGames({
 
 export function PlayerRecordTiles({player}: PlayerSectionProps): ReactElement {
   const matches = useCollection('matches');
-  const matchTally = useMemo(() => tallyPlayerMatches(player, matches ?? []), [player, matches]);
+  const games = useEndedGames();
+  const {playerKey} = player;
+  const matchTally = useMemo(
+    () => tallyPlayerMatches(playerKey, games ?? [], matches ?? []),
+    [playerKey, games, matches],
+  );
   return (
     <StatTileRow
       tiles={[

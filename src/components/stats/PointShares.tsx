@@ -2,13 +2,10 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {sumBy} from '../../domain/common/lists';
 import type {GamePlayer} from '../../domain/games/game';
-import {POINT_STYLES} from '../../theme/domains';
-import {FIXED_COLORS} from '../../theme/tokens';
+import {POINT_KINDS, POINT_STYLES} from '../../theme/domains';
 import {AppText} from '../common/AppText';
-import {Icon} from '../common/Icon';
 import {Panel} from '../common/Panel';
-
-const POINT_KINDS = ['conquer', 'hold', 'other'] as const;
+import {EventIcon} from '../records/EventIcon';
 
 interface PointSharesProps {
   points: GamePlayer['points'];
@@ -20,7 +17,7 @@ export function PointShares({points}: PointSharesProps): ReactElement {
   if (totalCount === 0) {
     return (
       <Panel>
-        <AppText color="textMuted">No points scored yet.</AppText>
+        <AppText color="textMuted">No points scored on the Scoreboard yet.</AppText>
       </Panel>
     );
   }
@@ -37,11 +34,7 @@ export function PointShares({points}: PointSharesProps): ReactElement {
       <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         {POINT_KINDS.map(kind => (
           <View key={kind} className="flex-row items-center gap-1.5">
-            <View
-              className="h-5 w-5 items-center justify-center rounded-full"
-              style={{backgroundColor: POINT_STYLES[kind].color}}>
-              <Icon name={POINT_STYLES[kind].icon} size={13} tint={FIXED_COLORS.ink} />
-            </View>
+            <EventIcon {...POINT_STYLES[kind]} size={20} />
             <AppText style={{fontSize: 14}}>
               {`${POINT_STYLES[kind].label} ${Math.round((points[kind] * 100) / totalCount)}%`}
             </AppText>

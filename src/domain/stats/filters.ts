@@ -37,8 +37,16 @@ export function matchesPlayerCount(game: Game, playerCount: PlayerCountFilter): 
   return PLAYER_COUNT_PREDICATES[playerCount](game);
 }
 
-export function filterGames(games: readonly Game[], filters: StatsFilters, now: Date): Game[] {
+/** Returns `games` itself if all pass, so that statistics cached for it are reused. */
+export function filterGames(
+  games: readonly Game[],
+  filters: StatsFilters,
+  now: Date,
+): readonly Game[] {
   const startTimestamp = PERIOD_START_GETTERS[filters.period](now).toISOString();
   const hasPlayerCount = PLAYER_COUNT_PREDICATES[filters.playerCount];
-  return games.filter(game => game.startedAt >= startTimestamp && hasPlayerCount(game));
+  const passingGames = games.filter(
+    game => game.startedAt >= startTimestamp && hasPlayerCount(game),
+  );
+  return passingGames.length === games.length ? games : passingGames;
 }

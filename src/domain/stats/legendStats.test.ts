@@ -1,4 +1,4 @@
-import {buildFinishedGame, type GameOverrides} from '../../../test/fixtures/games';
+import {buildFinishedGame, START_TIME, type GameOverrides} from '../../../test/fixtures/games';
 import {buildLegendStats} from './legendStats';
 import {formatTally} from './tally';
 
@@ -52,4 +52,10 @@ it('counts the points of a team once', () => {
   const game = buildFinishedGame({legendNames: ['A', 'A'], scores: [11, 11], isTeamGame: true});
 
   expect(buildLegendStats([game], 'A').points.hold).toBe(11);
+});
+
+it('leaves the points of a logged game out', () => {
+  const game = buildFinishedGame({legendNames: ['A', 'B'], scores: [8, 5], endedAt: START_TIME});
+
+  expect(buildLegendStats([game], 'A').points).toEqual({conquer: 0, hold: 0, other: 0});
 });

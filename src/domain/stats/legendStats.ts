@@ -1,5 +1,6 @@
 import type {Game, GamePlayer} from '../games/game';
 import {getSides, getSideSeat} from '../games/sides';
+import {isLoggedGame} from '../games/timeline';
 import type {LegendName} from './leaderboard';
 import {createTally, groupGames, tallyGames, type Tally} from './tally';
 
@@ -9,6 +10,7 @@ interface LegendStats {
   tally: Tally;
   goingFirst: Tally;
   goingSecond: Tally;
+  /** Without logged games, whose points have no kind. */
   points: GamePlayer['points'];
 }
 
@@ -22,7 +24,7 @@ function getTurnPosition(player: GamePlayer, game: Game): 'first' | 'second' | u
 
 function sumPoints(games: readonly Game[], legendName: LegendName): GamePlayer['points'] {
   const totals = {conquer: 0, hold: 0, other: 0};
-  for (const side of games.flatMap(getSides)) {
+  for (const side of games.filter(game => !isLoggedGame(game)).flatMap(getSides)) {
     // Teammates hold the same points, so one player stands for the side.
     const player = side.players.find(member => member.legendName === legendName);
     if (player) {

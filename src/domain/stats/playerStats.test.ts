@@ -126,19 +126,26 @@ describe('tallyPlayerMatches', () => {
   ])('counts a match %s', (_, winnerSeats, expectedRecord) => {
     const games = buildMatchGames(winnerSeats, {names: NAMES});
 
-    expect(formatTally(tallyPlayerMatches(getSam(games), [buildMatch()]))).toBe(expectedRecord);
+    expect(formatTally(tallyPlayerMatches('sam', games, [buildMatch()]))).toBe(expectedRecord);
   });
 
   it('counts a match that is level at time as a draw', () => {
     const games = buildMatchGames([0, 1], {names: NAMES, endReason: 'time'});
 
-    expect(formatTally(tallyPlayerMatches(getSam(games), [buildMatch()]))).toBe('0–0–1');
+    expect(formatTally(tallyPlayerMatches('sam', games, [buildMatch()]))).toBe('0–0–1');
+  });
+
+  it('counts a match whose player was named after game 1', () => {
+    const [firstGame] = buildMatchGames([0]);
+    const games = [firstGame, ...buildMatchGames([0, 1, 0], {names: NAMES}).slice(1)];
+
+    expect(formatTally(tallyPlayerMatches('sam', games, [buildMatch()]))).toBe('1–0');
   });
 
   it('does not count a single game on the clock', () => {
     const games = buildMatchGames([0], {names: NAMES});
 
-    expect(formatTally(tallyPlayerMatches(getSam(games), [buildMatch({winsRequired: 1})]))).toBe(
+    expect(formatTally(tallyPlayerMatches('sam', games, [buildMatch({winsRequired: 1})]))).toBe(
       '0–0',
     );
   });

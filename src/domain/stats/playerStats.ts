@@ -40,6 +40,10 @@ function findPlayer(game: Game, playerKey: string): GamePlayer {
   return players.find(({seat}) => getOutcome(game, seat) === 'win') ?? players[0];
 }
 
+function getPlayerOutcome(game: Game, playerKey: string): Outcome {
+  return getOutcome(game, findPlayer(game, playerKey).seat);
+}
+
 function sortByTotalCount<Row extends {tally: Tally}>(rows: readonly Row[]): Row[] {
   return sortBy(rows, row => getTotalCount(row.tally), 'descending');
 }
@@ -55,30 +59,28 @@ export function buildPlayerRows(allGames: readonly Game[]): PlayerRow[] {
       playerKey,
       latest: findPlayer(games[games.length - 1], playerKey),
       tally,
-      recentForm: games
-        .slice(-RECENT_FORM_LENGTH)
-        .map(game => getOutcome(game, findPlayer(game, playerKey).seat)),
+      recentForm: games.slice(-RECENT_FORM_LENGTH).map(game => getPlayerOutcome(game, playerKey)),
       games,
     })),
   );
 }
 
-/** Counts finished best-of-three matches. */
+/**
+ * Counts finished best-of-three matches, under the names of their last game. It takes `allGames`
+ * because a player's own games lack those that were abandoned or played under an earlier name.
+ */
 export function tallyPlayerMatches(
-  {games, playerKey}: PlayerRow,
+  playerKey: string,
+  allGames: readonly Game[],
   matches: readonly Match[],
 ): Tally {
-  const gamesByMatchId = groupBy(games, game => game.matchId);
+  const gamesByMatchId = groupBy(allGames, game => game.matchId);
   const tally = createTally();
-  for (const match of matches) {
-    const matchGames = gamesByMatchId.get(match.id);
-    if (match.winsRequired === 1 || !matchGames) {
-      continue;
-    }
-    const {status, winnerSeat} = getMatchResult(match, matchGames);
-    if (status === 'finished') {
-      const [firstGame] = matchGames;
-      tally[getOutcome({...firstGame, winnerSeat}, findPlayer(firstGame, playerKey).seat)]++;
+  for (const match of matches.filter(({winsRequired}) => winsRequired > 1)) {
+    const {status, winnerSeat, games} = getMatchResult(match, gamesByMatchId.get(match.id) ?? []);
+    const lastGame = games[games.length - 1];
+    if (status === 'finished' && lastGame.players.some(player => getKey(player) === playerKey)) {
+      tally[getPlayerOutcome({...lastGame, winnerSeat}, playerKey)]++;
     }
   }
   return tally;

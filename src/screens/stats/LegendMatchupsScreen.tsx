@@ -1,4 +1,4 @@
-import {type ReactElement, useCallback, useMemo} from 'react';
+import {type ReactElement, memo, useCallback, useDeferredValue, useMemo} from 'react';
 import {AppText} from '../../components/common/AppText';
 import {Screen, ScreenScrollView} from '../../components/common/Screen';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
@@ -12,6 +12,7 @@ import {PointShares} from '../../components/stats/PointShares';
 import {StatTileRow} from '../../components/stats/StatTileRow';
 import {getShortLegendLabel, listFilterLabels} from '../../components/stats/statsLabels';
 import {splitCardName} from '../../domain/cards/card';
+import {memoizeByObject} from '../../domain/common/memoize';
 import type {Game} from '../../domain/games/game';
 import {
   buildMatchupGrid,
@@ -24,20 +25,29 @@ import {buildLegendStats} from '../../domain/stats/legendStats';
 import {formatTally, getTotalCount, type Tally} from '../../domain/stats/tally';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useContentColumn} from '../../hooks/useContentColumn';
+import {useDeferredMount} from '../../hooks/useDeferredMount';
 import {useFilteredGames} from '../../hooks/useFilteredGames';
 import type {RootScreenProps, RootStackParamList} from '../../navigation/routes';
 
 type LegendMatchupsProps = RootStackParamList['LegendMatchups'] & {games: readonly Game[]};
 
+const getCachedMatchupGrid = memoizeByObject(buildMatchupGrid);
+
 function formatTurnTally(tally: Tally): string {
   return getTotalCount(tally) === 0 ? '–' : formatTally(tally);
 }
 
-function LegendMatchups({games, legendName, filters}: LegendMatchupsProps): ReactElement {
+const LegendMatchups = memo(function LegendMatchupsView({
+  games,
+  legendName,
+  filters,
+}: LegendMatchupsProps): ReactElement {
   const navigation = useAppNavigation();
   const {width} = useContentColumn();
-  const table = useMemo(() => buildMatchupGrid(games), [games]);
+  const table = getCachedMatchupGrid(games);
   const stats = useMemo(() => buildLegendStats(games, legendName), [games, legendName]);
+  // The first render has only what fits on a phone's screen.
+  const hasLists = useDeferredMount();
   const opponentRows = listOpponentRows(table, legendName);
 
   const selectLegend = useCallback(
@@ -46,7 +56,7 @@ function LegendMatchups({games, legendName, filters}: LegendMatchupsProps): Reac
   );
   const openMatchup = useCallback(
     (rowName: LegendName, columnName: LegendName) =>
-      navigation.push('GameList', {
+      navigation.navigate('GameList', {
         title: getLegendLabel(rowName),
         subtitle: `vs ${getLegendLabel(columnName)}`,
         query: {subject: {legendName: rowName}, opponent: {legendName: columnName}},
@@ -59,8 +69,7 @@ function LegendMatchups({games, legendName, filters}: LegendMatchupsProps): Reac
     return <NoGamesLeftState />;
   }
   return (
-    // The key returns both the page and the grid to their start for another Legend.
-    <ScreenScrollView key={String(legendName)}>
+    <ScreenScrollView>
       <StatTileRow
         tiles={[
           {label: 'Record', value: formatTally(stats.tally)},
@@ -81,7 +90,7 @@ function LegendMatchups({games, legendName, filters}: LegendMatchupsProps): Reac
       <Section title={`How ${getShortLegendLabel(legendName)} scores`}>
         <PointShares points={stats.points} />
       </Section>
-      {opponentRows.length > 1 && (
+      {hasLists && opponentRows.length > 1 && (
         <Section title="Most played matchups">
           <LegendTallyList
             rows={opponentRows}
@@ -90,27 +99,30 @@ function LegendMatchups({games, legendName, filters}: LegendMatchupsProps): Reac
           />
         </Section>
       )}
-      <LatestGamesSection
-        games={stats.games}
-        onSeeAll={() =>
-          navigation.push('GameList', {
-            title: getLegendLabel(legendName),
-            query: {subject: {legendName}},
-            filters,
-          })
-        }
-      />
+      {hasLists && (
+        <LatestGamesSection
+          games={stats.games}
+          onSeeAll={() =>
+            navigation.navigate('GameList', {
+              title: getLegendLabel(legendName),
+              query: {subject: {legendName}},
+              filters,
+            })
+          }
+        />
+      )}
       <AppText variant="caption" color="textMuted" className="px-1">
         Records read wins–losses–draws. Going first and second count 1v1 and 2v2 games where you
         noted who started.
       </AppText>
     </ScreenScrollView>
   );
-}
+});
 
 export function LegendMatchupsScreen({route}: RootScreenProps<'LegendMatchups'>): ReactElement {
   const {legendName, filters} = route.params;
   const games = useFilteredGames(filters);
+  const deferredName = useDeferredValue(legendName);
   const {shortName, title} = splitCardName(getLegendLabel(legendName));
   return (
     <Screen>
@@ -119,7 +131,13 @@ export function LegendMatchupsScreen({route}: RootScreenProps<'LegendMatchups'>)
         subtitle={[title, ...listFilterLabels(filters)].filter(Boolean).join(' · ')}
       />
       {games ? (
-        <LegendMatchups games={games} legendName={legendName} filters={filters} />
+        // The key returns both the page and the grid to their start for another Legend.
+        <LegendMatchups
+          key={String(deferredName)}
+          games={games}
+          legendName={deferredName}
+          filters={filters}
+        />
       ) : (
         <ListSkeleton />
       )}

@@ -62,7 +62,7 @@ function PlayerDetail({player}: PlayerDetailProps): ReactElement {
           <LatestGamesSection
             games={games}
             onSeeAll={() =>
-              navigation.push('GameList', {title: latest.name, query: {subject: {playerKey}}})
+              navigation.navigate('GameList', {title: latest.name, query: {subject: {playerKey}}})
             }
           />
         </>
