@@ -19,7 +19,7 @@ const DECK_COUNT = 5;
 const SEASON_DAY_COUNT = 120;
 const SESSION_END_TIME = {hours: 21, minutes: 30};
 /** Gives the demo's player a winning record. */
-const FIRST_PLAYER_BONUS = 3;
+const FIRST_PLAYER_BONUS = 2;
 const OWNED_PERCENT_BY_RARITY = {Common: 85, Uncommon: 70, Rare: 45, Epic: 25, Showcase: 6};
 const UNFINISHED_GAME: GameScript = {
   names: ['Sam', 'Mara'],

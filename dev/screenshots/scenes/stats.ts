@@ -49,6 +49,7 @@ async function captureViewsAndMatchups(context: SceneContext): Promise<void> {
 
 export const SCENES: Scene[] = [
   {name: 'stats-0-games', run: captureViews},
+  {name: 'stats-demo', getData: buildDemoData, run: captureViewsAndMatchups},
   {
     name: 'stats-3-games',
     getData: (catalog, now) => buildDemoData(catalog, now, 3),
@@ -86,8 +87,6 @@ export const SCENES: Scene[] = [
       await dragFirstGame(page);
       await capture('swiping');
       await page.mouse.up();
-      await findControl(page, 'Undo', 'button').waitFor();
-      await capture('deleted');
       await press(page, 'Undo');
       await capture('restored');
       await press(page, 'Legend: All Legends');

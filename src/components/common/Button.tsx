@@ -12,6 +12,7 @@ const VARIANTS = {
   secondary: {backgroundClass: 'border border-border bg-surfaceRaised', contentColor: 'text'},
   danger: {backgroundClass: 'bg-errorContainer', contentColor: 'error'},
   text: {backgroundClass: 'bg-transparent', contentColor: 'primary'},
+  dangerText: {backgroundClass: 'bg-transparent', contentColor: 'error'},
 } satisfies Record<string, {backgroundClass: string; contentColor: ColorToken}>;
 
 interface ButtonProps {

@@ -15,12 +15,13 @@ const WIDE_SCREEN_WIDTH = 600;
 /** The characters of a name that fit in half a row on a phone. The crown takes two. */
 const HALF_ROW_LENGTH = 10;
 const CROWN_LENGTH = 2;
-/** Leaves room for a Legend's name below a short player name. */
-const MIN_COLUMN_LENGTH = 7;
+/** Keeps a long name from crowding out a short one. */
+const COLUMN_LENGTH = {min: 8, max: 13};
 
 function getColumnLength(players: readonly GamePlayer[], isWinner: boolean): number {
   const nameLength = Math.max(...players.map(({name}) => name.length));
-  return Math.max(MIN_COLUMN_LENGTH, nameLength + (isWinner ? CROWN_LENGTH : 0));
+  const length = nameLength + (isWinner ? CROWN_LENGTH : 0);
+  return Math.min(COLUMN_LENGTH.max, Math.max(COLUMN_LENGTH.min, length));
 }
 
 interface PlayerNamesProps {

@@ -30,7 +30,7 @@ function GameActions({game, isInMatch = false}: GameActionsProps): ReactElement 
     <View className="flex-row flex-wrap gap-2">
       <Button
         label="Delete"
-        variant="danger"
+        variant="dangerText"
         isCompact={isInMatch}
         className="grow"
         onPress={() => deleteAndLeave([game])}
