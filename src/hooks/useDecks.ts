@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import type {Catalog} from '../domain/cards/catalog';
-import type {Deck, DeckDraft, DeckList} from '../domain/decks/deck';
+import type {Deck, DeckList} from '../domain/decks/deck';
 import {type DeckOwnership, getDeckOwnership} from '../domain/decks/ownership';
 import {resolveDeck} from '../domain/decks/resolveDeck';
 import {sortDecks} from '../domain/decks/savedDecks';
@@ -20,12 +20,8 @@ export function useDeck(deckId: string | undefined): Deck | null | undefined {
   );
 }
 
-/** `undefined` while loading; `null` when the deck has no unsaved changes. */
-export function useStoredDraft(deckId: string | undefined): DeckDraft | null | undefined {
-  return useCollectionSelector(
-    'deckDrafts',
-    drafts => drafts && (drafts.find(({id}) => id === deckId) ?? null),
-  );
+export function useAreDraftsLoaded(): boolean {
+  return useCollectionSelector('deckDrafts', drafts => drafts !== undefined);
 }
 
 /** `undefined` while the collection is loading. */

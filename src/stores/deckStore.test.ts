@@ -40,11 +40,32 @@ it('keeps createdAt and sets updatedAt when a draft replaces its deck', async ()
 });
 
 it("renames a deck's draft with it", async () => {
-  const {decks, readData} = await startDeckStore({decks: [buildDeck()], deckDrafts: [buildDeck()]});
+  const deckDrafts = [buildDeck({entries: []})];
+  const {decks, readData} = await startDeckStore({decks: [buildDeck()], deckDrafts});
 
   await decks.updateDeck('deck-1', {name: 'Renamed'});
 
   expect((await readData()).deckDrafts).toMatchObject([{name: 'Renamed'}]);
+});
+
+it("keeps a draft's own name when only the deck's format changes", async () => {
+  const deckDrafts = [buildDeck({name: 'Unsaved name'})];
+  const {decks, readData} = await startDeckStore({decks: [buildDeck()], deckDrafts});
+
+  await decks.updateDeck('deck-1', {name: 'Vexa Burn', format: 'tournament'});
+
+  expect((await readData()).deckDrafts).toMatchObject([
+    {name: 'Unsaved name', format: 'tournament'},
+  ]);
+});
+
+it('deletes a draft that an update makes equal to its deck', async () => {
+  const deckDrafts = [buildDeck({format: 'tournament'})];
+  const {decks, readData} = await startDeckStore({decks: [buildDeck()], deckDrafts});
+
+  await decks.updateDeck('deck-1', {format: 'tournament'});
+
+  expect((await readData()).deckDrafts).toEqual([]);
 });
 
 it("deletes a deck's draft with it", async () => {

@@ -2,7 +2,7 @@ import type {Card} from '../domain/cards/card';
 import type {Catalog} from '../domain/cards/catalog';
 import {upsertRecord} from '../domain/common/lists';
 import type {Deck, DeckDraft, DeckList, DeckSettings} from '../domain/decks/deck';
-import {createEmptyDraft} from '../domain/decks/deckDraft';
+import {createEmptyDraft, rebaseDraft} from '../domain/decks/deckDraft';
 import {getDraftName, getDuplicateDeckName, getUniqueDeckName} from '../domain/decks/deckName';
 import {createDeck} from '../domain/decks/savedDecks';
 import {getSettings, mergeSettings} from '../domain/settings/settings';
@@ -20,6 +20,8 @@ export interface DeckStore {
   deleteDeck(deckId: string): Promise<void>;
   /** An empty draft in the format chosen last. It is not stored. */
   createDraft(id?: string): DeckDraft;
+  /** `undefined` also while `deckDrafts` is not loaded. */
+  findDraft(draftId: string): DeckDraft | undefined;
   saveDraft(draft: DeckDraft): Promise<void>;
   discardDraft(draftId: string): Promise<void>;
   /** Creates or replaces the deck with the id of `draft`, and deletes the stored draft. */
@@ -75,13 +77,18 @@ export function createDeckStore({database, createId, getTimestamp}: StoreContext
         ['cards', 'decks', 'deckDrafts', 'settings'],
         ({cards, decks, deckDrafts, settings}) => {
           const deck = decks.find(({id}) => id === deckId);
-          // Without the change, finishing an open draft would revert it.
+          if (!deck) {
+            return {};
+          }
           const draft = deckDrafts.find(({id}) => id === deckId);
+          const rebasedDraft = draft && rebaseDraft(draft, deck, changes, requireCatalog(cards));
           return {
-            decks: deck && upsertDeck(decks, {...deck, ...changes}, cards),
-            deckDrafts: draft && upsertRecord(deckDrafts, {...draft, ...changes}),
+            decks: upsertDeck(decks, {...deck, ...changes}, cards),
+            deckDrafts: rebasedDraft
+              ? upsertRecord(deckDrafts, rebasedDraft)
+              : omitRecord(deckDrafts, deckId),
             settings:
-              changes.format && changes.format !== deck?.format
+              changes.format && changes.format !== deck.format
                 ? mergeSettings(settings, {lastDeckFormat: changes.format})
                 : settings,
           };
@@ -98,6 +105,9 @@ export function createDeckStore({database, createId, getTimestamp}: StoreContext
       const {lastDeckFormat} = getSettings(database.state.getState().collections.settings);
       return createEmptyDraft(id, lastDeckFormat);
     },
+
+    findDraft: draftId =>
+      database.state.getState().collections.deckDrafts?.find(({id}) => id === draftId),
 
     saveDraft: draft =>
       database.update(['deckDrafts'], ({deckDrafts}) => ({

@@ -87,6 +87,20 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    name: 'decks-owned',
+    getData(catalog, now) {
+      const updatedAt = now.toISOString();
+      const owned = catalog.cards.map(({id}) => ({cardId: id, count: 12, updatedAt}));
+      return {...buildDemoData(catalog, now), owned};
+    },
+    async run({page, capture}) {
+      await openFirstDeck(page);
+      await capture('detail');
+      await press(page, '0 copies missing');
+      await capture('missing');
+    },
+  },
+  {
     name: 'decks-offline',
     getData: buildDemoData,
     prepare: page => page.route('**/cards/meta', route => route.abort()),
@@ -104,9 +118,6 @@ export const SCENES: Scene[] = [
       await press(page, 'Side', 'tab');
       await press(page, 'Finish');
       await capture('detail');
-      await press(page, '0 copies missing');
-      await capture('missing');
-      await press(page, 'Go back');
       await press(page, /^Sample hand/);
       await capture('hand');
       await press(page, 'Go back');

@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {type ReactElement, useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 
@@ -8,12 +8,11 @@ interface ImportErrorProps {
 }
 
 export function ImportError({message}: ImportErrorProps): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
-    <View
-      accessible
-      role="alert"
-      aria-live="polite"
-      className="flex-row gap-2.5 rounded-xl bg-errorContainer p-3">
+    <View accessible role="alert" className="flex-row gap-2.5 rounded-xl bg-errorContainer p-3">
       <Icon name="alert-circle" size={20} color="error" />
       <AppText variant="label" className="flex-1">
         {message}

@@ -6,7 +6,7 @@ import type {Deck} from '../../domain/decks/deck';
 import {searchDecks} from '../../domain/decks/savedDecks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useContentColumn} from '../../hooks/useContentColumn';
-import {useDeck, useSortedDecks} from '../../hooks/useDecks';
+import {useAreDraftsLoaded, useDeck, useSortedDecks} from '../../hooks/useDecks';
 import {MAX_CONTENT_WIDTH} from '../../theme/tokens';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
@@ -47,6 +47,8 @@ interface DeckLibraryProps {
 
 export function DeckLibrary({catalog}: DeckLibraryProps): ReactElement {
   const decks = useSortedDecks();
+  // A draft row that appears later would move the decks under the player's finger.
+  const areDraftsLoaded = useAreDraftsLoaded();
   const columnCount = useSafeAreaFrame().width >= MAX_CONTENT_WIDTH ? 2 : 1;
   const {margin} = useContentColumn();
   const [query, setQuery] = useState('');
@@ -58,7 +60,7 @@ export function DeckLibrary({catalog}: DeckLibraryProps): ReactElement {
     [decks, query, catalog],
   );
 
-  if (!decks) {
+  if (!decks || !areDraftsLoaded) {
     return (
       <ScreenScrollView>
         <SkeletonList label="Loading decks" />

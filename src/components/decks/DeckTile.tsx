@@ -32,7 +32,7 @@ export const DeckTile = memo(function DeckTileView({
   const ownership = useDeckOwnership(deck, catalog);
   const legend = findLegend(deck, catalog);
   const details = [
-    ownership && `${getOwnedPercent(ownership)}% owned`,
+    ownership?.totalCount && `${getOwnedPercent(ownership)}% owned`,
     formatRelativeDay(deck.updatedAt, getCurrentTime()),
   ].filter(Boolean);
 

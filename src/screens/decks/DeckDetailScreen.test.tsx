@@ -87,6 +87,12 @@ describe('missing cards', () => {
     expect(device.sharedTexts).toEqual(['1 Ashen Bridge\n2 Fury Unit 2']);
   });
 
+  it('reports none for a deck without cards', async () => {
+    await openDeckDetail(buildDeck({legendId: null, championId: null, entries: []}));
+
+    expect(screen.queryByText('copies missing')).toBeNull();
+  });
+
   it('says when nothing is missing', async () => {
     await openDeckDetail(buildDeck(), {owned: buildOwned({})});
 

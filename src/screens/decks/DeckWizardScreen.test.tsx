@@ -5,6 +5,7 @@ import {restartApp} from '../../../test/renderApp';
 import {openDeckDetail, openDecksTab} from '../../../test/steps/decks';
 import {readStoredData} from '../../../test/storedData';
 import type {Deck} from '../../domain/decks/deck';
+import {createEmptyDraft} from '../../domain/decks/deckDraft';
 
 async function startVexaDeck() {
   const device = await openDecksTab();
@@ -120,6 +121,15 @@ describe('closing', () => {
     await press('Close');
 
     expect(screen.getByRole('button', {name: 'Export Text'})).toBeOnTheScreen();
+  });
+
+  it('deletes a stored draft that has no changes', async () => {
+    const device = await openDecksTab({deckDrafts: [createEmptyDraft('draft-1', 'classic')]});
+    await press(/Continue your draft/);
+
+    await press('Close');
+
+    expect((await readStoredData(device.storage)).deckDrafts).toEqual([]);
   });
 
   it('stays on Keep editing', async () => {

@@ -14,7 +14,8 @@ import {FadedArt} from '../FadedArt';
 import {LegendLine} from '../LegendLine';
 
 const MAX_HERO_HEIGHT = 300;
-const MIN_HERO_HEIGHT = 160;
+/** On a narrow screen the name lies on the art, and needs room below the face. */
+const MIN_HERO_HEIGHTS = {narrow: 200, wide: 160};
 const HERO_SHARE_OF_SCREEN = 0.3;
 const SCRIM_STOPS: GradientStop[] = [
   {offset: 0, color: FIXED_COLORS.black, opacity: 0.5},
@@ -24,8 +25,9 @@ const SCRIM_STOPS: GradientStop[] = [
 ];
 
 export function useHeroHeight(): number {
-  const {height} = useSafeAreaFrame();
-  return Math.min(MAX_HERO_HEIGHT, Math.max(MIN_HERO_HEIGHT, height * HERO_SHARE_OF_SCREEN));
+  const {width, height} = useSafeAreaFrame();
+  const minHeight = MIN_HERO_HEIGHTS[width >= MAX_CONTENT_WIDTH ? 'wide' : 'narrow'];
+  return Math.min(MAX_HERO_HEIGHT, Math.max(minHeight, height * HERO_SHARE_OF_SCREEN));
 }
 
 interface DeckHeroProps {

@@ -71,15 +71,17 @@ export function DeckOverview({deck, catalog, onEdit}: DeckOverviewProps): ReactE
         />
       )}
       <BannedCardNote deckList={deck} catalog={catalog} />
-      <View className="flex-row gap-2">
-        <EnergyCurvePanel profile={profile} />
-        {ownership && (
-          <OwnershipTile
-            ownership={ownership}
-            onPress={() => navigation.navigate('MissingCards', {deckId})}
-          />
-        )}
-      </View>
+      {ownership?.totalCount !== 0 && (
+        <View className="flex-row gap-2">
+          <EnergyCurvePanel profile={profile} />
+          {ownership && (
+            <OwnershipTile
+              ownership={ownership}
+              onPress={() => navigation.navigate('MissingCards', {deckId})}
+            />
+          )}
+        </View>
+      )}
       <SplitPanel profile={profile} />
       <ListGroup>
         <ListRow

@@ -10,6 +10,7 @@ import {LightStatusBar} from '../../common/LightStatusBar';
 import {useHeroHeight} from './DeckHero';
 
 const BAR_HEIGHT = 52;
+const BUTTON_CLEARANCE = 60;
 const FADE_DISTANCE = 70;
 
 interface DeckTopBarProps {
@@ -37,8 +38,11 @@ export function DeckTopBar({title, scrollOffset, onOpenMenu}: DeckTopBarProps): 
       <LightStatusBar />
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
         <View
-          className="flex-1 items-center justify-center bg-surface px-28"
-          style={{paddingTop: insets.top}}>
+          className="flex-1 items-center justify-center bg-surface"
+          style={{
+            paddingTop: insets.top,
+            paddingHorizontal: Math.max(insets.left, insets.right) + BUTTON_CLEARANCE,
+          }}>
           <AppText variant="subheading" numberOfLines={1}>
             {title}
           </AppText>

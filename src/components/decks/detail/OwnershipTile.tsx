@@ -36,7 +36,7 @@ export function OwnershipTile({ownership, onPress}: OwnershipTileProps): ReactEl
         </AppText>
       </View>
       <ProgressBar
-        fraction={ownedCount / Math.max(totalCount, 1)}
+        fraction={ownedCount / totalCount}
         tint={missingCount === 0 ? colors.success : undefined}
       />
     </Touchable>

@@ -1,14 +1,11 @@
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 import {useStores} from '../../../context/AppContext';
 import type {Catalog} from '../../../domain/cards/catalog';
-import type {Deck, DeckDraft, DeckSettings} from '../../../domain/decks/deck';
-import {createDraftFromDeck} from '../../../domain/decks/deckDraft';
+import type {Deck, DeckSettings} from '../../../domain/decks/deck';
 import {getDraftName} from '../../../domain/decks/deckName';
-import {resolveDeck} from '../../../domain/decks/resolveDeck';
 import type {DeckStep} from '../../../domain/decks/steps';
-import {validateDeck} from '../../../domain/decks/validation/validateDeck';
 import {useContentFrame} from '../../../hooks/useContentFrame';
 import {useDraftEditor} from '../../../hooks/useDraftEditor';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
@@ -20,6 +17,7 @@ import {StepButtons} from './StepButtons';
 import {StepCounter} from './StepCounter';
 import {StepPicker} from './StepPicker';
 import {ValidationPanel} from './ValidationPanel';
+import {selectDraftAnalysis} from './draftSelectors';
 import {STEP_LAYOUTS} from './stepLayouts';
 import {useWizardExit} from './useWizardExit';
 
@@ -27,29 +25,28 @@ import {useWizardExit} from './useWizardExit';
 const MIN_SINGLE_ROW_WIDTH = 600;
 
 interface DeckWizardProps {
+  /** The id of a saved deck or a stored draft. Absent for a new deck. */
+  deckId: string | undefined;
   savedDeck: Deck | null;
-  storedDraft: DeckDraft | null;
   /** Defaults to the first step that has a violation. */
   initialStep: DeckStep | undefined;
   catalog: Catalog;
 }
 
+/** Selects only the draft's name, so that a change of cards does not render the whole screen. */
 export function DeckWizard({
+  deckId,
   savedDeck,
-  storedDraft,
   initialStep,
   catalog,
 }: DeckWizardProps): ReactElement {
-  const {decks, settings} = useStores();
-  const editor = useDraftEditor(
-    () =>
-      savedDeck ? createDraftFromDeck(savedDeck, catalog) : decks.createDraft(storedDraft?.id),
-    storedDraft,
+  const {settings} = useStores();
+  const editor = useDraftEditor(deckId, savedDeck, catalog);
+  const getDraft = editor.state.getState;
+  const draftName = useStore(editor.state, draft => getDraftName(draft, catalog));
+  const [step, setStep] = useState(
+    () => initialStep ?? selectDraftAnalysis(getDraft(), catalog).violations.at(0)?.step ?? 'main',
   );
-  const draft = useStore(editor.state);
-  const deck = useMemo(() => resolveDeck(draft, catalog), [draft, catalog]);
-  const violations = useMemo(() => validateDeck(draft, catalog), [draft, catalog]);
-  const [step, setStep] = useState(initialStep ?? violations.at(0)?.step ?? 'main');
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   const {finishDeck, exitDialog} = useWizardExit(editor, savedDeck !== null);
   const isSingleRow = useContentFrame().width >= MIN_SINGLE_ROW_WIDTH;
@@ -58,7 +55,7 @@ export function DeckWizard({
   const openSettings = (): void => setIsSettingsOpen(true);
 
   function changeSettings(changes: Partial<DeckSettings>): void {
-    if (changes.format && changes.format !== draft.format) {
+    if (changes.format && changes.format !== getDraft().format) {
       void settings.updateSettings({lastDeckFormat: changes.format});
     }
     editor.updateDraft(() => changes);
@@ -70,14 +67,14 @@ export function DeckWizard({
         <View className={isSingleRow ? 'flex-[4]' : ''}>
           <ScreenHeader
             title={STEP_LAYOUTS[step].title}
-            subtitle={getDraftName(draft, catalog)}
+            subtitle={draftName}
             editAction={{label: 'Name and format', onPress: openSettings}}
             leaveIcon="close"
-            trailing={<StepCounter step={step} deck={deck} format={draft.format} />}
+            trailing={<StepCounter step={step} editor={editor} catalog={catalog} />}
           />
         </View>
         <View className={isSingleRow ? 'flex-[5] pt-2' : ''}>
-          <StepBar currentStep={step} deck={deck} violations={violations} onOpenStep={setStep} />
+          <StepBar currentStep={step} editor={editor} catalog={catalog} onOpenStep={setStep} />
         </View>
       </View>
       <StepPicker key={step} step={step} editor={editor} catalog={catalog} />
@@ -87,9 +84,8 @@ export function DeckWizard({
           <View className={isSingleRow ? `${rowClass} gap-4` : '-mt-2 gap-1'}>
             <View className={isSingleRow ? 'flex-1' : ''}>
               <ValidationPanel
-                deckList={draft}
+                editor={editor}
                 catalog={catalog}
-                violations={violations}
                 currentStep={step}
                 onOpenStep={setStep}
                 onUseTournament={() => changeSettings({format: 'tournament'})}
@@ -109,7 +105,7 @@ export function DeckWizard({
       )}
       {isSettingsOpen && (
         <DeckSettingsDialog
-          deck={draft}
+          deck={getDraft()}
           catalog={catalog}
           onSave={changeSettings}
           onClose={() => setIsSettingsOpen(false)}

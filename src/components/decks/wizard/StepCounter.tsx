@@ -1,19 +1,24 @@
 import type {ReactElement} from 'react';
-import type {DeckFormat} from '../../../domain/decks/deck';
-import {countStepCopies, type ResolvedDeck} from '../../../domain/decks/resolveDeck';
+import {useStore} from 'zustand';
+import type {Catalog} from '../../../domain/cards/catalog';
+import {countStepCopies} from '../../../domain/decks/resolveDeck';
 import type {DeckStep} from '../../../domain/decks/steps';
 import {getStepCapacity} from '../../../domain/decks/validation/formatRules';
+import type {DraftEditor} from '../../../hooks/useDraftEditor';
 import {AppText} from '../../common/AppText';
+import {selectDraftAnalysis} from './draftSelectors';
 
 interface StepCounterProps {
   step: DeckStep;
-  deck: ResolvedDeck;
-  format: DeckFormat;
+  editor: DraftEditor;
+  catalog: Catalog;
 }
 
-export function StepCounter({step, deck, format}: StepCounterProps): ReactElement {
-  const count = countStepCopies(deck, step);
-  const capacity = getStepCapacity(step, format);
+export function StepCounter({step, editor, catalog}: StepCounterProps): ReactElement {
+  const count = useStore(editor.state, draft =>
+    countStepCopies(selectDraftAnalysis(draft, catalog).deck, step),
+  );
+  const capacity = useStore(editor.state, ({format}) => getStepCapacity(step, format));
   const fullColor = count > capacity ? 'error' : 'success';
   return (
     <AppText

@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
+import {useStore} from 'zustand';
 import type {Catalog} from '../../../domain/cards/catalog';
-import type {DeckList} from '../../../domain/decks/deck';
 import type {DeckStep} from '../../../domain/decks/steps';
 import {FORMAT_RULES} from '../../../domain/decks/validation/formatRules';
-import type {DeckViolation} from '../../../domain/decks/validation/validateDeck';
+import type {DraftEditor} from '../../../hooks/useDraftEditor';
 import {AppText} from '../../common/AppText';
 import {Button} from '../../common/Button';
 import {Icon} from '../../common/Icon';
@@ -11,11 +11,11 @@ import {Sheet} from '../../common/Sheet';
 import {Touchable} from '../../common/Touchable';
 import {BannedCardNote} from '../BannedCardNote';
 import {ViolationList} from '../ViolationList';
+import {selectDraftAnalysis} from './draftSelectors';
 
 interface ValidationPanelProps {
-  deckList: DeckList;
+  editor: DraftEditor;
   catalog: Catalog;
-  violations: readonly DeckViolation[];
   currentStep: DeckStep;
   onOpenStep: (step: DeckStep) => void;
   onUseTournament: () => void;
@@ -24,17 +24,18 @@ interface ValidationPanelProps {
 
 /** One line with the violation that matters most at this step. A tap lists them all. */
 export function ValidationPanel({
-  deckList,
+  editor,
   catalog,
-  violations,
   currentStep,
   onOpenStep,
   onUseTournament,
   onOpenSettings,
 }: ValidationPanelProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const draft = useStore(editor.state);
+  const {violations} = selectDraftAnalysis(draft, catalog);
   const violation = violations.find(({step}) => step === currentStep) ?? violations.at(0);
-  const formatLabel = FORMAT_RULES[deckList.format].label;
+  const formatLabel = FORMAT_RULES[draft.format].label;
   const message = violation?.message ?? `Deck is valid in ${formatLabel}`;
 
   return (
@@ -74,7 +75,7 @@ export function ValidationPanel({
           ) : (
             <AppText color="textMuted">This deck follows every deck-building rule.</AppText>
           )}
-          <BannedCardNote deckList={deckList} catalog={catalog} />
+          <BannedCardNote deckList={draft} catalog={catalog} />
           <Button
             label="Change format"
             variant="text"

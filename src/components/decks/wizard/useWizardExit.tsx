@@ -18,8 +18,7 @@ interface WizardExit {
 export function useWizardExit(editor: DraftEditor, isSavedDeck: boolean): WizardExit {
   const navigation = useAppNavigation();
   const {decks} = useStores();
-  const draft = useStore(editor.state);
-  const hasChanges = !hasSameContent(draft, editor.baseline);
+  const hasChanges = useStore(editor.state, draft => !hasSameContent(draft, editor.baseline));
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isFinishing = useRef(false);
   const closeDialog = (): void => setBlockedAction(null);
@@ -34,13 +33,14 @@ export function useWizardExit(editor: DraftEditor, isSavedDeck: boolean): Wizard
     }
     isFinishing.current = true;
     closeDialog();
+    const draft = editor.state.getState();
     await (hasChanges || !isSavedDeck ? decks.finishDraft(draft) : decks.discardDraft(draft.id));
     navigation.popTo('DeckDetail', {deckId: draft.id});
   }
 
   function discardChanges(action: NavigationAction): void {
     closeDialog();
-    void decks.discardDraft(draft.id);
+    void decks.discardDraft(editor.baseline.id);
     navigation.dispatch(action);
   }
 
