@@ -22,11 +22,13 @@ function findChampionCard(
   const champions = cards.filter(
     ({card, heading}) => card.type === 'Champion' && heading !== 'side' && heading !== 'excluded',
   );
+  const matchesLegend = ({card}: ReadCard): boolean =>
+    legend !== undefined && sharesChampionTag(card, legend);
+  const labeledChampions = champions.filter(({heading}) => heading === 'champion');
   return (
-    champions.find(({heading}) => heading === 'champion') ??
-    (legend && !hasChampionHeading
-      ? champions.find(({card}) => sharesChampionTag(card, legend))
-      : undefined)
+    labeledChampions.find(matchesLegend) ??
+    labeledChampions.at(0) ??
+    (hasChampionHeading ? undefined : champions.find(matchesLegend))
   );
 }
 

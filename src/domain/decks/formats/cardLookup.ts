@@ -1,4 +1,4 @@
-import {type Card, splitCardName} from '../../cards/card';
+import {type Card, getCardCode, splitCardName} from '../../cards/card';
 import {type Catalog, getBasePrinting} from '../../cards/catalog';
 import {parseCollectorNo} from '../../cards/collectorNo';
 import {memoizeByObject} from '../../common/memoize';
@@ -31,6 +31,11 @@ const getCardsByCodeKey = memoizeByObject((catalog: Catalog) => {
 
 /** Finds "OGN-007a". A printing that the catalog lacks resolves to the card's base printing. */
 export function findCardByCode(catalog: Catalog, code: string): Card | undefined {
+  // Most ids are the code in lower case, which spares building the index.
+  const cardWithId = catalog.cardsById.get(code.toLowerCase());
+  if (cardWithId && getCardCode(cardWithId) === code) {
+    return cardWithId;
+  }
   const [setCode, collectorNo] = code.toUpperCase().split('-');
   const collectorNumber = parseCollectorNo(collectorNo);
   if (!collectorNumber) {

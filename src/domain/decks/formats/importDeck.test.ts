@@ -142,6 +142,7 @@ describe('refused input', () => {
       'This text is too large. A deck list can be up to 100 KB.',
     ],
     ['too many lines', 'Mind Spark\n'.repeat(501), 'A deck list can have up to 500 lines.'],
+    ['too many codes', 'OGN-021-1 '.repeat(501), 'A simulator line can have up to 500 codes.'],
   ])('names the cause for %s', (_, text, expectedMessage) => {
     expect(importDeck(text, catalog)).toEqual({
       ok: false,

@@ -15,12 +15,13 @@ import {
 } from './deckReading';
 import type {NameCorrections} from './list/cardLine';
 import {readDeckList} from './list/readDeckList';
-import {removeInvisibleCharacters, splitLines} from './list/splitLines';
+import {countSimulatorCodes} from './list/simulatorCodes';
+import {MAX_LINE_COUNT, removeInvisibleCharacters, splitLines} from './list/splitLines';
 import {findNearestCard} from './nearestCard';
 
 export type {NameCorrections};
 
-const MAX_LINE_COUNT = 500;
+const MAX_SIMULATOR_CODE_COUNT = 500;
 /** Bounds the nearest-name search. Each fix that is applied admits the next line. */
 const MAX_SUGGESTION_COUNT = 25;
 
@@ -96,8 +97,12 @@ function importText(
   corrections: NameCorrections,
 ): Result<DeckImport> {
   const lines = splitLines(text);
-  if (lines.length > MAX_LINE_COUNT) {
+  if (!lines) {
     const message = `This text is too long. A deck list can have up to ${MAX_LINE_COUNT} lines.`;
+    return {ok: false, message};
+  }
+  if (countSimulatorCodes(text) > MAX_SIMULATOR_CODE_COUNT) {
+    const message = `This text is too long. A simulator line can have up to ${MAX_SIMULATOR_CODE_COUNT} codes.`;
     return {ok: false, message};
   }
 

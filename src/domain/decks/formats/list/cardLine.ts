@@ -9,7 +9,8 @@ export type NameCorrections = ReadonlyMap<string, Card>;
 
 export interface CardLine {
   card: Card;
-  qty: number;
+  /** `null` when the line has no quantity. */
+  qty: number | null;
   /** From a suffix such as "(sideboard)". */
   headingKind?: HeadingKind;
 }
@@ -20,8 +21,8 @@ interface QuantifiedName {
   nameKey: string;
 }
 
-/** Bounds the backtracking of the patterns below. */
-const MAX_CARD_LINE_LENGTH = 200;
+/** Without a comment. Bounds the backtracking of the patterns below. */
+const MAX_CARD_LINE_LENGTH = 120;
 
 const CARD_CODE =
   /(^|[^a-z])([a-z]{3})[-_–]((?:\d{3}|r\d\d|sp\d)[abcs*]?)(?:\/\d{1,3})?(?:-p)?(?![a-z\d])/i;
@@ -29,6 +30,10 @@ const CARD_CODE =
 const SET_AND_NUMBER = /\(([a-z]{3})\) (\d{1,3})([abcs*]?)$/i;
 const BRACKETED_TEXT = /[([][^()[\]]*[)\]]/g;
 const TRAILING_COMMENT = /\s(#|\/\/).*/;
+const PRICE = /[$€£] ?\d+([.,]\d+)?|\d+[.,]\d\d ?[$€£]/g;
+/** The text after the last tab, comma, bar or dash, where a table has the type or the section. */
+const LAST_COLUMN = /(?:[\t,|]| [-–—] )([a-z ]+)\|?$/i;
+const QTY_REMARK = /\d|\b(playset|two|three|twice)\b/i;
 /** A decimal, a fraction or a range. Folded, it reads as a quantity and a part of the name. */
 const NON_INTEGER_QTY = /^\W*\d+[.,/–-]\d/;
 
@@ -39,7 +44,11 @@ const LEADING_QTY_PATTERNS = [
   /^(\d+) ?x(.*)$/,
   /^(\d+)(\D.*|)$/,
 ];
-const TRAILING_QTY_PATTERNS = [/^(.*? |)x ?(\d+)$/, /^(.*) (\d+)(?: ?x| copies)?$/, /^(.*)x(\d+)$/];
+const TRAILING_QTY_PATTERNS = [
+  /^(.*? |)x ?(\d+)$/,
+  /^(.*) (\d+)(?: ?x| copies| pcs)?$/,
+  /^(.*)x(\d+)$/,
+];
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
@@ -60,10 +69,12 @@ function listQuantifiedNames(text: string): QuantifiedName[] {
   }));
 }
 
-/** Splits off the card code, in the form "OGN-039a", and a trailing comment. */
+/** Splits off the card code, in the form "OGN-039a", and drops a price and a trailing comment. */
 export function splitCardCode(text: string): {code: string | null; rest: string} {
   const line = text
     .replace(TRAILING_COMMENT, '')
+    .replace(PRICE, '')
+    .trimEnd()
     .replace(SET_AND_NUMBER, (_, setCode: string, digits: string, variant: string) =>
       [setCode, digits.padStart(3, '0') + variant].join('-'),
     );
@@ -73,14 +84,22 @@ export function splitCardCode(text: string): {code: string | null; rest: string}
     : {code: null, rest: line};
 }
 
-/** Splits off remarks such as "(Showcase)". One with a digit stays: it may be the quantity. */
+/** Splits off remarks such as "(Showcase)" or ", Sideboard". One that may be the quantity stays. */
 function splitRemarks(text: string): {remarks: string[]; rest: string} {
-  const remarks = (text.match(BRACKETED_TEXT) ?? []).filter(remark => !/\d/.test(remark));
-  return {remarks, rest: remarks.reduce((line, remark) => line.replace(remark, ' '), text)};
+  const column = LAST_COLUMN.exec(text);
+  const isHeadingColumn = column !== null && parseHeading(column[1]) !== undefined;
+  const line = isHeadingColumn ? text.slice(0, column.index) : text;
+  const remarks = (line.match(BRACKETED_TEXT) ?? []).filter(remark => !QTY_REMARK.test(remark));
+  return {
+    remarks: isHeadingColumn ? [...remarks, column[1]] : remarks,
+    rest: remarks.reduce((rest, remark) => rest.replace(remark, ' '), line),
+  };
 }
 
 function isPlausibleCardLine(text: string): boolean {
-  return text.length <= MAX_CARD_LINE_LENGTH && !NON_INTEGER_QTY.test(text);
+  return (
+    text.replace(TRAILING_COMMENT, '').length <= MAX_CARD_LINE_LENGTH && !NON_INTEGER_QTY.test(text)
+  );
 }
 
 /** The name in a line that `parseCardLine` does not resolve. `null` when its quantity is unclear. */
@@ -98,9 +117,12 @@ function findNamedCard(
   corrections: NameCorrections,
 ): CardLine | null {
   for (const {qty, nameKey} of listQuantifiedNames(text)) {
-    const card = findCardByNameKey(catalog, nameKey) ?? corrections.get(nameKey);
+    const namedCard = findCardByNameKey(catalog, nameKey);
+    // Without a quantity, "Fury" is one of the deck's colors and no rune.
+    const isColorLabel = qty === null && namedCard?.type === 'Rune' && !nameKey.includes('rune');
+    const card = (isColorLabel ? undefined : namedCard) ?? corrections.get(nameKey);
     if (card) {
-      return {card, qty: qty ?? 1};
+      return {card, qty};
     }
   }
   return null;
@@ -136,29 +158,5 @@ export function parseCardLine(
   // Prose that mentions a code has no quantity, and a spreadsheet row has several numbers.
   const [{qty, nameKey}] = listQuantifiedNames(rest);
   const isCardLine = qty === null ? nameKey === '' : !/\d/.test(nameKey);
-  return codeCard && isCardLine && !CARD_CODE.test(rest) ? {card: codeCard, qty: qty ?? 1} : null;
-}
-
-/** Reads "7 Fury Rune, 5 Mind Rune". Returns `null` unless every part is a card. */
-export function parseCardSeries(
-  text: string,
-  catalog: Catalog,
-  corrections: NameCorrections,
-): CardLine[] | null {
-  const parts = text.split(/[,;|+&•·]| \/ /).filter(part => foldText(part) !== '');
-  const cardLines: CardLine[] = [];
-  for (let index = 0; index < parts.length; index++) {
-    // A Champion's or Legend's name has a comma of its own.
-    const pairLine =
-      index + 1 < parts.length &&
-      !CARD_CODE.test(parts[index]) &&
-      parseCardLine(`${parts[index]} ${parts[index + 1]}`, catalog, corrections);
-    const cardLine = pairLine || parseCardLine(parts[index], catalog, corrections);
-    if (!cardLine) {
-      return null;
-    }
-    cardLines.push(cardLine);
-    index += pairLine ? 1 : 0;
-  }
-  return cardLines.length > 1 ? cardLines : null;
+  return codeCard && isCardLine && !CARD_CODE.test(rest) ? {card: codeCard, qty} : null;
 }

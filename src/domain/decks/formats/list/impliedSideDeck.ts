@@ -31,6 +31,19 @@ function endsMainDeckBeforeRunes(cards: ReadCard[]): boolean {
   return countCopies(mainCards) === MAIN_DECK_SIZE;
 }
 
+/** In a list without headings, a blank line after a full main deck starts the side deck. */
+function endsMainDeckAtBlankLine(cards: ReadCard[]): boolean {
+  const mainCards = cards.filter(isMainDeckCard);
+  const lineNumbers = mainCards.map(({source}) => source.lineNumber ?? 0);
+  let copyCount = 0;
+  const lastIndex = mainCards.findIndex(({qty}) => (copyCount += qty) === MAIN_DECK_SIZE);
+  return (
+    mainCards.every(({heading}) => heading === null) &&
+    lineNumbers[lastIndex] - lineNumbers[lastIndex - 1] === 1 &&
+    lineNumbers[lastIndex + 1] - lineNumbers[lastIndex] > 1
+  );
+}
+
 /**
  * Finds the side deck of a simulator line or of a list without a heading for it.
  * `unknownMainCount` is the number of main-deck copies whose simulator code matches no card.
@@ -38,7 +51,9 @@ function endsMainDeckBeforeRunes(cards: ReadCard[]): boolean {
 export function assignImpliedSideDeck(cards: ReadCard[], unknownMainCount: number): ReadCard[] {
   const hasImpliedSideDeck =
     !cards.some(({heading}) => heading === 'side') &&
-    (cards.some(({isSimulatorCode}) => isSimulatorCode) || endsMainDeckBeforeRunes(cards));
+    (cards.some(({isSimulatorCode}) => isSimulatorCode) ||
+      endsMainDeckBeforeRunes(cards) ||
+      endsMainDeckAtBlankLine(cards));
   return hasImpliedSideDeck
     ? moveOverflowToSide(cards, Math.max(MAIN_DECK_SIZE - unknownMainCount, 0))
     : cards;

@@ -62,6 +62,15 @@ describe('card lines', () => {
     '2 Mind Spark\rMind Spark',
     '```text\n3 Mind Spark\n```',
     'Qty\tName\n3\tMind Spark',
+    'Qty,Name,Section\n3,"Mind Spark",Main',
+    '3\tMind Spark\tSpell',
+    '3 Mind Spark $1.25',
+    'Mind Spark - 3 pcs',
+    ':mind: 3 Mind Spark',
+    '<:mind:1234> 3 Mind Spark',
+    '3x: Mind Spark',
+    '3 copies:\nMind Spark',
+    '-3 Mind Spark',
   ])('reads %j as three copies', text => {
     expect(importText(text)).toMatchObject({
       deckList: {entries: [buildEntry('sfd-001', 3)]},
@@ -103,15 +112,18 @@ describe('card lines', () => {
     },
   );
 
-  it.each(['Runes: 7 Fury, 5 Mind', '7 Fury Runes / 5 Mind Runes'])(
-    'reads both runes of %j',
-    text => {
-      expect(importEntries(text)).toEqual([
-        buildEntry('ogn-021', 7, 'rune'),
-        buildEntry('ogn-022', 5, 'rune'),
-      ]);
-    },
-  );
+  it.each([
+    'Runes: 7 Fury, 5 Mind',
+    '7 Fury Runes / 5 Mind Runes',
+    '7 fury and 5 mind',
+    '7 Fury/5 Mind',
+    '7 Fury Rune\t5 Mind Rune',
+  ])('reads both runes of %j', text => {
+    expect(importEntries(text)).toEqual([
+      buildEntry('ogn-021', 7, 'rune'),
+      buildEntry('ogn-022', 5, 'rune'),
+    ]);
+  });
 
   it('keeps the comma of a name in a series', () => {
     expect(importEntries('2 Orrin, Unmoved, 1 Mind Spark')).toEqual([
@@ -121,7 +133,78 @@ describe('card lines', () => {
   });
 });
 
+describe('quantities apart from their names', () => {
+  it.each([
+    ['above', '3\nMind Spark\n2\nIron Compass'],
+    ['below', 'Mind Spark\nx3\nIron Compass\nx2'],
+    ['below, after a greeting', 'Hi\nMind Spark\n3\nIron Compass\n2'],
+  ])('reads a quantity on the line %s', (_, text) => {
+    expect(importEntries(text)).toEqual([buildEntry('sfd-001', 3), buildEntry('sfd-003', 2)]);
+  });
+
+  it('reports the numbers when each name has one on both sides', () => {
+    const {unmatchedLines} = importText('3\nMind Spark\n1\n2\nIron Compass\n4');
+
+    expect(unmatchedLines.map(({text}) => text)).toEqual(['3', '1', '2', '4']);
+  });
+
+  it('gives a misspelled name its quantity', () => {
+    const {unmatchedLines} = importText('3\nMind Spark\n2\nLong Raod\n2\nIron Compass');
+
+    expect(unmatchedLines).toMatchObject([{lineNumber: 4, text: '2 Long Raod'}]);
+  });
+
+  it("gives each name of a group the label's quantity", () => {
+    expect(importEntries('3x: Mind Spark, Iron Compass')).toEqual([
+      buildEntry('sfd-001', 3),
+      buildEntry('sfd-003', 3),
+    ]);
+  });
+
+  it('ends a group at a heading', () => {
+    expect(importEntries('3 copies:\nBattlefields\nOld Arena')).toEqual([
+      buildEntry('ogn-034', 1, 'battlefield'),
+    ]);
+  });
+});
+
+describe('lines that name a card and are not in the deck', () => {
+  it.each([
+    ["the deck's colors", 'Fury / Mind\n3 Mind Spark'],
+    ['a title', 'Iron Compass\nLegend:\nEmber Queen\nMain:\n3 Mind Spark'],
+    ['a struck line', '3 Mind Spark\n~~2 Iron Compass~~'],
+    ['a sideboard guide', '3 Mind Spark\n-1 Mind Spark\n+1 Iron Compass'],
+    ['a maybeboard by type', '3 Mind Spark\nMaybeboard\nGear\n2 Iron Compass'],
+    ['a list of cuts', '3 Mind Spark\nCards I cut:\n2 Iron Compass'],
+    ['a quantity in words', '3 Mind Spark\nIron Compass (playset)'],
+  ])('leaves out %s', (_, text) => {
+    expect(importEntries(text)).toEqual([buildEntry('sfd-001', 3)]);
+  });
+});
+
 describe('sections', () => {
+  it('reads a section from the last column', () => {
+    expect(importEntries('2,Mind Spark,Sideboard')).toEqual([buildEntry('sfd-001', 2, 'side')]);
+  });
+
+  it('keeps a card in the side deck when a remark gives its type', () => {
+    expect(importEntries('Side:\n2 Orrin, Unmoved (Champion)')).toEqual([
+      buildEntry('ogn-012', 2, 'side'),
+    ]);
+  });
+
+  it("takes the Legend's Champion among several that are labeled so", () => {
+    const text = 'Ember Queen\nOrrin, Unmoved (Champion)\nVexa, Reborn (Champion)';
+
+    expect(importText(text).deckList.championId).toBe('sfd-011');
+  });
+
+  it('starts the side deck at a blank line after 40 cards', () => {
+    expect(importEntries('37 Xeno Swarm\n3 Iron Compass\n\n2 Mind Spark')).toContainEqual(
+      buildEntry('sfd-001', 2, 'side'),
+    );
+  });
+
   it.each([
     'Side\n',
     'SIDEBOARD:\n',
@@ -136,6 +219,9 @@ describe('sections', () => {
     'Side: ',
     'SB: ',
     '## Side: ',
+    'Sideboard (optional)\n',
+    'and my sideboard is:\n',
+    'Side cards\n',
   ])('starts the side deck at %j', heading => {
     expect(importEntries(`${heading}2 Mind Spark`)).toEqual([buildEntry('sfd-001', 2, 'side')]);
   });

@@ -1,34 +1,34 @@
 import type {Catalog} from '../../../cards/catalog';
 import {countCharacters} from '../../../common/fields';
-import {getNameKey} from '../../../common/text';
 import {MAX_DECK_NAME_LENGTH} from '../../deck';
 import {countCopies} from '../../resolveDeck';
+import {getSectionForType} from '../../steps';
 import {findCardByCode} from '../cardLookup';
 import {type DeckReading, type Heading, type SourceLine, UNKNOWN_CODE_REASON} from '../deckReading';
-import {
-  guessNameKey,
-  type NameCorrections,
-  parseCardLine,
-  parseCardSeries,
-  splitCardCode,
-} from './cardLine';
-import {applyHeading, parseHeading, splitHeading} from './headings';
+import {guessNameKey, type NameCorrections, parseCardLine, splitCardCode} from './cardLine';
+import {parseCardSeries} from './cardSeries';
+import {applyHeading, applyRemark, type HeadingKind, parseHeading, splitHeading} from './headings';
 import {assignImpliedSideDeck} from './impliedSideDeck';
+import {
+  CHANGE_LINE,
+  COMMENT_PREFIX,
+  GROUP_LABEL,
+  isIgnoredLine,
+  STRUCK_LINE,
+  TITLE_LINE,
+  WORD_CHARACTER,
+} from './linePatterns';
+import {joinQuantityLines} from './quantityLines';
 import {type SimulatorCode, splitSimulatorCodes} from './simulatorCodes';
-
-const COMMENT_PREFIX = /^[>\s"]*(#+|\/\/)\s*/;
-/** After a bare "Deck:", text with a digit is cards and no title. */
-const TITLE_LINE = /^\W{0,9}(?:deck ?name|name|title|deck(?!.*\d))[*_]*:[*_ ]*(\w.*)/i;
-const CODE_FENCE = /^[> ]*(```|~~~)\w*$/;
-/** Latin, Greek, Cyrillic and East Asian letters and digits; no punctuation, symbol or emoji. */
-const WORD_CHARACTER = /[0-9a-z\u00e0-\u00f6\u0100-\u1fff\u3040-\ud7ff]/i;
-/** The note on our own export, and the header row of a table. */
-const IGNORED_LINE_KEY = /^(invalid|(qty|quantity|count|amount|copies|card|name){2,3})$/;
 
 interface ListState extends DeckReading {
   catalog: Catalog;
   corrections: NameCorrections;
   heading: Heading;
+  /** The quantity of a name without one: 1, or that of the group label above it. */
+  defaultQty: number;
+  /** The list has both "+1" and "-1" lines, so that these signs are no bullets. */
+  hasChangeLines: boolean;
   /** Unknown simulator codes between the Legend and the first rune or battlefield. */
   unknownMainCodes: SimulatorCode[];
 }
@@ -54,11 +54,7 @@ function addSimulatorCode(state: ListState, code: SimulatorCode, line: SourceLin
 }
 
 function addUnreadLine(state: ListState, text: string, line: SourceLine): void {
-  if (
-    !WORD_CHARACTER.test(text) ||
-    CODE_FENCE.test(text) ||
-    IGNORED_LINE_KEY.test(getNameKey(text))
-  ) {
+  if (isIgnoredLine(text)) {
     return;
   }
   const nameKey = guessNameKey(text);
@@ -73,7 +69,11 @@ function addUnreadLine(state: ListState, text: string, line: SourceLine): void {
   state.unreadLines.push({...line, reason});
 }
 
-function readCards(state: ListState, text: string, line: SourceLine): void {
+function isOutsideDeck({hasChangeLines}: ListState, {text}: SourceLine): boolean {
+  return STRUCK_LINE.test(text) || (hasChangeLines && CHANGE_LINE.test(text));
+}
+
+function readCards(state: ListState, text: string, line: SourceLine, defaultQty: number): void {
   const {catalog, corrections} = state;
   const {codes, rest} = splitSimulatorCodes(text);
   if (codes.length > 0) {
@@ -88,8 +88,45 @@ function readCards(state: ListState, text: string, line: SourceLine): void {
     return;
   }
   for (const {card, qty, headingKind} of cardLines) {
-    state.cards.push({card, qty, heading: applyHeading(state.heading, headingKind), source: line});
+    const heading = isOutsideDeck(state, line)
+      ? 'excluded'
+      : applyRemark(state.heading, headingKind);
+    state.cards.push({card, qty: qty ?? defaultQty, heading, source: line});
   }
+}
+
+/** A group label applies to the rest of its line or, standing alone, to the lines below it. */
+function readCardGroup(state: ListState, text: string, line: SourceLine): void {
+  const label = GROUP_LABEL.exec(text);
+  const names = text.slice(label?.[0].length);
+  const defaultQty = label ? Number(label[1]) : state.defaultQty;
+  if (WORD_CHARACTER.test(names)) {
+    readCards(state, names, line, defaultQty);
+  } else {
+    state.defaultQty = defaultQty;
+  }
+}
+
+/** A lone name above the Legend's heading is the title of a deck that is named after a card. */
+function excludeTitleCard({cards}: ListState): void {
+  const [firstCard] = cards;
+  const isTitle =
+    cards.length === 1 &&
+    firstCard.heading === null &&
+    getSectionForType(firstCard.card.type) === 'main' &&
+    !/\d/.test(firstCard.source.text);
+  if (isTitle) {
+    firstCard.heading = 'excluded';
+  }
+}
+
+function startSection(state: ListState, kind: HeadingKind): void {
+  if (kind === 'legend') {
+    excludeTitleCard(state);
+  }
+  state.heading = applyHeading(state.heading, kind);
+  state.hasChampionHeading ||= kind === 'champion';
+  state.defaultQty = 1;
 }
 
 function readLine(state: ListState, line: SourceLine): void {
@@ -104,9 +141,10 @@ function readLine(state: ListState, line: SourceLine): void {
   } else if (isComment) {
     state.title ??= readCommentTitle(state, text);
   } else {
-    state.heading = applyHeading(state.heading, kind);
-    state.hasChampionHeading ||= kind === 'champion';
-    readCards(state, rest, line);
+    if (kind) {
+      startSection(state, kind);
+    }
+    readCardGroup(state, rest, line);
   }
 }
 
@@ -124,17 +162,20 @@ export function readDeckList(
   catalog: Catalog,
   corrections: NameCorrections,
 ): DeckReading {
+  const signs = new Set(lines.flatMap(({text}) => CHANGE_LINE.exec(text)?.[1] ?? []));
   const state: ListState = {
     catalog,
     corrections,
     heading: null,
+    defaultQty: 1,
+    hasChangeLines: signs.has('+') && signs.size > 1,
     unknownMainCodes: [],
     cards: [],
     unreadLines: [],
     hasChampionHeading: false,
     title: null,
   };
-  lines.forEach(line => readLine(state, line));
+  joinQuantityLines(lines, catalog).forEach(line => readLine(state, line));
 
   const {unreadLines, hasChampionHeading, title, unknownMainCodes} = state;
   const isPerCopy = hasOneCodePerCopy(state);

@@ -18,6 +18,10 @@ export function splitSimulatorCodes(line: string): {codes: SimulatorCode[]; rest
   return {codes, rest};
 }
 
+export function countSimulatorCodes(text: string): number {
+  return text.match(ANY_CODE)?.length ?? 0;
+}
+
 /** Moves the end of a code that a line break splits up to its start. Keeps the line count. */
 export function joinWrappedCodes(lines: readonly string[]): string[] {
   const joinedLines = [...lines];
