@@ -4,6 +4,7 @@ import {useNotice} from '../context/NoticeContext';
 import type {Backup} from '../domain/backup/backup';
 import {type BackupResult, parseBackup} from '../domain/backup/parseBackup';
 import {parseRestorePoint} from '../domain/backup/restorePoint';
+import {COLLECTION_NAMES} from '../domain/storedData/collections';
 import type {ProgressListener} from '../services/AppServices';
 import {useFileExport} from './useFileExport';
 import {useFileImport} from './useFileImport';
@@ -54,10 +55,16 @@ export function useBackupTransfer(): BackupTransfer {
     return onProgress;
   }
 
-  function getCheckedState(result: BackupResult, source: BackupSource): BackupTransferState {
-    return result.ok
-      ? {step: 'confirming', backup: result.value, source}
-      : {step: 'refused', message: result.message, cause: result.cause};
+  async function getCheckedState(
+    result: BackupResult,
+    source: BackupSource,
+  ): Promise<BackupTransferState> {
+    if (!result.ok) {
+      return {step: 'refused', message: result.message, cause: result.cause};
+    }
+    // A confirmed import must not wait for a failing read, and then replace data entered meanwhile.
+    await database.load(COLLECTION_NAMES);
+    return {step: 'confirming', backup: result.value, source};
   }
 
   async function exportBackup(): Promise<BackupTransferState> {

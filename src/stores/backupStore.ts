@@ -1,14 +1,16 @@
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import {format} from 'date-fns/format';
 import {applyBackup} from '../domain/backup/applyBackup';
-import {type Backup, BACKUP_COLLECTION_NAMES} from '../domain/backup/backup';
+import {type Backup, BACKUP_COLLECTION_NAMES, type BackupData} from '../domain/backup/backup';
 import {createRestorePoint} from '../domain/backup/restorePoint';
 import {serializeBackup} from '../domain/backup/serializeBackup';
+import {yieldToEventLoop} from '../domain/common/batches';
 import {getSizeLimitMessage} from '../domain/common/importLimits';
 import type {Result} from '../domain/common/result';
 import {COLLECTION_NAMES} from '../domain/storedData/collections';
 import type {OutputFile, ProgressListener} from '../services/AppServices';
 import {readCorruptValues} from '../services/storage/corruptValues';
+import {readAvailableRecords} from '../services/storage/reader';
 import type {StoreContext} from './storeContext';
 
 const MAX_BYTES_PER_CODE_UNIT = 3;
@@ -16,6 +18,8 @@ const MAX_BYTES_PER_CODE_UNIT = 3;
 export interface BackupStore {
   /** Refuses to create a file that is too large to import. */
   createBackupFile(onProgress?: ProgressListener): Promise<Result<OutputFile>>;
+  /** A backup of what can be read while a stored value cannot, which blocks `createBackupFile`. */
+  createPartialBackupFile(): Promise<OutputFile>;
   /**
    * Replaces the data, and keeps the previous data as the restore point, in one write.
    * Resolves to whether that write succeeded.
@@ -43,6 +47,24 @@ export function createBackupStore({database, services, getTimestamp}: StoreConte
     return {exportedAt: getTimestamp(), data: await database.load(BACKUP_COLLECTION_NAMES)};
   }
 
+  /**
+   * Resolves to `false`, and changes nothing, if the data changed while the restore point was
+   * built, for example by an Undo: that change would be in neither the data nor the restore point.
+   */
+  async function tryReplaceData(
+    imported: BackupData,
+    onProgress?: ProgressListener,
+  ): Promise<boolean> {
+    const previous = await loadCurrentBackup();
+    const restorePoint = await createRestorePoint(previous, onProgress);
+    let isUnchanged = false;
+    await database.update(COLLECTION_NAMES, current => {
+      isUnchanged = BACKUP_COLLECTION_NAMES.every(name => current[name] === previous.data[name]);
+      return isUnchanged ? {...applyBackup(current, imported), restorePoint} : {};
+    });
+    return isUnchanged;
+  }
+
   return {
     async createBackupFile(onProgress) {
       const text = await serializeBackup(await loadCurrentBackup(), onProgress);
@@ -52,12 +74,23 @@ export function createBackupStore({database, services, getTimestamp}: StoreConte
         : {ok: true, value: createJsonFile('runetally-backup', text)};
     },
 
+    async createPartialBackupFile() {
+      const {collections} = database.state.getState();
+      const data: Record<string, unknown[]> = {};
+      for (const name of BACKUP_COLLECTION_NAMES) {
+        data[name] = collections[name] ?? (await readAvailableRecords(services.storage, name));
+      }
+      const text = await serializeBackup({exportedAt: getTimestamp(), data: data as BackupData});
+      return createJsonFile('runetally-partial-backup', text);
+    },
+
     async importBackup(backup, onProgress) {
-      const restorePoint = await createRestorePoint(await loadCurrentBackup(), onProgress);
-      await database.update(COLLECTION_NAMES, current => ({
-        ...applyBackup(current, backup.data),
-        restorePoint,
-      }));
+      // A deletion that waits for the next task belongs to the data that the import replaces.
+      await yieldToEventLoop();
+      let isReplaced = false;
+      while (!isReplaced) {
+        isReplaced = await tryReplaceData(backup.data, onProgress);
+      }
       return database.flush();
     },
 

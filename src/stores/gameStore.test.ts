@@ -39,7 +39,7 @@ it('writes a match and its first game together', async () => {
 
 it('stores the outcome of a game while history cannot be read', async () => {
   const {game, database, storage} = await createLoadedStores({activeGames: [buildActiveGame()]});
-  storage.isReadable = false;
+  storage.unreadableKeys.add('events');
 
   void game.endGame('game-1', NO_RESULT);
   await database.flush();

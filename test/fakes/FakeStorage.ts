@@ -11,7 +11,7 @@ export class FakeStorage implements KeyValueStorage {
   readonly readKeys: string[] = [];
   /** Writes beyond this count are rejected. Zero is a full disk. */
   remainingWriteCount = Infinity;
-  isReadable = true;
+  readonly unreadableKeys = new Set<string>();
 
   constructor(values: Iterable<[string, string]> = []) {
     this.values = new Map(values);
@@ -19,7 +19,7 @@ export class FakeStorage implements KeyValueStorage {
 
   async getItem(key: string) {
     const value = this.values.get(key) ?? null;
-    if (!this.isReadable || Buffer.byteLength(value ?? '') > ANDROID_READ_LIMIT_BYTES) {
+    if (this.unreadableKeys.has(key) || Buffer.byteLength(value ?? '') > ANDROID_READ_LIMIT_BYTES) {
       throw new Error(`Cannot read key "${key}"`);
     }
     this.readKeys.push(key);

@@ -1,4 +1,5 @@
 import {serializeBackup} from '../../../src/domain/backup/serializeBackup';
+import type {StoredData} from '../../../src/domain/storedData/collections';
 import {buildBackupData, buildFeedback, EXPORTED_AT} from '../../../test/fixtures/backupData';
 import {enterText, openTab, pickFile, press} from '../../automation/controls';
 import {buildDemoData} from '../../demo/demoData';
@@ -61,6 +62,8 @@ export const SCENES: Scene[] = [
       await capture('preview');
       await press(page, 'Replace my data');
       await capture('imported');
+      await pickFile(page, /^Import backup/, backupText);
+      await capture('second-preview');
     },
   },
   {
@@ -70,6 +73,42 @@ export const SCENES: Scene[] = [
       await openTab(page, 'Settings');
       await press(page, /^Backup/);
       await capture('backup');
+    },
+  },
+  {
+    name: 'settings-storage-full',
+    getData: buildDemoData,
+    async run({page, capture}) {
+      await openTab(page, 'Settings');
+      await page.evaluate('IDBObjectStore.prototype.put = undefined');
+      await press(page, 'Haptics', 'switch');
+      await openTab(page, 'Play');
+      await capture('home');
+    },
+  },
+  {
+    name: 'settings-unreadable',
+    async run({page, capture}) {
+      await openTab(page, 'Settings');
+      await page.evaluate('IDBObjectStore.prototype.get = undefined');
+      await press(page, /^Backup/);
+      await capture('backup');
+    },
+  },
+  {
+    name: 'settings-newer-data',
+    getData: () => ({schemaVersion: 99}) as Partial<StoredData>,
+    run: ({capture}) => capture('update'),
+  },
+  {
+    name: 'settings-render-error',
+    getData: () => ({feedback: [buildFeedback()]}),
+    async run({page, capture}) {
+      await openTab(page, 'Settings');
+      // The Feedback screen calls `reverse` while it renders, and React logs the error.
+      await page.evaluate('console.error = () => {}; Array.prototype.reverse = undefined');
+      await press(page, /^Send feedback/);
+      await capture('fallback');
     },
   },
 ];

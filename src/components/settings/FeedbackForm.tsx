@@ -1,4 +1,4 @@
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useServices, useStores} from '../../context/AppContext';
 import {countCharacters} from '../../domain/common/fields';
@@ -11,6 +11,7 @@ import {
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {DiscardGuard} from '../common/DiscardGuard';
+import {ScreenFooter, ScreenScrollView} from '../common/Screen';
 import {SegmentedControl} from '../common/SegmentedControl';
 import {TextField} from '../common/TextField';
 
@@ -24,7 +25,13 @@ const PLACEHOLDERS = {
   idea: 'What would make Runetally better?',
 };
 
-export function FeedbackForm(): ReactElement {
+interface FeedbackFormProps {
+  /** Scrolls below the form. */
+  children: ReactNode;
+}
+
+/** Send is in the footer, where the keyboard cannot cover it. */
+export function FeedbackForm({children}: FeedbackFormProps): ReactElement {
   const {appVersion} = useServices();
   const {submitFeedback} = useStores().feedback;
   const [category, setCategory] = useState<Feedback['category']>('bug');
@@ -56,27 +63,32 @@ export function FeedbackForm(): ReactElement {
 
   return (
     <>
-      <SegmentedControl
-        label="Category"
-        options={CATEGORY_OPTIONS}
-        value={category}
-        onChange={setCategory}
-      />
-      <TextField
-        label="Message"
-        placeholder={PLACEHOLDERS[category]}
-        multiline
-        value={text}
-        onChangeText={handleTextChange}
-        error={isErrorVisible || characterCount > MAX_MESSAGE_LENGTH ? error : null}
-        hint={`${characterCount}/${MAX_MESSAGE_LENGTH}`}
-        style={{maxHeight: 160}}
-      />
-      <Button label="Send" icon="send" onPress={handleSend} />
-      <AppText variant="caption" color="textMuted">
-        Only your message and the app version ({appVersion}) are sent. Without a connection, it
-        waits here and goes out by itself later.
-      </AppText>
+      <ScreenScrollView>
+        <SegmentedControl
+          label="Category"
+          options={CATEGORY_OPTIONS}
+          value={category}
+          onChange={setCategory}
+        />
+        <TextField
+          label="Message"
+          placeholder={PLACEHOLDERS[category]}
+          multiline
+          value={text}
+          onChangeText={handleTextChange}
+          error={isErrorVisible || characterCount > MAX_MESSAGE_LENGTH ? error : null}
+          hint={`${characterCount}/${MAX_MESSAGE_LENGTH}`}
+          style={{maxHeight: 160}}
+        />
+        <AppText variant="caption" color="textMuted">
+          Only your message and the app version ({appVersion}) are sent. Without a connection, it
+          waits here and goes out by itself later.
+        </AppText>
+        {children}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button label="Send" icon="send" onPress={handleSend} />
+      </ScreenFooter>
       <DiscardGuard
         hasChanges={message !== ''}
         title="Discard your message?"

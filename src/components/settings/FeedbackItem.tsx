@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {useStores} from '../../context/AppContext';
 import {formatDate} from '../../domain/common/dates';
@@ -19,6 +19,14 @@ interface FeedbackItemProps {
 
 export function FeedbackItem({item}: FeedbackItemProps): ReactElement {
   const {resendFeedback} = useStores().feedback;
+  const [isSending, setIsSending] = useState(false);
+
+  async function resendItem(): Promise<void> {
+    setIsSending(true);
+    await resendFeedback(item.id);
+    setIsSending(false);
+  }
+
   return (
     <View className="gap-2 p-3">
       <View className="flex-row items-center justify-between gap-2" aria-live="polite">
@@ -36,7 +44,8 @@ export function FeedbackItem({item}: FeedbackItemProps): ReactElement {
           variant="secondary"
           icon="refresh"
           isCompact
-          onPress={() => resendFeedback(item.id)}
+          isBusy={isSending}
+          onPress={resendItem}
         />
       )}
     </View>

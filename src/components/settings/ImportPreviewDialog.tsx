@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {Backup} from '../../domain/backup/backup';
 import {type DataSummary, summarizeData} from '../../domain/backup/dataSummary';
 import {formatDate} from '../../domain/common/dates';
+import {formatInteger} from '../../domain/common/text';
 import type {BackupSource} from '../../hooks/useBackupTransfer';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
@@ -18,6 +19,8 @@ interface ImportPreviewDialogProps {
   backup: Backup;
   source: BackupSource;
   currentSummary: DataSummary;
+  /** When the restore point that a file's import discards was created. */
+  restorePointTime: string | undefined;
   onConfirm: () => void;
   onClose: () => void;
 }
@@ -26,6 +29,7 @@ export function ImportPreviewDialog({
   backup,
   source,
   currentSummary,
+  restorePointTime,
   onConfirm,
   onClose,
 }: ImportPreviewDialogProps): ReactElement {
@@ -53,17 +57,23 @@ export function ImportPreviewDialog({
               {label}
             </AppText>
             <AppText variant="figure" color="textMuted" className="w-16 text-right">
-              {currentSummary[key]}
+              {formatInteger(currentSummary[key])}
             </AppText>
             <AppText
               variant="figure"
               color={importedSummary[key] < currentSummary[key] ? 'error' : 'text'}
               className="w-16 text-right">
-              {importedSummary[key]}
+              {formatInteger(importedSummary[key])}
             </AppText>
           </View>
         ))}
       </View>
+      {source === 'file' && restorePointTime && (
+        <AppText variant="caption" color="error" className="mb-2 text-center">
+          The data from before your import on {formatDate(restorePointTime)} can then no longer be
+          restored.
+        </AppText>
+      )}
       <Button label="Replace my data" onPress={onConfirm} />
       <Button label="Cancel" variant="secondary" onPress={onClose} />
     </Dialog>

@@ -14,7 +14,7 @@ function selectMessage(state: DatabaseState): string | null {
     return 'Your latest changes are not saved yet. Free up storage and keep the app open.';
   }
   if (state.hasReadFailure) {
-    return 'Your saved data could not be opened. Trying again…';
+    return 'Some saved data could not be opened. Trying again… See Settings › Backup.';
   }
   return state.hasCorruptData
     ? 'Some saved data was damaged. You can export it from Settings › Backup.'

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {countCharacters, createTextSchema, idSchema, timestampSchema} from '../common/fields';
 import {formatCount} from '../common/text';
 
-export const MIN_MESSAGE_LENGTH = 10;
+const MIN_MESSAGE_LENGTH = 10;
 export const MAX_MESSAGE_LENGTH = 2000;
 
 export const feedbackSchema = z.object({

@@ -110,3 +110,25 @@ it('exports the raw text of a corrupt value', async () => {
 
   expect(JSON.parse(device.savedFiles[0].text)).toEqual({'decks.corrupt': '[{"name": "Half a de'});
 });
+
+it('offers a partial backup when an export meets an unreadable value', async () => {
+  const device = await renderApp({data: {decks: [buildDeck()]}});
+  device.storage.unreadableKeys.add('events');
+  await openBackupScreen();
+  await press('Export backup');
+
+  await press('Export the rest');
+  await screen.findByText('Saved runetally-partial-backup-2027-01-11.json');
+
+  expect(JSON.parse(device.savedFiles[0].text).collections.decks).toEqual([buildDeck()]);
+});
+
+it('warns that a second import discards the restore point', async () => {
+  await prepareImport();
+  await press(/^Import backup/);
+  await confirmReplacement('Backup imported');
+
+  await press(/^Import backup/);
+
+  expect(await screen.findByText(/can then no longer be restored/)).toBeOnTheScreen();
+});

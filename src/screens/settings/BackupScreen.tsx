@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {useStore} from 'zustand';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
 import {Dialog} from '../../components/common/Dialog';
@@ -14,6 +15,8 @@ import {SkeletonList} from '../../components/common/Skeleton';
 import {StatTile} from '../../components/common/StatTile';
 import {CorruptDataSection} from '../../components/settings/CorruptDataSection';
 import {ImportPreviewDialog, SUMMARY_FIELDS} from '../../components/settings/ImportPreviewDialog';
+import {UnreadableDataState} from '../../components/settings/UnreadableDataState';
+import {useStores} from '../../context/AppContext';
 import {type DataSummary, summarizeData} from '../../domain/backup/dataSummary';
 import {formatDate} from '../../domain/common/dates';
 import {useBackupTransfer} from '../../hooks/useBackupTransfer';
@@ -51,7 +54,7 @@ function BackupContent({summary}: {summary: DataSummary}): ReactElement {
           <ListRow
             icon="tray-arrow-down"
             title="Import backup"
-            subtitle="See what the file holds before anything changes"
+            subtitle="Preview it before anything changes"
             onPress={transfer.pickBackupFile}
           />
           {restorePointTime && (
@@ -72,6 +75,7 @@ function BackupContent({summary}: {summary: DataSummary}): ReactElement {
           backup={state.backup}
           source={state.source}
           currentSummary={summary}
+          restorePointTime={restorePointTime}
           onConfirm={transfer.confirmImport}
           onClose={transfer.dismiss}
         />
@@ -91,12 +95,16 @@ function BackupContent({summary}: {summary: DataSummary}): ReactElement {
 
 export function BackupScreen(): ReactElement {
   const summary = useDataSummary();
+  const hasReadFailure = useStore(useStores().database.state, state => state.hasReadFailure);
+  const content = summary ? (
+    <BackupContent summary={summary} />
+  ) : (
+    <SkeletonList label="Loading your data" />
+  );
   return (
     <Screen>
       <ScreenHeader title="Backup" />
-      <ScreenScrollView>
-        {summary ? <BackupContent summary={summary} /> : <SkeletonList label="Loading your data" />}
-      </ScreenScrollView>
+      <ScreenScrollView>{hasReadFailure ? <UnreadableDataState /> : content}</ScreenScrollView>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ListGroup} from '../../components/common/ListGroup';
-import {Screen, ScreenScrollView} from '../../components/common/Screen';
+import {Screen} from '../../components/common/Screen';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {Section} from '../../components/common/Section';
 import {FeedbackForm} from '../../components/settings/FeedbackForm';
@@ -10,10 +10,9 @@ import {useCollection} from '../../hooks/useCollection';
 export function FeedbackScreen(): ReactElement {
   const items = useCollection('feedback') ?? [];
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <ScreenHeader title="Feedback" />
-      <ScreenScrollView>
-        <FeedbackForm />
+      <FeedbackForm>
         {items.length > 0 && (
           <Section title="Your feedback">
             <ListGroup>
@@ -23,7 +22,7 @@ export function FeedbackScreen(): ReactElement {
             </ListGroup>
           </Section>
         )}
-      </ScreenScrollView>
+      </FeedbackForm>
     </Screen>
   );
 }

@@ -100,14 +100,27 @@ describe('full storage', () => {
 it('applies a change to the stored records after a failed read succeeds', async () => {
   const storage = new FakeStorage();
   await writeStoredData(storage, {decks: [DECK]});
-  storage.isReadable = false;
+  storage.unreadableKeys.add('decks');
   void addDeck(createDatabase(storage), 'deck-2');
   await jest.advanceTimersByTimeAsync(STORAGE_RETRY_DELAY_MS);
 
-  storage.isReadable = true;
+  storage.unreadableKeys.clear();
   await jest.advanceTimersByTimeAsync(STORAGE_RETRY_DELAY_MS);
 
   expect(await readDeckIds(storage)).toEqual(['deck-1', 'deck-2']);
+});
+
+it('reports a read failure until every collection has loaded', async () => {
+  const storage = new FakeStorage();
+  storage.unreadableKeys.add('decks').add('owned');
+  const database = createDatabase(storage);
+  void database.load(['decks', 'owned']);
+  await jest.advanceTimersByTimeAsync(0);
+
+  storage.unreadableKeys.delete('owned');
+  await jest.advanceTimersByTimeAsync(STORAGE_RETRY_DELAY_MS);
+
+  expect(database.state.getState().hasReadFailure).toBe(true);
 });
 
 describe('corrupt values', () => {

@@ -52,6 +52,7 @@ export function createDatabase(
   const loader = createLoader({storage, writer, migrations, onCorruptValue});
   const loads = new Map<CollectionName, Promise<void>>();
   let schemaCheck: Promise<boolean> | undefined;
+  let failingReadCount = 0;
   let isFlushScheduled = false;
   let retryDelay: Promise<void> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -66,15 +67,25 @@ export function createDatabase(
     return retryDelay;
   }
 
+  function countFailingReads(delta: number): void {
+    failingReadCount += delta;
+    state.setState({hasReadFailure: failingReadCount > 0});
+  }
+
   async function readWithRetry<Value>(read: () => Promise<Value>): Promise<Value> {
-    try {
-      return await read();
-    } catch {
-      state.setState({hasReadFailure: true});
-      await waitForRetry();
-      const value = await readWithRetry(read);
-      state.setState({hasReadFailure: false});
-      return value;
+    for (let failureCount = 0; ; failureCount++) {
+      try {
+        const value = await read();
+        if (failureCount > 0) {
+          countFailingReads(-1);
+        }
+        return value;
+      } catch {
+        if (failureCount === 0) {
+          countFailingReads(1);
+        }
+        await waitForRetry();
+      }
     }
   }
 

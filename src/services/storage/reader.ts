@@ -30,7 +30,7 @@ function parsePage(
 
 /** Reads one page at a time, so that a long history never blocks a frame. */
 export async function readPages(
-  storage: KeyValueStorage,
+  storage: Pick<KeyValueStorage, 'getItem'>,
   name: CollectionName,
   pendingMigrations: readonly Migration[],
 ): Promise<StoredPage[]> {
@@ -43,4 +43,15 @@ export async function readPages(
     }
     pages.push({key, ...parsePage(name, text, pendingMigrations)});
   }
+}
+
+/** The records of the pages that can be read now. It skips the others, and repairs nothing. */
+export async function readAvailableRecords(
+  storage: KeyValueStorage,
+  name: CollectionName,
+): Promise<unknown[]> {
+  const keys = new Set(await storage.getAllKeys().catch(() => []));
+  const getItem = async (key: string): Promise<string | null> =>
+    keys.has(key) ? storage.getItem(key).catch(() => '[]') : null;
+  return (await readPages({getItem}, name, [])).flatMap(page => page.records);
 }

@@ -1,6 +1,6 @@
 import type {CollectionName} from '../../domain/storedData/collections';
 import type {KeyValueStorage} from '../AppServices';
-import {getPageKey, planPages} from './pages';
+import {getPageKey, type PagePlan, planPages} from './pages';
 
 /** Queues changes, and writes all of them in one atomic `setMany`. */
 export interface Writer {
@@ -12,9 +12,15 @@ export interface Writer {
   flush(): Promise<boolean>;
 }
 
+interface QueuedCollection {
+  records: readonly unknown[];
+  /** Kept after a failed write, so that a retry does not serialize a whole import again. */
+  plan?: PagePlan;
+}
+
 export function createWriter(storage: KeyValueStorage): Writer {
   const storedPages = new Map<CollectionName, unknown[][]>();
-  let dirtyCollections = new Map<CollectionName, readonly unknown[]>();
+  let dirtyCollections = new Map<CollectionName, QueuedCollection>();
   let dirtyEntries: Record<string, string> = {};
   let lastFlush = Promise.resolve(true);
 
@@ -24,10 +30,10 @@ export function createWriter(storage: KeyValueStorage): Writer {
     dirtyCollections = new Map();
     dirtyEntries = {};
 
-    const plans = [...collections].map(([name, records]) => ({
-      name,
-      ...planPages(storedPages.get(name) ?? [], records),
-    }));
+    const plans = [...collections].map(([name, queued]) => {
+      queued.plan ??= planPages(storedPages.get(name) ?? [], queued.records);
+      return {name, ...queued.plan};
+    });
     const batch = {...entries};
     for (const {name, changedPages} of plans) {
       changedPages.forEach((text, pageIndex) => (batch[getPageKey(name, pageIndex)] = text));
@@ -51,7 +57,7 @@ export function createWriter(storage: KeyValueStorage): Writer {
       storedPages.set(name, pages);
     },
     queueCollection(name, records) {
-      dirtyCollections.set(name, records);
+      dirtyCollections.set(name, {records});
     },
     queueEntries(entries) {
       Object.assign(dirtyEntries, entries);
