@@ -1,4 +1,5 @@
 import type {Page} from 'playwright-core';
+import {MAX_LABEL_FONT_SCALE} from '../../src/components/scoreboard/frameMetrics';
 
 export interface Device {
   width: number;
@@ -29,17 +30,18 @@ export async function createDeviceEmulator(page: Page): Promise<(device: Device)
   return async ({width, height, insets, fontScale}) => {
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
     await page.setViewportSize({width, height});
-    await page.evaluate(scaleFonts, fontScale);
+    await page.evaluate(scaleFonts, [fontScale, Math.min(fontScale, MAX_LABEL_FONT_SCALE)]);
   };
 }
 
 /**
- * Runs in the page. A browser has no system font scale, so each text is zoomed, except on the
- * Scoreboard, which sizes its text to its frames.
+ * Runs in the page. A browser has no system font scale, so each text is zoomed. On the
+ * Scoreboard only the labels are, as on a phone: its other text is sized to the frames.
  */
-function scaleFonts(fontScale: number): void {
+function scaleFonts([fontScale, labelScale]: number[]): void {
   const style = document.getElementById('font-scale') ?? document.createElement('style');
   style.id = 'font-scale';
-  style.textContent = `[dir="auto"][class*="font-"]:not(input, textarea, [data-testid="board"] *) {zoom: ${fontScale}}`;
+  style.textContent = `[dir="auto"][class*="font-"]:not(input, textarea, [data-testid="board"] *) {zoom: ${fontScale}}
+    [data-testid="board-label"] {zoom: ${labelScale}}`;
   document.head.append(style);
 }

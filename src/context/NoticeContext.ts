@@ -9,7 +9,8 @@ export interface Notice {
   rotation?: Rotation;
 }
 
-export type ShowNotice = (notice: Notice) => void;
+/** Replaces the current notice. `null` hides it. */
+export type ShowNotice = (notice: Notice | null) => void;
 
 export const NoticeContext = createContext<ShowNotice>(() => {
   throw new Error('useNotice requires a NoticeProvider ancestor');

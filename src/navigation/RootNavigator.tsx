@@ -1,6 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {type ReactElement, useMemo} from 'react';
+import {RoundAlarms} from '../components/play/RoundAlarms';
 import {useThemeColors, useThemeScheme} from '../context/ThemeContext';
 import {CardDetailScreen} from '../screens/cards/CardDetailScreen';
 import {CollectionImportScreen} from '../screens/cards/CollectionImportScreen';
@@ -91,6 +92,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Feedback" component={FeedbackScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
+      <RoundAlarms />
     </NavigationContainer>
   );
 }

@@ -1,7 +1,7 @@
 import {endGame, type GameOutcome} from '../domain/games/ending';
 import type {ActiveGame, Game, RecordStamp} from '../domain/games/game';
 import {archiveEndedGames, hasEnded} from '../domain/games/history';
-import type {RoundClock} from '../domain/games/match';
+import type {Match, RoundClock} from '../domain/games/match';
 import {applyScoreEvent, type ScoreInput, undoLastEvent} from '../domain/games/scoring';
 import {
   createGame,
@@ -27,6 +27,8 @@ export interface GameStore {
   /** Stores the outcome at once. The game moves to history when that has loaded. */
   endGame(gameId: string, outcome: GameOutcome): Promise<void>;
   updateClock(matchId: string, change: (clock: RoundClock, at: string) => RoundClock): void;
+  /** Between two games. The game wins so far decide the match. */
+  endMatch(matchId: string): void;
 }
 
 export function createGameStore({
@@ -52,6 +54,12 @@ export function createGameStore({
 
   function editGame(gameId: string, change: (game: Game) => Game): Promise<void> {
     return updateActiveGame(gameId, ({game, events}) => ({game: change(game), events}));
+  }
+
+  function updateMatch(matchId: string, change: (match: Match) => Match): Promise<void> {
+    return database.update(['matches'], ({matches}) => ({
+      matches: matches.map(match => (match.id === matchId ? change(match) : match)),
+    }));
   }
 
   async function addGame(game: Game): Promise<Game> {
@@ -105,12 +113,11 @@ export function createGameStore({
       editGame(gameId, game => endGame(game, outcome, getTimestamp())).then(archiveGames),
 
     updateClock: (matchId, change) =>
-      database.update(['matches'], ({matches}) => ({
-        matches: matches.map(match =>
-          match.id === matchId && match.clock
-            ? {...match, clock: change(match.clock, getTimestamp())}
-            : match,
-        ),
+      updateMatch(matchId, match => ({
+        ...match,
+        clock: match.clock && change(match.clock, getTimestamp()),
       })),
+
+    endMatch: matchId => updateMatch(matchId, match => ({...match, isEndedEarly: true})),
   };
 }

@@ -19,6 +19,8 @@ const LANDSCAPE_CROP = {left: 0.12, top: 0.21, width: 0.76, height: 0.4};
 
 // Faces are near the top, so a wide view loses mostly the bottom of the crop.
 const TOP_SHARE_OF_OVERFLOW = 0.12;
+// The card's center lies left of the crop's, so a narrow view loses mostly the right.
+const LEFT_SHARE_OF_OVERFLOW = 0.33;
 
 /** Where to put the whole card image so that its art covers `view`. */
 export function getArtFrame(cardType: CardType, view: Size, isTopAligned = false): ImageFrame {
@@ -31,7 +33,7 @@ export function getArtFrame(cardType: CardType, view: Size, isTopAligned = false
   return {
     width,
     height,
-    left: -(crop.left * width + (crop.width * width - view.width) / 2),
+    left: -(crop.left * width + (crop.width * width - view.width) * LEFT_SHARE_OF_OVERFLOW),
     top: -(crop.top * height + (crop.height * height - view.height) * topShare),
   };
 }

@@ -200,6 +200,7 @@ describe('the round clock', () => {
     await endGameAfter(device, 58, 'Sam wins');
 
     device.advanceTime(3 * MINUTE_MS);
+    await screen.findByText('Time is up, so no new game starts');
     await press('End match');
 
     expect(await screen.findByText('Sam won the match 1–0')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import {subMinutes} from 'date-fns/subMinutes';
 import type {Page} from 'playwright-core';
 import type {Catalog} from '../../../src/domain/cards/catalog';
+import type {ActiveGame} from '../../../src/domain/games/game';
 import {searchLegends, toLegendChoice} from '../../../src/domain/games/legendChoices';
 import type {StoredData} from '../../../src/domain/storedData/collections';
 import {
@@ -23,6 +24,15 @@ const LONG_NAMES = [
 ];
 const LONG_PRESS_MS = 900;
 const SCORES = [6, 7, 3, 2];
+const SCORE_KINDS = [
+  'conquer',
+  'conquer',
+  'hold',
+  'conquer',
+  'manualPlus',
+  'hold',
+  'hold',
+] as const;
 
 type BoardVariant = 'art' | 'plain' | 'long-names';
 
@@ -45,6 +55,16 @@ function buildGameFields(
   return {players, targetScore, firstSeat: 0, startedAt: subMinutes(now, 18).toISOString()};
 }
 
+/** Varies the event kinds, from which the point tracks are drawn. */
+function buildPlayedGame(fields: GameOverrides): ActiveGame {
+  const activeGame = buildActiveGame(fields);
+  const events = activeGame.events.map((event, index) => ({
+    ...event,
+    kind: SCORE_KINDS[index % SCORE_KINDS.length],
+  }));
+  return {...activeGame, events};
+}
+
 function buildTeamFields(catalog: Catalog, now: Date, variant: BoardVariant): GameOverrides {
   const fields = buildGameFields(catalog, now, 4, variant);
   const players = fields.players?.map((player, seat) => ({...player, score: seat < 2 ? 9 : 4}));
@@ -58,7 +78,7 @@ function buildMatchData(catalog: Catalog, now: Date, elapsedMinutes: number): Pa
   return {
     matches: [buildMatch({clock: buildRoundClock({startedAt})})],
     games: [buildFinishedGame({...fields, startedAt, endReason: 'concession'})],
-    activeGames: [buildActiveGame({...fields, id: 'game-2'})],
+    activeGames: [buildPlayedGame({...fields, id: 'game-2'})],
   };
 }
 
@@ -77,7 +97,7 @@ function createBoardScene(
 ): Scene {
   return {
     name: `play-board-${name}`,
-    getData: (catalog, now) => ({activeGames: [buildActiveGame(getFields(catalog, now))]}),
+    getData: (catalog, now) => ({activeGames: [buildPlayedGame(getFields(catalog, now))]}),
     async run({page, capture}) {
       await resumeGame(page);
       await capture('main');
@@ -108,8 +128,8 @@ export const SCENES: Scene[] = [
     name: 'play-home-several',
     getData: (catalog, now) => ({
       activeGames: [
-        buildActiveGame({...buildTeamFields(catalog, now, 'long-names'), id: 'teams'}),
-        buildActiveGame(buildGameFields(catalog, now, 4, 'art')),
+        buildPlayedGame({...buildTeamFields(catalog, now, 'long-names'), id: 'teams'}),
+        buildPlayedGame(buildGameFields(catalog, now, 4, 'art')),
       ],
     }),
     async run({page, capture}) {
@@ -144,7 +164,7 @@ export const SCENES: Scene[] = [
   {
     name: 'play-prompts',
     getData: (catalog, now) => ({
-      activeGames: [buildActiveGame(buildGameFields(catalog, now, 4, 'art'))],
+      activeGames: [buildPlayedGame(buildGameFields(catalog, now, 4, 'art'))],
     }),
     async run({page, capture}) {
       await resumeGame(page);
@@ -155,6 +175,10 @@ export const SCENES: Scene[] = [
       await page.getByLabel('Sam score: 6').click({delay: LONG_PRESS_MS, force: true});
       await capture('long-press');
       await press(page, 'Close Legend for Sam');
+      await press(page, 'Menu for Ines');
+      await press(page, 'Change Legend');
+      await capture('rotated-legend-picker');
+      await press(page, 'Cancel');
       await press(page, 'Menu for Sam');
       await press(page, 'Track XP');
       await capture('menu');
@@ -190,6 +214,8 @@ export const SCENES: Scene[] = [
       await capture('summary');
       await press(page, 'Close');
       await capture('home');
+      await press(page, 'End match');
+      await capture('end-match');
     },
   },
   {

@@ -19,6 +19,8 @@ interface DialogProps {
   rotation?: Rotation;
   /** `false` keeps a stray tap beside the dialog from closing it. */
   closesOnBackdrop?: boolean;
+  /** Fills the screen and leaves scrolling to `children`, for a virtualized list. */
+  isFullHeight?: boolean;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -30,6 +32,7 @@ export function Dialog({
   header,
   rotation = 0,
   closesOnBackdrop = true,
+  isFullHeight = false,
   onClose,
   children,
 }: DialogProps): ReactElement {
@@ -38,6 +41,23 @@ export function Dialog({
   const freeWidth = frame.width - insets.left - insets.right - 2 * SCREEN_MARGIN;
   const freeHeight = frame.height - insets.top - insets.bottom - 2 * SCREEN_MARGIN;
   const isSideways = rotation % 180 !== 0;
+  const maxHeight = isSideways ? freeWidth : freeHeight;
+  const content = (
+    <>
+      {header ? <View className="items-center pb-1">{header}</View> : null}
+      <AppText role="heading" variant="heading" className="text-center">
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textMuted" className="text-center">
+          {message}
+        </AppText>
+      ) : null}
+      {children ? (
+        <View className={`gap-2 pt-2 ${isFullHeight ? 'flex-1' : ''}`}>{children}</View>
+      ) : null}
+    </>
+  );
 
   return (
     <Overlay onClose={onClose}>
@@ -59,24 +79,20 @@ export function Dialog({
               className={`overflow-hidden rounded-[22px] border border-border bg-surface ${isSideways ? '' : 'shrink'}`}
               style={{
                 width: Math.min(MAX_DIALOG_WIDTH, isSideways ? freeHeight : freeWidth),
-                maxHeight: isSideways ? freeWidth : freeHeight,
+                height: isFullHeight ? maxHeight : undefined,
+                maxHeight,
                 transform: [{rotate: `${rotation}deg`}],
               }}>
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{gap: 8, padding: 20}}>
-                {header ? <View className="items-center pb-1">{header}</View> : null}
-                <AppText role="heading" variant="heading" className="text-center">
-                  {title}
-                </AppText>
-                {message ? (
-                  <AppText color="textMuted" className="text-center">
-                    {message}
-                  </AppText>
-                ) : null}
-                {children ? <View className="gap-2 pt-2">{children}</View> : null}
-              </ScrollView>
+              {isFullHeight ? (
+                <View className="flex-1 gap-1 px-3 pb-1 pt-4">{content}</View>
+              ) : (
+                <ScrollView
+                  alwaysBounceVertical={false}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={{gap: 8, padding: 20}}>
+                  {content}
+                </ScrollView>
+              )}
             </View>
           </View>
         </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
 import {BottomSheetFlatList} from '@gorhom/bottom-sheet';
 import {type ReactElement, useMemo} from 'react';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sortBy} from '../../domain/common/lists';
 import type {Deck} from '../../domain/decks/deck';
@@ -9,6 +10,9 @@ import {Avatar} from '../common/Avatar';
 import {ListGroupItem} from '../common/ListGroup';
 import {OptionRow} from '../common/OptionRow';
 import {Sheet} from '../common/Sheet';
+
+/** A longer list is virtualized, which needs a sheet of full height. */
+const MAX_STATIC_OPTION_COUNT = 10;
 
 interface DeckPickerSheetProps {
   playerName: string;
@@ -36,7 +40,10 @@ export function DeckPickerSheet({
   function renderOption({item: deck, index}: {item: Deck | null; index: number}): ReactElement {
     const legend = catalog?.cardsById.get(deck?.legendId ?? '');
     return (
-      <ListGroupItem isFirst={index === 0} isLast={index === options.length - 1}>
+      <ListGroupItem
+        key={deck?.id ?? 'none'}
+        isFirst={index === 0}
+        isLast={index === options.length - 1}>
         <OptionRow
           title={deck?.name ?? 'No deck'}
           subtitle={legend?.name}
@@ -51,14 +58,19 @@ export function DeckPickerSheet({
     );
   }
 
+  const isVirtualized = options.length > MAX_STATIC_OPTION_COUNT;
   return (
-    <Sheet title={`Deck for ${playerName}`} isFullHeight onClose={onClose}>
-      <BottomSheetFlatList
-        data={options}
-        keyExtractor={(deck: Deck | null) => deck?.id ?? 'none'}
-        contentContainerStyle={{paddingBottom: insets.bottom + SCREEN_MARGIN}}
-        renderItem={renderOption}
-      />
+    <Sheet title={`Deck for ${playerName}`} isFullHeight={isVirtualized} onClose={onClose}>
+      {isVirtualized ? (
+        <BottomSheetFlatList
+          data={options}
+          keyExtractor={(deck: Deck | null) => deck?.id ?? 'none'}
+          contentContainerStyle={{paddingBottom: insets.bottom + SCREEN_MARGIN}}
+          renderItem={renderOption}
+        />
+      ) : (
+        <View>{options.map((item, index) => renderOption({item, index}))}</View>
+      )}
     </Sheet>
   );
 }

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import type {Game} from '../../domain/games/game';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {ListGroup} from '../common/ListGroup';
-import {ListRow} from '../common/ListRow';
 import {Section} from '../common/Section';
 import {SkeletonList} from '../common/Skeleton';
 import {GameRow} from '../history/GameRow';
+import {LogGameRow} from './LogGameRow';
 
 interface RecentGamesProps {
   /** `undefined` while history is loading. */
@@ -18,26 +18,19 @@ export function RecentGames({games}: RecentGamesProps): ReactElement {
     navigation.navigate('Tabs', {screen: 'Stats', params: {view: 'history'}});
   return (
     <>
-      {games?.length !== 0 && (
-        <Section title="Recent games" action={{label: 'See all', onPress: openHistory}}>
-          {games ? (
-            <ListGroup>
-              {games.map(game => (
-                <GameRow key={game.id} game={game} />
-              ))}
-            </ListGroup>
-          ) : (
-            <SkeletonList label="Loading recent games" />
-          )}
-        </Section>
-      )}
+      <Section title="Recent games" action={{label: 'See all', onPress: openHistory}}>
+        {games ? (
+          <ListGroup>
+            {games.map(game => (
+              <GameRow key={game.id} game={game} />
+            ))}
+          </ListGroup>
+        ) : (
+          <SkeletonList label="Loading recent games" />
+        )}
+      </Section>
       <ListGroup>
-        <ListRow
-          icon="playlist-plus"
-          title="Log a past game"
-          subtitle="For one played without the Scoreboard"
-          onPress={() => navigation.navigate('LogGame')}
-        />
+        <LogGameRow />
       </ListGroup>
     </>
   );

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {formatDuration, formatRelativeDay} from '../../domain/common/dates';
 import type {Game} from '../../domain/games/game';
 import {getElapsedMs, MINUTE_MS} from '../../domain/games/roundClock';
@@ -6,6 +7,7 @@ import {getSideName, getSides} from '../../domain/games/sides';
 import {useActiveGame} from '../../hooks/useActiveGame';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useDeleteGames} from '../../hooks/useDeleteGames';
 import {FIXED_COLORS, THEME_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
@@ -29,24 +31,39 @@ interface ResumeCardProps {
 
 export function ResumeCard({gameId, height}: ResumeCardProps): ReactElement | null {
   const navigation = useAppNavigation();
+  const deleteGames = useDeleteGames();
   const game = useActiveGame(gameId)?.game;
   const age = useCurrentTime(at => (game ? formatAge(game, at) : ''));
   if (!game) {
     return null;
   }
   const sides = getSides(game);
+  const gameName = sides.map(getSideName).join(' vs ');
   return (
     <ScoreHero sides={sides} height={height}>
-      <Touchable
-        aria-label={`Resume ${sides.map(getSideName).join(' vs ')}`}
-        onPress={() => navigation.navigate('Scoreboard', {gameId})}
-        className="min-h-12 flex-row items-center justify-center gap-2 rounded-xl bg-white">
-        <Icon name="play" tint={FIXED_COLORS.ink} />
-        <AppText variant="subheading" style={{color: FIXED_COLORS.ink}}>
-          Resume
-        </AppText>
-        <AppText style={{color: THEME_COLORS.light.textMuted}}>· {age}</AppText>
-      </Touchable>
+      <View className="flex-row gap-2">
+        <Touchable
+          aria-label={`Resume ${gameName}`}
+          onPress={() => navigation.navigate('Scoreboard', {gameId})}
+          className="min-h-12 flex-1 flex-row items-center justify-center gap-2 rounded-xl bg-white">
+          <Icon name="play" tint={FIXED_COLORS.ink} />
+          <AppText variant="subheading" style={{color: FIXED_COLORS.ink}}>
+            Resume
+          </AppText>
+          <AppText
+            numberOfLines={1}
+            className="shrink"
+            style={{color: THEME_COLORS.light.textMuted}}>
+            · {age}
+          </AppText>
+        </Touchable>
+        <Touchable
+          aria-label={`Delete ${gameName}`}
+          onPress={() => deleteGames([gameId])}
+          className="w-12 items-center justify-center rounded-xl bg-surfaceRaised">
+          <Icon name="trash-can-outline" />
+        </Touchable>
+      </View>
     </ScoreHero>
   );
 }

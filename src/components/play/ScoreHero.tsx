@@ -7,9 +7,12 @@ import {AppText} from '../common/AppText';
 import {Gradient} from '../common/Gradient';
 import {PlayerBackdrop} from './PlayerBackdrop';
 
+const SCORE_BOTTOM_SHARE = 0.8;
+// Art that fills the height of a narrow column would be enlarged until it cuts the face.
+const NARROW_ART_HEIGHT_SHARE = 0.66;
 const SCRIM_STOPS = [
-  {offset: 0.25, color: FIXED_COLORS.black, opacity: 0},
-  {offset: 0.6, color: FIXED_COLORS.black, opacity: 0.65},
+  {offset: 0.35, color: FIXED_COLORS.black, opacity: 0},
+  {offset: 0.65, color: FIXED_COLORS.black, opacity: 0.6},
   {offset: 1, color: FIXED_COLORS.black, opacity: 1},
 ];
 
@@ -40,7 +43,7 @@ function OpposedScores({sides: [left, right]}: {sides: readonly Side[]}): ReactE
 function ColumnScore({side}: {side: Side}): ReactElement {
   return (
     <View className="flex-1 items-center pb-2">
-      <AppText variant="title" maxFontSizeMultiplier={1} style={{fontSize: 44}}>
+      <AppText variant="title" maxFontSizeMultiplier={1} style={{fontSize: 40}}>
         {side.score}
       </AppText>
       <AppText variant="bodyStrong" numberOfLines={1} className="-mt-1 max-w-full">
@@ -60,17 +63,19 @@ interface ScoreHeroProps {
 
 /** A game or a match that is under way: Legend art under the scores. Dark in both themes. */
 export function ScoreHero({sides, height, children}: ScoreHeroProps): ReactElement {
+  const players = sides.flatMap(side => side.players);
+  const artHeight = players.length > 2 ? height * NARROW_ART_HEIGHT_SHARE : height;
   return (
     <ThemeScope scheme="dark" className="overflow-hidden rounded-xl bg-black">
-      <View className="absolute inset-x-0 top-0" style={{height}}>
-        <PlayerBackdrop players={sides.flatMap(side => side.players)} />
+      <View className="absolute inset-x-0 top-0" style={{height: artHeight}}>
+        <PlayerBackdrop players={players} />
         <Gradient direction="down" stops={SCRIM_STOPS} />
       </View>
       <View
         accessible
         aria-label={sides.map(side => `${getSideName(side)} ${side.score}`).join(', ')}
         className="justify-end px-3.5"
-        style={{height: height * 0.78}}>
+        style={{height: height * SCORE_BOTTOM_SHARE}}>
         <View className="flex-row items-center gap-2">
           {sides.length === 2 ? (
             <OpposedScores sides={sides} />

@@ -13,29 +13,33 @@ const BACKGROUND_STOPS = [
   {offset: 1, color: getDomainStyle('Mind').color, opacity: 0.45},
 ];
 
-/** Stands where a game in progress would, until the first one is played. */
-export function WelcomeCard(): ReactElement {
+interface WelcomeCardProps {
+  height: number;
+}
+
+/** Replaces the card of a game in progress until the first game is played. */
+export function WelcomeCard({height}: WelcomeCardProps): ReactElement {
   return (
-    <ThemeScope
-      scheme="dark"
-      className="items-center gap-1 overflow-hidden rounded-xl bg-black px-6 py-7">
+    <ThemeScope scheme="dark" className="overflow-hidden rounded-xl bg-black">
       <Gradient direction="diagonal" stops={BACKGROUND_STOPS} />
-      <View aria-hidden className="items-center">
-        <View className="flex-row gap-2">
-          {CARD_COLORS.map(cardColor => (
-            <DomainIcon key={cardColor} cardColor={cardColor} size={28} />
-          ))}
+      <View className="items-center justify-center gap-1 px-6 py-4" style={{minHeight: height}}>
+        <View aria-hidden className="items-center">
+          <View className="flex-row gap-2">
+            {CARD_COLORS.map(cardColor => (
+              <DomainIcon key={cardColor} cardColor={cardColor} size={28} />
+            ))}
+          </View>
+          <AppText variant="title" allowFontScaling={false} style={{fontSize: 72}}>
+            0 – 0
+          </AppText>
         </View>
-        <AppText variant="title" allowFontScaling={false} style={{fontSize: 72}}>
-          0 – 0
+        <AppText role="heading" variant="heading">
+          No games yet.
+        </AppText>
+        <AppText className="max-w-72 text-center">
+          Start one, and lay the phone in the middle of the table.
         </AppText>
       </View>
-      <AppText role="heading" variant="heading">
-        No games yet.
-      </AppText>
-      <AppText className="max-w-72 text-center">
-        Start one, and lay the phone in the middle of the table.
-      </AppText>
     </ThemeScope>
   );
 }

@@ -1,14 +1,13 @@
 import type {ReactElement} from 'react';
 import {type BoardLayout, getSeatRotation} from '../../domain/games/boardLayout';
-import {setPlayerLegend} from '../../domain/games/edits';
 import type {Game} from '../../domain/games/game';
 import type {Match} from '../../domain/games/match';
-import {LegendPickerSheet} from '../play/LegendPickerSheet';
 import {ToolsSheet} from '../tools/ToolsSheet';
 import {EndGameSheet} from './EndGameSheet';
 import {FinalPointDialog} from './FinalPointDialog';
 import {FrameMenuDialog} from './FrameMenuDialog';
 import {GameOptionsSheet} from './GameOptionsSheet';
+import {LegendPrompt} from './LegendPrompt';
 import {TimeDialog} from './TimeDialog';
 import {WinnerDialog} from './WinnerDialog';
 import type {SeatPromptProps} from './seatPrompt';
@@ -22,8 +21,19 @@ interface BoardPromptsProps {
   actions: BoardActions;
 }
 
-export function BoardPrompts({prompt, game, match, layout, actions}: BoardPromptsProps): ReactElement | null {
-  const getSeatProps = (seat: number): SeatPromptProps => ({game, seat, actions, rotation: getSeatRotation(game, seat, layout)});
+export function BoardPrompts({
+  prompt,
+  game,
+  match,
+  layout,
+  actions,
+}: BoardPromptsProps): ReactElement | null {
+  const getSeatProps = (seat: number): SeatPromptProps => ({
+    game,
+    seat,
+    actions,
+    rotation: getSeatRotation(game, seat, layout),
+  });
 
   switch (prompt.kind) {
     case 'finalPoint':
@@ -33,21 +43,18 @@ export function BoardPrompts({prompt, game, match, layout, actions}: BoardPrompt
     case 'menu':
       return <FrameMenuDialog {...getSeatProps(prompt.seat)} orientation={layout.orientation} />;
     case 'legend':
-      return (
-        <LegendPickerSheet
-          playerName={game.players[prompt.seat].name}
-          legendName={game.players[prompt.seat].legendName}
-          onChange={legend => actions.editGame(current => setPlayerLegend(current, prompt.seat, legend))}
-          onClose={actions.closePrompt}
-        />
-      );
+      return <LegendPrompt {...getSeatProps(prompt.seat)} />;
     case 'tools':
       return <ToolsSheet onClose={actions.closePrompt} />;
     case 'endGame':
-      return <EndGameSheet game={game} isBestOfThree={match?.winsRequired === 2} actions={actions} />;
+      return (
+        <EndGameSheet game={game} isBestOfThree={match?.winsRequired === 2} actions={actions} />
+      );
     case 'options':
       return <GameOptionsSheet game={game} match={match} actions={actions} />;
     case 'time':
-      return match?.clock ? <TimeDialog game={game} matchId={match.id} clock={match.clock} actions={actions} /> : null;
+      return match?.clock ? (
+        <TimeDialog game={game} matchId={match.id} clock={match.clock} actions={actions} />
+      ) : null;
   }
 }

@@ -7,6 +7,7 @@ import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 import {ToolbarClock, type ToolbarClockProps} from './ToolbarClock';
+import {MAX_LABEL_FONT_SCALE} from './frameMetrics';
 import {memoByContent} from './memoByContent';
 import type {BoardActions} from './useBoardActions';
 
@@ -31,7 +32,12 @@ function ToolbarButton({label, icon, onPress, isDisabled}: ToolbarButtonProps): 
       onPress={onPress}
       className="min-h-11 min-w-11 grow items-center justify-center">
       <Icon name={icon} size={24} />
-      <AppText variant="small" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <AppText
+        variant="small"
+        color="textMuted"
+        numberOfLines={1}
+        testID="board-label"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

@@ -1,5 +1,6 @@
 import {memo, type ReactElement} from 'react';
-import {View, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {shallow} from 'zustand/shallow';
 import {useThemeColors} from '../../context/ThemeContext';
 import type {GamePlayer} from '../../domain/games/game';
 import {useLegendCard} from '../../hooks/useLegendCard';
@@ -7,75 +8,53 @@ import {getDomainStyle, SEAT_DOMAINS} from '../../theme/domains';
 import {FIXED_COLORS} from '../../theme/tokens';
 import {Gradient, type GradientStop} from '../common/Gradient';
 import {PlayerBackdrop} from '../play/PlayerBackdrop';
-import type {FrameShape} from './frameMetrics';
+import {type FrameMetrics, type FrameShape, MIN_TOUCH_SIZE} from './frameMetrics';
 
 const FRAME_RADIUS = 22;
 const BORDER_WIDTH = 2;
+const NAMEPLATE_OPACITY = 0.4;
 
-function createScrim(opacityByOffset: [number, number][]): GradientStop[] {
+function createScrim(...opacityByOffset: [number, number][]): GradientStop[] {
   return opacityByOffset.map(([offset, opacity]) => ({offset, opacity, color: FIXED_COLORS.black}));
 }
 
-const VERTICAL_SCRIM = createScrim([
-  [0, 0.55],
-  [0.3, 0],
-  [0.55, 0.05],
-  [1, 0.85],
-]);
-// The names of a team span the frame, so its art starts below them.
-const TEAM_ART_TOP = '20%';
-const TEAM_SCRIM = createScrim([
-  [0.2, 1],
-  [0.36, 0.1],
-  [0.55, 0.05],
-  [1, 0.85],
-]);
-const FULL_ART = {
-  artStyle: {left: 0, right: 0},
-  scrim: createScrim([
-    [0, 0.7],
-    [0.3, 0.4],
-    [0.6, 0],
-  ]),
+const VERTICAL_SCRIM = createScrim([0, 0.25], [0.15, 0], [0.55, 0.05], [1, 1]);
+const LEFT_SCRIM = createScrim([0, 1], [0.15, 0.6], [0.38, 0]);
+const TEAM_LEFT_SCRIM = createScrim([0, 1], [0.12, 0]);
+const RIGHT_SCRIM = createScrim([0.8, 0], [1, 1]);
+
+/** The art starts beside the score. A low frame narrows it further, so that the whole face fits. */
+const ART_INSETS: Record<FrameShape, ViewStyle> = {
+  tall: {left: '14%'},
+  narrow: {bottom: '25%'},
+  compact: {left: '42%'},
+  wide: {left: '24%', right: '38%'},
+};
+const TEAM_ART_INSETS: Record<FrameShape, ViewStyle> = {
+  tall: {left: '26%', bottom: '16%'},
+  narrow: {bottom: '35%'},
+  compact: {left: '26%', bottom: '12%'},
+  wide: {left: '16%', right: '38%'},
 };
 
-/** A low frame narrows its art, so that the face is not cropped and stays clear of the score. */
-const ART_LAYOUTS: Record<FrameShape, {artStyle: ViewStyle; scrim: GradientStop[]}> = {
-  tall: FULL_ART,
-  narrow: FULL_ART,
-  compact: {
-    artStyle: {left: '30%', right: 0},
-    scrim: createScrim([
-      [0.3, 1],
-      [0.42, 0.5],
-      [0.62, 0],
-    ]),
-  },
-  wide: {
-    artStyle: {left: '14%', right: '34%'},
-    scrim: createScrim([
-      [0.14, 1],
-      [0.3, 0.15],
-      [0.54, 0.1],
-      [0.66, 1],
-    ]),
-  },
-};
+/** The first and the last color of the player's Legend, or of the seat without one. */
+function usePlayerColors(player: GamePlayer): string[] {
+  const cardColors = useLegendCard(player)?.colors ?? SEAT_DOMAINS[player.seat];
+  return [cardColors[0], cardColors.at(-1)].map(cardColor => getDomainStyle(cardColor).color);
+}
 
 interface FrameBackgroundProps {
   players: readonly GamePlayer[];
-  shape: FrameShape;
+  metrics: FrameMetrics;
   isAtTarget: boolean;
 }
 
-function FrameBackgroundView({players, shape, isAtTarget}: FrameBackgroundProps): ReactElement {
+function FrameBackgroundView({players, metrics, isAtTarget}: FrameBackgroundProps): ReactElement {
+  const {shape, padding, headerHeight} = metrics;
   const {winner} = useThemeColors();
-  const cardColors = useLegendCard(players[0])?.colors ?? SEAT_DOMAINS[players[0].seat];
-  const [firstColor, lastColor] = [cardColors[0], cardColors.at(-1)].map(
-    cardColor => getDomainStyle(cardColor).color,
-  );
+  const [firstColor] = usePlayerColors(players[0]);
+  const [, lastColor] = usePlayerColors(players[players.length - 1]);
   const isTeam = players.length > 1;
-  const {artStyle, scrim} = ART_LAYOUTS[shape];
   return (
     <View
       aria-hidden
@@ -91,21 +70,40 @@ function FrameBackgroundView({players, shape, isAtTarget}: FrameBackgroundProps)
       <View
         className="flex-1 overflow-hidden bg-black"
         style={{borderRadius: FRAME_RADIUS - BORDER_WIDTH}}>
-        <View className="absolute inset-y-0" style={[artStyle, isTeam && {top: TEAM_ART_TOP}]}>
-          <PlayerBackdrop players={players} />
+        {/* The names of a team span the frame, so they get a nameplate above the art. */}
+        {isTeam && (
+          <View style={{height: padding + Math.max(headerHeight, MIN_TOUCH_SIZE) + BORDER_WIDTH}}>
+            <Gradient
+              direction="right"
+              stops={[
+                {offset: 0, color: firstColor, opacity: NAMEPLATE_OPACITY},
+                {offset: 1, color: lastColor, opacity: NAMEPLATE_OPACITY},
+              ]}
+            />
+          </View>
+        )}
+        <View className="flex-1">
+          <View style={[StyleSheet.absoluteFill, (isTeam ? TEAM_ART_INSETS : ART_INSETS)[shape]]}>
+            <PlayerBackdrop players={players} />
+            <Gradient direction="right" stops={isTeam ? TEAM_LEFT_SCRIM : LEFT_SCRIM} />
+            {shape === 'wide' && <Gradient direction="right" stops={RIGHT_SCRIM} />}
+            <Gradient direction="down" stops={VERTICAL_SCRIM} />
+          </View>
+          <Gradient
+            direction="right"
+            stops={[
+              {offset: 0, color: firstColor, opacity: 0.22},
+              {offset: 0.6, color: firstColor, opacity: 0},
+            ]}
+          />
         </View>
-        <Gradient direction="right" stops={scrim} />
-        <Gradient
-          direction="right"
-          stops={[
-            {offset: 0, color: firstColor, opacity: 0.2},
-            {offset: 0.55, color: firstColor, opacity: 0},
-          ]}
-        />
-        <Gradient direction="down" stops={isTeam ? TEAM_SCRIM : VERTICAL_SCRIM} />
       </View>
     </View>
   );
+}
+
+function listLegendFields({players}: FrameBackgroundProps): (string | null)[] {
+  return players.flatMap(({legendId, legendName}) => [legendId, legendName]);
 }
 
 /** Legend art inside a border of the Legend's colors, which turns gold at the target. */
@@ -113,7 +111,7 @@ export const FrameBackground = memo(
   FrameBackgroundView,
   // Each point replaces the players, of whom only the Legends are drawn.
   (previous, next) =>
-    previous.shape === next.shape &&
     previous.isAtTarget === next.isAtTarget &&
-    previous.players.every(({legendId}, index) => legendId === next.players[index].legendId),
+    shallow(previous.metrics, next.metrics) &&
+    shallow(listLegendFields(previous), listLegendFields(next)),
 );

@@ -10,7 +10,8 @@ import {PlayerLabel} from './PlayerLabel';
 import type {FrameMetrics} from './frameMetrics';
 import type {FrameActions} from './useBoardActions';
 
-const PILL_CLASS = 'h-9 min-w-9 flex-row items-center justify-center rounded-full bg-[#1E1E1ECC]';
+const PILL_CLASS = 'min-w-9 flex-row items-center justify-center rounded-full bg-[#1E1E1ECC]';
+const MIN_INLINE_XP_WIDTH = 260;
 
 interface FrameHeaderProps {
   side: Side;
@@ -29,7 +30,7 @@ export function FrameHeader({
   actions,
 }: FrameHeaderProps): ReactElement {
   const isTeam = side.players.length > 1;
-  const isXpBelow = isTeam || metrics.infoWidth < 260;
+  const isXpBelow = isTeam || metrics.infoWidth < MIN_INLINE_XP_WIDTH;
 
   function renderXpButton({seat, name, xp}: GamePlayer): ReactElement | null {
     return xp === null ? null : (
@@ -37,13 +38,13 @@ export function FrameHeader({
         key={seat}
         aria-label={`Add XP for ${name}, now ${xp}`}
         onPress={() => actions.setXp(seat, xp + 1)}
-        className="h-11 justify-center">
-        <View className={`${PILL_CLASS} gap-1 pl-3 pr-2`}>
+        className={`h-11 ${isXpBelow ? '' : 'justify-center'}`}>
+        <View className={`${PILL_CLASS} gap-1 pl-3 pr-2 ${isXpBelow ? 'h-7' : 'h-9'}`}>
           <AppText
-            variant="bodyStrong"
+            variant={isXpBelow ? 'captionStrong' : 'bodyStrong'}
             allowFontScaling={false}
             numberOfLines={1}
-            className="max-w-32">
+            className="max-w-24">
             {isTeam ? `XP ${xp} · ${name}` : `XP ${xp}`}
           </AppText>
           <Icon name="plus" size={16} color="textMuted" />
@@ -61,6 +62,7 @@ export function FrameHeader({
               <PlayerLabel
                 player={player}
                 isFirst={player.seat === firstSeat}
+                isOnArt={!isTeam}
                 metrics={metrics}
                 onPress={() => actions.startRenaming(player)}
               />
@@ -72,7 +74,7 @@ export function FrameHeader({
             <View
               accessible
               aria-label={`${getSideName(side)}: ${formatCount(gameWinCount, 'game')} won`}
-              className={PILL_CLASS}>
+              className={`${PILL_CLASS} h-9`}>
               <Icon name="crown" size={20} color="winner" />
             </View>
           )}
@@ -81,14 +83,14 @@ export function FrameHeader({
             aria-label={`Menu for ${getSideName(side)}`}
             onPress={() => actions.openPrompt({kind: 'menu', seat: side.seat})}
             className="h-11 w-11 items-center justify-center">
-            <View className={PILL_CLASS}>
+            <View className={`${PILL_CLASS} h-9`}>
               <Icon name="dots-horizontal" />
             </View>
           </Touchable>
         </View>
       </View>
       {isXpBelow && (
-        <View pointerEvents="box-none" className="items-end">
+        <View pointerEvents="box-none" className={`items-end ${isTeam ? 'pt-2.5' : '-mt-0.5'}`}>
           {side.players.map(renderXpButton)}
         </View>
       )}

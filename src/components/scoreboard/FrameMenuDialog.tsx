@@ -4,6 +4,7 @@ import {addQuarterTurn} from '../../domain/games/boardLayout';
 import {setSideRotation} from '../../domain/games/edits';
 import type {Orientation} from '../../domain/games/game';
 import {getSide, getSideName} from '../../domain/games/sides';
+import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {Dialog} from '../common/Dialog';
 import {SegmentedControl} from '../common/SegmentedControl';
@@ -16,13 +17,21 @@ interface FrameMenuDialogProps extends SeatPromptProps {
   orientation: Orientation;
 }
 
-export function FrameMenuDialog({game, seat, rotation, orientation, actions}: FrameMenuDialogProps): ReactElement {
+export function FrameMenuDialog({
+  game,
+  seat,
+  rotation,
+  orientation,
+  actions,
+}: FrameMenuDialogProps): ReactElement {
   const side = getSide(game, seat);
   const [playerSeat, setPlayerSeat] = useState(seat);
   const player = game.players[playerSeat];
 
   function turnFrame(degrees: 90 | -90): void {
-    actions.editGame(current => setSideRotation(current, seat, orientation, addQuarterTurn(rotation, degrees)));
+    actions.editGame(current =>
+      setSideRotation(current, seat, orientation, addQuarterTurn(rotation, degrees)),
+    );
     actions.closePrompt();
   }
 
@@ -37,7 +46,12 @@ export function FrameMenuDialog({game, seat, rotation, orientation, actions}: Fr
         />
       )}
       <View className="flex-row gap-2">
-        <Button {...TILE_PROPS} label="Rename" icon="pencil" onPress={() => actions.startRenaming(player)} />
+        <Button
+          {...TILE_PROPS}
+          label="Rename"
+          icon="pencil"
+          onPress={() => actions.startRenaming(player)}
+        />
         <Button
           {...TILE_PROPS}
           label="Legend"
@@ -47,19 +61,47 @@ export function FrameMenuDialog({game, seat, rotation, orientation, actions}: Fr
         />
       </View>
       <View className="flex-row gap-2">
-        <Button {...TILE_PROPS} label="Turn left" icon="rotate-left" onPress={() => turnFrame(-90)} />
-        <Button {...TILE_PROPS} label="Turn right" icon="rotate-right" onPress={() => turnFrame(90)} />
+        <Button
+          {...TILE_PROPS}
+          label="Turn left"
+          icon="rotate-left"
+          onPress={() => turnFrame(-90)}
+        />
+        <Button
+          {...TILE_PROPS}
+          label="Turn right"
+          icon="rotate-right"
+          onPress={() => turnFrame(90)}
+        />
       </View>
       {player.xp === null ? (
-        <Button label="Track XP" icon="star-four-points" variant="secondary" isCompact onPress={() => actions.setXp(playerSeat, 0)} />
+        <Button
+          label="Track XP"
+          icon="star-four-points"
+          variant="secondary"
+          isCompact
+          onPress={() => actions.setXp(playerSeat, 0)}
+        />
       ) : (
-        <View className="flex-row gap-2">
-          <View className="flex-1">
-            <Stepper label="XP" value={player.xp} min={0} max={Infinity} isHighlighted onChange={xp => actions.setXp(playerSeat, xp)} />
-          </View>
-          <View className="flex-1">
-            <Button {...TILE_PROPS} label="Clear XP" icon="close" onPress={() => actions.setXp(playerSeat, null)} />
-          </View>
+        <View className="flex-row items-center gap-2">
+          <AppText variant="subheading" className="flex-1 pl-1">
+            XP
+          </AppText>
+          <Stepper
+            label="XP"
+            value={player.xp}
+            min={0}
+            max={Infinity}
+            isHighlighted
+            onChange={xp => actions.setXp(playerSeat, xp)}
+          />
+          <Button
+            label="Clear"
+            accessibilityLabel="Clear XP"
+            variant="secondary"
+            isCompact
+            onPress={() => actions.setXp(playerSeat, null)}
+          />
         </View>
       )}
       <Button label="Done" variant="text" isCompact onPress={actions.closePrompt} />

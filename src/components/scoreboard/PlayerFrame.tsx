@@ -11,7 +11,7 @@ import {NameEditor} from './NameEditor';
 import {PointTrack} from './PointTrack';
 import {ScoreButtons} from './ScoreButtons';
 import {getScoreWidth, ScoreFigure} from './ScoreFigure';
-import {getFrameMetrics} from './frameMetrics';
+import {getFrameMetrics, MIN_TOUCH_SIZE} from './frameMetrics';
 import {memoByContent} from './memoByContent';
 import type {FrameActions, NameDraft} from './useBoardActions';
 
@@ -45,7 +45,9 @@ function PlayerFrameView({
   const sideName = getSideName(side);
   const contentBounds = getUnrotatedBounds(bounds, rotation);
   const metrics = getFrameMetrics(contentBounds);
-  const {shape, scale, padding, gap, scoreHeight, infoWidth} = metrics;
+  const {shape, scale, padding, gap, infoWidth} = metrics;
+  const heightBelowEditor = contentBounds.height - 2 * padding - gap - MIN_TOUCH_SIZE;
+  const scoreHeight = Math.min(metrics.scoreHeight, nameDraft ? heightBelowEditor : Infinity);
   const isAtTarget = score >= targetScore;
   const isTrackBeside = shape === 'compact' || shape === 'wide';
   const trackWidth = infoWidth - (isTrackBeside ? getScoreWidth(score, scoreHeight) + 2 * gap : 0);
@@ -73,12 +75,10 @@ function PlayerFrameView({
           flexDirection: shape === 'wide' ? 'row' : 'column',
           transform: [{rotate: `${rotation}deg`}],
         }}>
-        <FrameBackground players={players} shape={shape} isAtTarget={isAtTarget} />
+        <FrameBackground players={players} metrics={metrics} isAtTarget={isAtTarget} />
         <GestureDetector gesture={longPress}>
           <View collapsable={false} className="flex-1 justify-end">
-            <View
-              className={isTrackBeside ? 'flex-row items-end' : ''}
-              style={{gap: gap * 1.25, opacity: nameDraft ? 0 : 1}}>
+            <View className={isTrackBeside ? 'flex-row items-end' : ''} style={{gap: gap * 1.25}}>
               <ScoreFigure
                 sideName={sideName}
                 score={score}
@@ -109,12 +109,14 @@ function PlayerFrameView({
             )}
           </View>
         </GestureDetector>
-        <ScoreButtons
-          sideName={sideName}
-          metrics={metrics}
-          seat={seat}
-          onScore={actions.requestScore}
-        />
+        {!nameDraft && (
+          <ScoreButtons
+            sideName={sideName}
+            metrics={metrics}
+            seat={seat}
+            onScore={actions.requestScore}
+          />
+        )}
       </View>
     </View>
   );

@@ -4,10 +4,8 @@ import type {GamePlayer} from '../../domain/games/game';
 import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
-import type {FrameMetrics} from './frameMetrics';
+import {type FrameMetrics, MAX_LABEL_FONT_SCALE} from './frameMetrics';
 
-// The frame's header has a fixed height.
-const MAX_LABEL_FONT_SCALE = 1.15;
 const ON_ART_STYLE: TextStyle = {
   color: FIXED_COLORS.white,
   textShadowColor: '#000000B3',
@@ -17,12 +15,20 @@ const ON_ART_STYLE: TextStyle = {
 interface PlayerLabelProps {
   player: GamePlayer;
   isFirst: boolean;
+  /** Puts a scrim under the Legend's name. */
+  isOnArt: boolean;
   metrics: FrameMetrics;
   onPress: () => void;
 }
 
 /** A player's name and Legend. Pressing it edits the name. */
-export function PlayerLabel({player, isFirst, metrics, onPress}: PlayerLabelProps): ReactElement {
+export function PlayerLabel({
+  player,
+  isFirst,
+  isOnArt,
+  metrics,
+  onPress,
+}: PlayerLabelProps): ReactElement {
   const {shape, scale, hasLegendLabel} = metrics;
   return (
     <Touchable
@@ -34,6 +40,7 @@ export function PlayerLabel({player, isFirst, metrics, onPress}: PlayerLabelProp
         <AppText
           variant="heading"
           numberOfLines={1}
+          testID="board-label"
           maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           className="max-w-full shrink"
           style={[ON_ART_STYLE, {fontSize: (shape === 'tall' ? 21 : 18) * scale}]}>
@@ -51,13 +58,18 @@ export function PlayerLabel({player, isFirst, metrics, onPress}: PlayerLabelProp
         )}
       </View>
       {hasLegendLabel && player.legendName !== null && (
-        <AppText
-          variant="caption"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-          style={[ON_ART_STYLE, {fontSize: 14 * scale, opacity: 0.9}]}>
-          {player.legendName}
-        </AppText>
+        <View className="-ml-1.5 flex-row">
+          <View className={`shrink rounded-full px-1.5 ${isOnArt ? 'bg-black/50' : ''}`}>
+            <AppText
+              variant="caption"
+              numberOfLines={1}
+              testID="board-label"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              style={[ON_ART_STYLE, {fontSize: 14 * scale}]}>
+              {player.legendName}
+            </AppText>
+          </View>
+        </View>
       )}
     </Touchable>
   );

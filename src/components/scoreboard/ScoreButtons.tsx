@@ -11,11 +11,9 @@ import {memoByContent} from './memoByContent';
 
 const MIN_INLINE_LABEL_WIDTH = 96;
 const MIN_STACKED_LABEL_WIDTH = 52;
+const MANUAL_WIDTH_SHARE = 0.15;
 
-const MANUAL_BUTTONS = {
-  manualMinus: {label: 'Minus 1', icon: 'minus'},
-  manualPlus: {label: 'Plus 1', icon: 'plus'},
-} as const;
+const MANUAL_DELTA_LABELS = {manualMinus: '−1', manualPlus: '+1'};
 
 interface ScoreButtonsProps {
   seat: number;
@@ -28,7 +26,9 @@ function ScoreButtonsView({seat, sideName, metrics, onScore}: ScoreButtonsProps)
   const {shape, scale, gap, buttonHeight, buttonsWidth} = metrics;
   const isGrid = shape === 'wide' || shape === 'narrow';
   const halfWidth = (buttonsWidth - gap) / 2;
-  const manualWidth = isGrid ? halfWidth : Math.max(MIN_TOUCH_SIZE, buttonsWidth * 0.14);
+  const manualWidth = isGrid
+    ? halfWidth
+    : Math.max(MIN_TOUCH_SIZE, buttonsWidth * MANUAL_WIDTH_SHARE);
   const pointWidth = isGrid ? halfWidth : halfWidth - manualWidth - gap;
   const isLabelInline = pointWidth >= MIN_INLINE_LABEL_WIDTH;
   // In a grid, the rarely used manual row gives some of its height to Conquer and Hold.
@@ -62,15 +62,20 @@ function ScoreButtonsView({seat, sideName, metrics, onScore}: ScoreButtonsProps)
     );
   }
 
-  function renderManualButton(kind: keyof typeof MANUAL_BUTTONS): ReactElement {
-    const {label, icon} = MANUAL_BUTTONS[kind];
+  function renderManualButton(kind: keyof typeof MANUAL_DELTA_LABELS): ReactElement {
+    const deltaLabel = MANUAL_DELTA_LABELS[kind];
     return (
       <Touchable
-        aria-label={`${label} for ${sideName}`}
+        aria-label={`Manual ${deltaLabel} for ${sideName}`}
         onPress={() => onScore({seat, kind})}
-        className="items-center justify-center bg-[#3A3A3CCC]"
+        className="items-center justify-center bg-[#2F2F31E6]"
         style={{width: manualWidth, height: manualHeight, borderRadius}}>
-        <Icon name={icon} size={24 * scale} />
+        <AppText variant="figure" allowFontScaling={false} style={{fontSize: 20 * scale}}>
+          {deltaLabel}
+        </AppText>
+        <AppText variant="small" color="textMuted" allowFontScaling={false} className="-mt-0.5">
+          Manual
+        </AppText>
       </Touchable>
     );
   }

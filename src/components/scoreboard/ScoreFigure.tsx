@@ -1,5 +1,10 @@
 import {type ReactElement, useEffect, useRef} from 'react';
-import Animated, {useAnimatedStyle, useSharedValue, withSequence, withTiming} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import {useThemeColors} from '../../context/ThemeContext';
 import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
@@ -30,12 +35,12 @@ export function ScoreFigure({sideName, score, height, isAtTarget}: ScoreFigurePr
   const colors = useThemeColors();
   const fontSize = getFontSize(height);
   const scale = useSharedValue(1);
-  const shownScore = useRef(score);
+  const previousScore = useRef(score);
   const pulseStyle = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
 
   useEffect(() => {
-    if (shownScore.current !== score) {
-      shownScore.current = score;
+    if (previousScore.current !== score) {
+      previousScore.current = score;
       scale.set(withSequence(withTiming(1.16, {duration: 90}), withTiming(1, {duration: 180})));
     }
   }, [score, scale]);
@@ -45,7 +50,6 @@ export function ScoreFigure({sideName, score, height, isAtTarget}: ScoreFigurePr
       <AppText
         variant="title"
         aria-label={`${sideName} score: ${score}`}
-        aria-live="polite"
         allowFontScaling={false}
         style={{
           fontSize,

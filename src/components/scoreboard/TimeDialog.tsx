@@ -4,7 +4,11 @@ import {useStores} from '../../context/AppContext';
 import {createRange} from '../../domain/common/lists';
 import type {Game} from '../../domain/games/game';
 import {EXTRA_TURN_COUNT, type RoundClock} from '../../domain/games/match';
-import {changeEndedTurnCount, isRoundOver, proposeOutcomeAtTime} from '../../domain/games/roundClock';
+import {
+  changeEndedTurnCount,
+  isRoundOver,
+  proposeOutcomeAtTime,
+} from '../../domain/games/roundClock';
 import {formatScores, formatWin, getSide} from '../../domain/games/sides';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
@@ -23,7 +27,13 @@ function TurnMarkers({currentTurn}: {currentTurn: number}): ReactElement {
           <View
             key={turn}
             className={`h-11 w-11 items-center justify-center rounded-full border-2 ${turn === currentTurn ? 'border-error bg-errorContainer' : 'border-border'}`}>
-            {turn < currentTurn ? <Icon name="check" color={color} /> : <AppText variant="figure" color={color}>{turn}</AppText>}
+            {turn < currentTurn ? (
+              <Icon name="check" color={color} />
+            ) : (
+              <AppText variant="figure" color={color}>
+                {turn}
+              </AppText>
+            )}
           </View>
         );
       })}
@@ -42,12 +52,27 @@ interface TimeDialogProps {
 export function TimeDialog({game, matchId, clock, actions}: TimeDialogProps): ReactElement {
   const {updateClock} = useStores().game;
   const currentTurn = clock.endedTurnCount;
-  // Counts from the turn on show, so that a double tap ends one turn.
-  const changeTurn = (delta: 1 | -1): void => updateClock(matchId, () => changeEndedTurnCount(clock, delta));
+  // Counts from the rendered `clock`, so that a double tap ends one turn.
+  const changeTurn = (delta: 1 | -1): void =>
+    updateClock(matchId, () => changeEndedTurnCount(clock, delta));
   const secondaryButtons = (
     <View className="flex-row gap-2">
-      {currentTurn > 0 && <Button label="Previous turn" variant="text" isCompact className="flex-1" onPress={() => changeTurn(-1)} />}
-      <Button label="Game options" variant="text" isCompact className="flex-1" onPress={() => actions.openPrompt({kind: 'options'})} />
+      {currentTurn > 0 && (
+        <Button
+          label="Previous turn"
+          variant="text"
+          isCompact
+          className="flex-1"
+          onPress={() => changeTurn(-1)}
+        />
+      )}
+      <Button
+        label="Game options"
+        variant="text"
+        isCompact
+        className="flex-1"
+        onPress={() => actions.openPrompt({kind: 'options'})}
+      />
     </View>
   );
 
@@ -59,7 +84,13 @@ export function TimeDialog({game, matchId, clock, actions}: TimeDialogProps): Re
         key="result"
         title={winner ? `${formatWin(winner)} at time` : 'A draw at time'}
         message={`${formatScores(game, winner?.seat ?? 0)}. A lead of 2 or more wins the game.`}
-        header={winner ? <WinnerHeader side={winner} /> : <Icon name="scale-balance" size={40} color="winner" />}
+        header={
+          winner ? (
+            <WinnerHeader side={winner} />
+          ) : (
+            <Icon name="scale-balance" size={40} color="winner" />
+          )
+        }
         onClose={actions.closePrompt}>
         <Button label="Confirm result" onPress={() => actions.endGame(outcome)} />
         <Button label="Back to the board" variant="secondary" onPress={actions.closePrompt} />
@@ -79,10 +110,21 @@ export function TimeDialog({game, matchId, clock, actions}: TimeDialogProps): Re
     <Dialog
       key="turns"
       title={currentTurn === 0 ? 'Time is up' : `Extra turn ${currentTurn} of ${EXTRA_TURN_COUNT}`}
-      message={currentTurn === 0 ? 'Finish this turn, then play three more. Tap the clock when a turn ends.' : undefined}
+      message={
+        currentTurn === 0
+          ? 'Finish this turn, then play three more. Tap the clock when a turn ends.'
+          : undefined
+      }
       header={<TurnMarkers currentTurn={currentTurn} />}
       onClose={actions.closePrompt}>
-      <Button label={currentTurn < EXTRA_TURN_COUNT ? `Start extra turn ${currentTurn + 1}` : 'End the last turn'} onPress={endTurn} />
+      <Button
+        label={
+          currentTurn < EXTRA_TURN_COUNT
+            ? `Start extra turn ${currentTurn + 1}`
+            : 'End the last turn'
+        }
+        onPress={endTurn}
+      />
       <Button label="Back to the board" variant="secondary" onPress={actions.closePrompt} />
       {secondaryButtons}
     </Dialog>

@@ -19,12 +19,16 @@ export interface FrameMetrics {
   /** Of all four buttons together. */
   buttonsWidth: number;
   hasLegendLabel: boolean;
+  /** Of the name and the Legend's label. */
+  headerHeight: number;
   scoreHeight: number;
   /** Of the area with the name, the score and the track. */
   infoWidth: number;
 }
 
 export const MIN_TOUCH_SIZE = 44;
+/** A frame's header and the toolbar have fixed sizes. */
+export const MAX_LABEL_FONT_SCALE = 1.15;
 
 const PHONE_FRAME = {width: 380, height: 240};
 const MAX_SCALE = 1.7;
@@ -54,7 +58,7 @@ export function getFrameMetrics(size: Size): FrameMetrics {
   const height = size.height - 2 * padding;
   const hasLegendLabel = shape !== 'narrow' && height > (shape === 'wide' ? 140 : 190);
   const headerHeight = (hasLegendLabel ? 46 : 28) * scale;
-  const common = {shape, scale, padding, gap, hasLegendLabel};
+  const common = {shape, scale, padding, gap, hasLegendLabel, headerHeight};
 
   if (shape === 'wide') {
     const buttonsWidth = Math.min(236 * scale, width * 0.44);

@@ -1,9 +1,12 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {useStores} from '../../context/AppContext';
+import {useNotice} from '../../context/NoticeContext';
 import {renamePlayer, setPlayerXp} from '../../domain/games/edits';
 import type {GameOutcome} from '../../domain/games/ending';
 import type {Game, GamePlayer} from '../../domain/games/game';
 import {requiresFinalPointCheck, type ScoreInput} from '../../domain/games/scoring';
+import {getSide, getSideName} from '../../domain/games/sides';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useHaptics} from '../../hooks/useHaptics';
 
@@ -48,8 +51,16 @@ export function useBoardActions(gameId: string): BoardState {
   const gameStore = useStores().game;
   const navigation = useAppNavigation();
   const triggerHaptic = useHaptics();
+  const showNotice = useNotice();
   const [prompt, setPrompt] = useState<BoardPrompt | null>(null);
   const [nameDraft, setNameDraft] = useState<NameDraft | null>(null);
+
+  // Notices are drawn above dialogs, so one that is still visible would cover a new prompt.
+  useEffect(() => {
+    if (prompt) {
+      showNotice(null);
+    }
+  }, [prompt, showNotice]);
 
   const actions = useMemo((): BoardActions => {
     const editGame: BoardActions['editGame'] = change => gameStore.editGame(gameId, change);
@@ -65,6 +76,9 @@ export function useBoardActions(gameId: string): BoardState {
       }
       const isWinningPoint = event.delta > 0 && event.scoreAfter >= activeGame.game.targetScore;
       triggerHaptic(isWinningPoint ? 'success' : 'tap');
+      AccessibilityInfo.announceForAccessibility(
+        `${getSideName(getSide(activeGame.game, event.seat))}: ${event.scoreAfter}`,
+      );
       setPrompt(isWinningPoint ? {kind: 'winner', seat: event.seat} : null);
     }
 
@@ -100,7 +114,6 @@ export function useBoardActions(gameId: string): BoardState {
         setNameDraft(null);
       },
       announceTime() {
-        triggerHaptic('alarm');
         setPrompt(current => current ?? {kind: 'time'});
       },
       endGame(outcome) {

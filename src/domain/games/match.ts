@@ -7,6 +7,8 @@ export const EXTRA_TURN_COUNT = 3;
 const roundClockSchema = z.object({
   startedAt: timestampSchema,
   durationMs: z.int().positive(),
+  /** Present once `durationMs` has changed during the round. A rematch starts from it. */
+  initialDurationMs: z.int().positive().optional(),
   /** The total length of the pauses that have ended. */
   pausedMs: z.int().nonnegative(),
   pausedAt: timestampSchema.nullable(),
@@ -24,6 +26,8 @@ export const matchSchema = z.object({
   clock: roundClockSchema.nullable(),
   /** Present once a game of the finished match was deleted. No further game follows. */
   isClosed: z.literal(true).optional(),
+  /** Present once the players have ended the match between two games. */
+  isEndedEarly: z.literal(true).optional(),
 });
 
 export type Match = z.infer<typeof matchSchema>;

@@ -58,7 +58,16 @@ describe('getMatchResult', () => {
     });
   });
 
-  it('is finished when the round ended between games', () => {
+  it('is finished when the players ended it between games', () => {
+    expect(
+      getMatchResult(buildMatch({isEndedEarly: true}), buildMatchGames([0, null, 1])),
+    ).toMatchObject({
+      status: 'finished',
+      winnerSeat: null,
+    });
+  });
+
+  it('stays finished when the game that ended at time is deleted', () => {
     const match = buildMatch({clock: buildRoundClock({endedTurnCount: 4})});
 
     expect(getMatchResult(match, buildMatchGames([0]))).toMatchObject({

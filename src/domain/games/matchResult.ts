@@ -37,7 +37,7 @@ function getMatchStatus(match: Match, games: Game[], highestWinCount: number): G
   if (lastGame.status === 'abandoned') {
     return 'abandoned';
   }
-  if (match.winsRequired === 1 || isEndedByTime(match, lastGame)) {
+  if (match.winsRequired === 1 || match.isEndedEarly || isEndedByTime(match, lastGame)) {
     return 'finished';
   }
   return match.isClosed ? 'abandoned' : 'inProgress';

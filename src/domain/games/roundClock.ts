@@ -51,18 +51,17 @@ export function resumeClock(clock: RoundClock, at: string): RoundClock {
 
 /** An extension that puts time back on the clock also restarts the count of extra turns. */
 export function setRoundLength(clock: RoundClock, minuteCount: number, at: string): RoundClock {
-  const adjustedClock = {...clock, durationMs: minuteCount * MINUTE_MS};
+  const adjustedClock = {
+    ...clock,
+    durationMs: minuteCount * MINUTE_MS,
+    initialDurationMs: clock.initialDurationMs ?? clock.durationMs,
+  };
   return isTimeCalled(adjustedClock, at) ? adjustedClock : {...adjustedClock, endedTurnCount: 0};
 }
 
 export function changeEndedTurnCount(clock: RoundClock, delta: 1 | -1): RoundClock {
   const endedTurnCount = Math.min(FINAL_TURN_COUNT, Math.max(0, clock.endedTurnCount + delta));
   return {...clock, endedTurnCount};
-}
-
-/** Time that is called between two games ends the round without extra turns. */
-export function endRound(clock: RoundClock): RoundClock {
-  return {...clock, endedTurnCount: FINAL_TURN_COUNT};
 }
 
 export function isRoundOver(clock: RoundClock): boolean {

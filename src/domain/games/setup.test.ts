@@ -6,6 +6,7 @@ import {
   START_TIME,
 } from '../../../test/fixtures/games';
 import {setTargetScore} from './edits';
+import {setRoundLength} from './roundClock';
 import {
   createGame,
   createMatch,
@@ -57,6 +58,12 @@ it('repeats the format of a match in a rematch', () => {
     winsRequired: 2,
     roundMinutes: 50,
   });
+});
+
+it('starts a rematch with the round length from before an extension', () => {
+  const clock = setRoundLength(setRoundLength(buildRoundClock(), 61, START_TIME), 62, START_TIME);
+
+  expect(getRematchSetup(buildFinishedGame(), buildMatch({clock})).roundMinutes).toBe(60);
 });
 
 describe('createNextGame', () => {

@@ -110,13 +110,14 @@ export function createMatch(setup: GameSetup, {id, at}: RecordStamp): Match | nu
 
 /** The same players, seating and format as `game`, from the start. */
 export function getRematchSetup(game: Game, match: Match | undefined): GameSetup {
+  const clock = match?.clock;
   return {
     players: game.players,
     isTeamGame: game.isTeamGame,
     targetScore: game.initialTargetScore ?? game.targetScore,
     firstSeat: null,
     winsRequired: match?.winsRequired ?? 1,
-    roundMinutes: match?.clock ? match.clock.durationMs / MINUTE_MS : null,
+    roundMinutes: clock ? (clock.initialDurationMs ?? clock.durationMs) / MINUTE_MS : null,
   };
 }
 

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
   buildActiveGame,
   buildFinishedGame,
@@ -7,8 +7,9 @@ import {
 } from '../../../test/fixtures/games';
 import {press, pressTwice} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
-import {getScore, readActiveGame} from '../../../test/steps/play';
+import {getScore, readActiveGame, startGame} from '../../../test/steps/play';
 import {readStoredData} from '../../../test/storedData';
+import {MINUTE_MS} from '../../domain/games/roundClock';
 
 it('says that there are no games yet', async () => {
   await renderApp();
@@ -75,4 +76,92 @@ it('starts one game for a double tap on Rematch', async () => {
   await pressTwice('Rematch');
 
   expect((await readStoredData(device.storage)).activeGames).toHaveLength(1);
+});
+
+it('deletes an unfinished game in one tap', async () => {
+  const device = await renderApp({
+    data: {activeGames: [buildActiveGame({names: ['Sam', 'Mara']})]},
+  });
+
+  await press('Delete Sam vs Mara');
+
+  await waitFor(async () => expect((await readStoredData(device.storage)).activeGames).toEqual([]));
+});
+
+it('restores a deleted unfinished game on Undo', async () => {
+  await renderApp({
+    data: {activeGames: [buildActiveGame({names: ['Sam', 'Mara'], scores: [5, 2]})]},
+  });
+  await press('Delete Sam vs Mara');
+
+  await press('Undo');
+  await press('Resume Sam vs Mara');
+
+  expect(getScore('Sam')).toBe(5);
+});
+
+describe('a match between two games', () => {
+  function renderOpenMatch(winnerSeats: (number | null)[]) {
+    return renderApp({data: {games: buildMatchGames(winnerSeats), matches: [buildMatch()]}});
+  }
+
+  it('has no Rematch', async () => {
+    await renderOpenMatch([0]);
+
+    await screen.findByRole('button', {name: 'End match'});
+
+    expect(screen.queryByRole('button', {name: 'Rematch'})).toBeNull();
+  });
+
+  it.each([
+    [[1], 'Player 2 wins it 1–0.'],
+    [[0, null, 1], 'It counts as a 1–1 draw.'],
+  ])(
+    'states the result before it ends after game winners %j',
+    async (winnerSeats, expectedText) => {
+      await renderOpenMatch(winnerSeats);
+
+      await press('End match');
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  it('offers no next game once it has ended', async () => {
+    await renderOpenMatch([0]);
+
+    await press('End match');
+    await press('Confirm result');
+
+    expect(screen.queryByRole('button', {name: 'Player 2 first'})).toBeNull();
+  });
+});
+
+describe('the round alarm', () => {
+  async function leaveTimedGame() {
+    const device = await renderApp();
+    await startGame(() => press('Round clock', 'switch'));
+    await press('Home');
+    return device;
+  }
+
+  it('vibrates outside the Scoreboard', async () => {
+    const device = await leaveTimedGame();
+
+    device.advanceTime(60 * MINUTE_MS);
+    await screen.findByText('Time is up on the round clock');
+
+    expect(device.haptics).toEqual(['alarm']);
+  });
+
+  it('does not vibrate again when the Scoreboard opens', async () => {
+    const device = await leaveTimedGame();
+    device.advanceTime(60 * MINUTE_MS);
+    await screen.findByText('Time is up on the round clock');
+
+    await press('Resume');
+    await screen.findByRole('heading', {name: 'Time is up'});
+
+    expect(device.haptics).toEqual(['alarm']);
+  });
 });

@@ -1,34 +1,27 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {useShallow} from 'zustand/react/shallow';
 import {Button} from '../../components/common/Button';
 import {IconButton} from '../../components/common/IconButton';
 import {Screen, ScreenScrollView} from '../../components/common/Screen';
 import {TabHeader} from '../../components/common/ScreenHeader';
+import {FirstSteps} from '../../components/play/FirstSteps';
 import {OpenMatchCard} from '../../components/play/OpenMatchCard';
 import {RecentGames} from '../../components/play/RecentGames';
 import {ResumeCard} from '../../components/play/ResumeCard';
 import {WelcomeCard} from '../../components/play/WelcomeCard';
 import {ToolsSheet} from '../../components/tools/ToolsSheet';
-import type {ActiveGame} from '../../domain/games/game';
-import {hasEnded} from '../../domain/games/history';
 import {getLatestGames} from '../../domain/games/recent';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useCollectionSelector} from '../../hooks/useCollection';
+import {useBestOfThreeResult} from '../../hooks/useBestOfThreeResult';
 import {useContentFrame} from '../../hooks/useContentFrame';
 import {useEndedGames} from '../../hooks/useEndedGames';
 import {useRematch} from '../../hooks/useRematch';
+import {useUnfinishedGameIds} from '../../hooks/useUnfinishedGameIds';
 
 const RECENT_GAME_COUNT = 4;
-const OLDER_CARD_HEIGHT = 150;
-
-/** Newest first. */
-function selectUnfinishedGameIds(activeGames: ActiveGame[] = []): string[] {
-  return activeGames
-    .filter(activeGame => !hasEnded(activeGame))
-    .map(({game}) => game.id)
-    .reverse();
-}
+const CARD_WIDTH_SHARE = 0.62;
+const CARD_HEIGHT_SHARE = 0.3;
+const MIN_CARD_HEIGHT = 175;
 
 export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -41,13 +34,13 @@ export function HomeScreen(): ReactElement {
     [endedGames],
   );
   const lastGame = recentGames?.[0];
-  // Home stays mounted beneath the Scoreboard, so only a game's own card follows its score.
-  const [newestGameId, ...olderGameIds] = useCollectionSelector(
-    'activeGames',
-    useShallow(selectUnfinishedGameIds),
-  );
+  const isMatchUndecided = useBestOfThreeResult(lastGame?.matchId ?? null)?.status === 'inProgress';
+  const [newestGameId, ...olderGameIds] = useUnfinishedGameIds();
   const isLandscape = frame.width > frame.height;
-  const cardHeight = Math.min(frame.width * 0.62, Math.max(frame.height * 0.3, 175));
+  const cardHeight = Math.min(
+    frame.width * CARD_WIDTH_SHARE,
+    Math.max(frame.height * CARD_HEIGHT_SHARE, MIN_CARD_HEIGHT),
+  );
   const columnClass = `gap-3 ${isLandscape ? 'flex-1' : ''}`;
 
   return (
@@ -61,7 +54,7 @@ export function HomeScreen(): ReactElement {
       <ScreenScrollView>
         <View className={isLandscape ? 'flex-row gap-4' : 'gap-3'}>
           <View className={columnClass}>
-            {recentGames?.length === 0 && !newestGameId && <WelcomeCard />}
+            {recentGames?.length === 0 && !newestGameId && <WelcomeCard height={cardHeight} />}
             {newestGameId && <ResumeCard gameId={newestGameId} height={cardHeight} />}
             {lastGame?.matchId && <OpenMatchCard matchId={lastGame.matchId} height={cardHeight} />}
             <View className="flex-row gap-2.5">
@@ -71,7 +64,7 @@ export function HomeScreen(): ReactElement {
                 className="grow"
                 onPress={() => navigation.navigate('NewGame')}
               />
-              {lastGame && (
+              {lastGame && !isMatchUndecided && (
                 <Button
                   label="Rematch"
                   icon="repeat"
@@ -81,11 +74,15 @@ export function HomeScreen(): ReactElement {
               )}
             </View>
             {olderGameIds.map(gameId => (
-              <ResumeCard key={gameId} gameId={gameId} height={OLDER_CARD_HEIGHT} />
+              <ResumeCard key={gameId} gameId={gameId} height={cardHeight} />
             ))}
           </View>
           <View className={columnClass}>
-            <RecentGames games={recentGames} />
+            {recentGames?.length === 0 ? (
+              <FirstSteps onOpenTools={() => setIsToolsOpen(true)} />
+            ) : (
+              <RecentGames games={recentGames} />
+            )}
           </View>
         </View>
       </ScreenScrollView>

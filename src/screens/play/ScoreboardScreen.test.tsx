@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {buildActiveGame} from '../../../test/fixtures/games';
 import {enterText, press, pressTwice} from '../../../test/interactions';
@@ -24,7 +25,7 @@ describe('scoring', () => {
 
     await press('Conquer for Sam');
     await press('Hold for Sam');
-    await press('Plus 1 for Sam');
+    await press('Manual +1 for Sam');
 
     expect(screen.getByRole('img', {name: 'Points: 1 Conquer, 1 Hold, 1 other'})).toBeOnTheScreen();
   });
@@ -33,9 +34,27 @@ describe('scoring', () => {
     const device = await renderScoreboard({names: NAMES});
 
     await press('Hold for Sam');
-    await press('Minus 1 for Mara');
+    await press('Manual −1 for Mara');
 
     expect(device.haptics).toEqual(['tap']);
+  });
+
+  it('announces a new score to screen readers', async () => {
+    await renderScoreboard({names: NAMES, scores: [0, 4]});
+
+    await press('Hold for Mara');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Mara: 5');
+  });
+
+  it('hides the "draw a card instead" notice when the next prompt opens', async () => {
+    await renderScoreboard({names: NAMES, scores: [7, 3]});
+    await press('Conquer for Sam');
+    await press('No, draw a card');
+
+    await press('Hold for Sam');
+
+    expect(screen.queryByText('No point: draw a card instead')).toBeNull();
   });
 
   it('keeps every tap when the app is killed', async () => {
@@ -182,6 +201,14 @@ describe('editing a name', () => {
     expect(getRotation(screen.getByTestId('frame-0'))).toBe('0deg');
   });
 
+  it('removes the score buttons of the frame', async () => {
+    await renderScoreboard({names: NAMES});
+
+    await press('Rename Sam');
+
+    expect(screen.queryByRole('button', {name: 'Hold for Sam'})).toBeNull();
+  });
+
   it('keeps the typed text when the device is turned', async () => {
     await renderScoreboard({names: NAMES});
     await press('Rename Mara');
@@ -220,6 +247,15 @@ describe('faults seen in other scoreboards', () => {
     await press(buttonName);
 
     expect(getRotation(screen.getByLabelText(title))).toBe('180deg');
+  });
+
+  it('turns the Legend picker toward the far player', async () => {
+    await renderScoreboard({names: NAMES});
+
+    await press('Menu for Mara');
+    await press('Change Legend');
+
+    expect(getRotation(screen.getByLabelText('Legend for Mara'))).toBe('180deg');
   });
 
   it('turns the "draw a card instead" notice toward the far player', async () => {
