@@ -1,8 +1,8 @@
-import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import type {CardSet} from '../../domain/cards/catalog';
+import {getNumberIndex} from '../../domain/cards/collectorNo';
 import {
-  buildNumberIndex,
   findPrintingsByNumber,
   isNumberComplete,
 } from '../../domain/collection/numberEntry';
@@ -30,7 +30,7 @@ interface NumberEntryProps {
 export function NumberEntry({set, quickAdd, controls}: NumberEntryProps): ReactElement {
   const {width, height} = useContentFrame();
   const triggerHaptic = useHaptics();
-  const numberIndex = useMemo(() => buildNumberIndex(set), [set]);
+  const numberIndex = getNumberIndex(set);
   const [digits, setDigits] = useState('');
   const [unknownDigits, setUnknownDigits] = useState<string | null>(null);
   const isLandscape = width > height;

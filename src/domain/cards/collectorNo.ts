@@ -1,3 +1,11 @@
+import {groupBy} from '../common/lists';
+import {memoizeByObject} from '../common/memoize';
+import type {Card} from './card';
+import type {CardSet} from './catalog';
+
+/** A set's printings by `CollectorNumber.number`, plain printing first. */
+export type NumberIndex = ReadonlyMap<string, Card[]>;
+
 export interface CollectorNumber {
   /** Without leading zeros, with its letter prefix: "7", "r1", "sp3". */
   number: string;
@@ -16,3 +24,8 @@ export function parseCollectorNo(text: string): CollectorNumber | null {
   const [, prefix, digits, variant] = match;
   return {number: prefix + digits, variant: variant === '*' ? 's' : variant};
 }
+
+export const getNumberIndex = memoizeByObject(
+  (set: CardSet): NumberIndex =>
+    groupBy(set.cards, card => parseCollectorNo(card.collectorNo)?.number ?? ''),
+);

@@ -1,8 +1,10 @@
 import {countOwnedCopies, type OwnedCounts} from '../collection/owned';
+import {createRange} from '../common/lists';
+import {type BitSet, createBitSet} from './bitSet';
 import type {Card} from './card';
 import {type CardFilters, matchesFilters} from './cardFilters';
 import {type Catalog, getPrintings} from './catalog';
-import {type CardSort, getSearchIndex, type SearchEntry} from './searchIndex';
+import {type CardSort, getSearchIndex, type SearchIndex} from './searchIndex';
 
 interface ScopeOptions {
   filters: CardFilters;
@@ -13,10 +15,13 @@ interface ScopeOptions {
   isEligible?: (card: Card) => boolean;
 }
 
-/** The filtered, sorted cards. It is computed per filter change, so a keystroke only scans it. */
+/** The filtered, sorted cards. It is computed per filter change, and not per keystroke. */
 export interface SearchScope {
   catalog: Catalog;
-  entries: SearchEntry[];
+  index: SearchIndex;
+  cards: Card[];
+  /** The indexes of `cards` in `index.cards`. */
+  cardBits: BitSet;
   /** Whether a printing passes the filters, even if another one represents its name. */
   includesCard(card: Card): boolean;
 }
@@ -37,12 +42,21 @@ export function createSearchScope(
     return matchesFilters(card, filters, ownedCount) && (isEligible?.(card) ?? true);
   }
 
-  const entries = getSearchIndex(catalog)
-    .getEntries(sort)
-    .filter(({card}) =>
-      isGroupedByName
-        ? getPrintings(catalog, card).find(includesCard) === card
-        : includesCard(card),
-    );
-  return {catalog, entries, includesCard};
+  function isListed(card: Card): boolean {
+    return isGroupedByName
+      ? getPrintings(catalog, card).find(includesCard) === card
+      : includesCard(card);
+  }
+
+  const index = getSearchIndex(catalog, sort);
+  const cardIndexes = createRange(index.cards.length).filter(cardIndex =>
+    isListed(index.cards[cardIndex]),
+  );
+  return {
+    catalog,
+    index,
+    cards: cardIndexes.map(cardIndex => index.cards[cardIndex]),
+    cardBits: createBitSet(cardIndexes, index.cards.length),
+    includesCard,
+  };
 }

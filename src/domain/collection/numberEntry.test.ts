@@ -1,9 +1,10 @@
 import {buildCard} from '../../../test/fixtures/cards';
 import {buildCatalog} from '../cards/catalog';
-import {buildNumberIndex, findPrintingsByNumber, isNumberComplete} from './numberEntry';
+import {getNumberIndex} from '../cards/collectorNo';
+import {findPrintingsByNumber, isNumberComplete} from './numberEntry';
 
 const ids = ['ogn-001', 'ogn-012', 'ogn-039', 'ogn-039a', 'ogn-125', 'ogn-R01'];
-const index = buildNumberIndex(buildCatalog(ids.map(id => buildCard({id}))).sets[0]);
+const index = getNumberIndex(buildCatalog(ids.map(id => buildCard({id}))).sets[0]);
 
 it.each([
   ['39', ['ogn-039', 'ogn-039a']],

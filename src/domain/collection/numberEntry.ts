@@ -1,17 +1,8 @@
 import type {Card} from '../cards/card';
-import type {CardSet} from '../cards/catalog';
-import {parseCollectorNo} from '../cards/collectorNo';
-import {groupBy} from '../common/lists';
-
-/** A set's printings by collector number without leading zeros, plain printing first. */
-type NumberIndex = ReadonlyMap<string, Card[]>;
+import type {NumberIndex} from '../cards/collectorNo';
 
 const PRINTED_DIGIT_COUNT = 3;
 const DIGITS = [...'0123456789'];
-
-export function buildNumberIndex(set: CardSet): NumberIndex {
-  return groupBy(set.cards, card => parseCollectorNo(card.collectorNo)?.number ?? '');
-}
 
 /** The printings with the number `digits`: "39" and "039" give 039 and 039a. */
 export function findPrintingsByNumber(index: NumberIndex, digits: string): Card[] {
