@@ -1,12 +1,10 @@
 import {useState} from 'react';
-import {useServices, useStores} from '../context/AppContext';
+import {useStores} from '../context/AppContext';
 import type {Catalog} from '../domain/cards/catalog';
 import {type CollectionImport, parseCollectionCsv} from '../domain/collection/csvImport';
 import type {ImportPlan} from '../domain/collection/importPlan';
 import {yieldToEventLoop} from '../domain/common/batches';
-import {decodeText} from '../domain/common/decodeText';
-import {getSizeLimitMessage} from '../domain/common/importLimits';
-import type {PickedFile} from '../services/AppServices';
+import {type TextFile, useFileImport} from './useFileImport';
 
 interface ParsedFile {
   fileName: string;
@@ -17,8 +15,7 @@ type ImportStep =
   | {name: 'start'}
   | {name: 'reading'; fraction: number}
   | {name: 'failed'; message: string}
-  | {name: 'preview'; file: ParsedFile}
-  | {name: 'imported'; file: ParsedFile; plan: ImportPlan};
+  | {name: 'preview' | 'imported'; file: ParsedFile};
 
 interface CollectionImportFlow {
   step: ImportStep;
@@ -32,24 +29,18 @@ interface CollectionImportFlow {
 const READ_SHARE = 0.5;
 
 export function useCollectionImport(catalog: Catalog): CollectionImportFlow {
-  const {files} = useServices();
-  const {setOwnedCounts} = useStores().collection;
+  const importFile = useFileImport('collection');
+  const {collection} = useStores();
   const [step, setStep] = useState<ImportStep>({name: 'start'});
+  const showProgress = (fraction: number): void => setStep({name: 'reading', fraction});
 
-  async function readFile(file: PickedFile): Promise<ImportStep> {
-    const limitMessage = getSizeLimitMessage('collection', file.byteCount);
-    if (limitMessage !== null) {
-      return {name: 'failed', message: limitMessage};
-    }
-    const showProgress = (fraction: number): void => setStep({name: 'reading', fraction});
-    showProgress(0);
-    const bytes = await file.readBytes(fraction => showProgress(fraction * READ_SHARE));
-    const result = await parseCollectionCsv(decodeText(bytes), catalog, fraction => {
+  async function parseFile({name, text}: TextFile): Promise<ImportStep> {
+    const result = await parseCollectionCsv(text, catalog, fraction => {
       showProgress(READ_SHARE + fraction * (1 - READ_SHARE));
       return yieldToEventLoop();
     });
     return result.ok
-      ? {name: 'preview', file: {fileName: file.name, collectionImport: result.value}}
+      ? {name: 'preview', file: {fileName: name, collectionImport: result.value}}
       : {name: 'failed', message: result.message};
   }
 
@@ -57,26 +48,22 @@ export function useCollectionImport(catalog: Catalog): CollectionImportFlow {
     step,
 
     async chooseFile() {
-      try {
-        const file = await files.pickFile();
-        if (file) {
-          setStep(await readFile(file));
-        }
-      } catch {
-        setStep({name: 'failed', message: 'The file could not be opened.'});
+      const file = await importFile(fraction => showProgress(fraction * READ_SHARE));
+      if (file) {
+        setStep(file.ok ? await parseFile(file.value) : {name: 'failed', message: file.message});
       }
     },
 
     confirmImport(plan) {
       if (step.name === 'preview') {
-        void setOwnedCounts(plan.changes);
-        setStep({name: 'imported', file: step.file, plan});
+        void collection.importCounts(plan.changes);
+        setStep({name: 'imported', file: step.file});
       }
     },
 
     undoImport() {
       if (step.name === 'imported') {
-        void setOwnedCounts(step.plan.previousCounts);
+        void collection.undoImport();
         setStep({name: 'preview', file: step.file});
       }
     },

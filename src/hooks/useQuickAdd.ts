@@ -1,4 +1,5 @@
 import {useCallback, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {useStores} from '../context/AppContext';
 import {useNotice} from '../context/NoticeContext';
 import type {Card} from '../domain/cards/card';
@@ -25,6 +26,7 @@ export function useQuickAdd(): QuickAdd {
     async (card: Card) => {
       if (await adjustOwnedCount(card.id, 1)) {
         triggerHaptic('tap');
+        AccessibilityInfo.announceForAccessibility(`Added ${card.name}`);
         setAddedCards(cards => [...cards, card]);
       } else {
         showNotice({message: `You already have ${MAX_OWNED_COUNT} copies of ${card.name}`});

@@ -37,7 +37,7 @@ const ACTIONS: Record<string, Action> = {
     game.updateClock(MATCH_ID, clock => pauseClock(clock, clock.startedAt)),
   'saving a deck': ({decks}) => decks.finishDraft(DATA.deckDrafts[0]),
   'a CSV import': ({collection}) =>
-    collection.setOwnedCounts(new Map(createRange(2000).map(index => [`gen-${index}`, 2]))),
+    collection.importCounts(new Map(createRange(2000).map(index => [`gen-${index}`, 2]))),
   'a card update': ({cardSync}, {server}) => {
     server.publishCards(buildBackupData({extraCardCount: 120}).cards, 'v2');
     return cardSync.syncCards();

@@ -43,6 +43,7 @@ export const SCENES: Scene[] = [
       await capture('color-sheet');
       await press(page, /^Show \d+ cards?$/);
       await enterText(page, 'Search cards', 'draw');
+      await page.getByText(/^\d\d? cards?$/).waitFor();
       await capture('search');
       await press(page, /^Filters/);
       await capture('filters');
@@ -73,6 +74,8 @@ export const SCENES: Scene[] = [
       await capture('zoom');
       await press(page, 'Zoom in or out');
       await capture('zoomed-in');
+      await swipeLeft(page);
+      await capture('dragged');
       await press(page, 'Close image');
       await swipeLeft(page);
       await page.getByText(/^2 of/).waitFor();

@@ -11,6 +11,7 @@ function buildImportCsv({cards}: Catalog): string {
     ...cards.slice(0, 150).map(card => `${getCardCode(card)},"${card.name}",2`),
     `${getCardCode(cards[3])}-P,"${cards[3].name} (Promo)",1`,
     `${getCardCode(cards[6])},"${cards[6].name}",120`,
+    `${getCardCode(cards[4])},"${cards[5].name}",1`,
     'UNL-T02,Bird,3',
     'XYZ-001,Mystery Card,1',
   ].join('\n');
@@ -52,6 +53,8 @@ export const SCENES: Scene[] = [
       await capture('preview');
       await press(page, 'Add cards');
       await capture('done');
+      await press(page, 'Done');
+      await capture('undo');
     },
   },
   {

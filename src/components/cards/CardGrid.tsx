@@ -29,8 +29,6 @@ interface CardGridProps {
   /** The grid returns to its top when this changes, such as the query. */
   scrollKey?: unknown;
   minTileWidth?: number;
-  /** `false` shows battlefields upright, for a grid that has no other cards. */
-  isPortraitSlot?: boolean;
 }
 
 /** A virtualized grid that spans the screen. It gives `controls` and `header` the screen margins. */
@@ -44,9 +42,10 @@ export function CardGrid({
   emptyState,
   scrollKey,
   minTileWidth,
-  isPortraitSlot = true,
 }: CardGridProps): ReactElement {
-  const {columnCount, tileWidth} = useGridLayout(minTileWidth);
+  // Battlefields are turned on their side only to fit between other cards.
+  const isPortraitSlot = cards.length === 0 || cards.some(card => card.type !== 'Battlefield');
+  const {columnCount, tileWidth} = useGridLayout(minTileWidth, isPortraitSlot);
   const areControlsFixed = useContentFrame().height >= MIN_HEIGHT_FOR_FIXED_CONTROLS;
   const listRef = useRef<FlashListRef<Card>>(null);
   useScrollToTop(listRef);

@@ -1,13 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ThemeScope} from '../../context/ThemeContext';
 import type {Card} from '../../domain/cards/card';
 import {useContentFrame} from '../../hooks/useContentFrame';
@@ -15,10 +10,17 @@ import {CardImage} from '../common/CardImage';
 import {IconButton} from '../common/IconButton';
 import {LightStatusBar} from '../common/LightStatusBar';
 import {Overlay} from '../common/Overlay';
-import {getFittingCardWidth} from './cardSize';
+import {getCardAspectRatio, getFittingCardWidth} from './cardSize';
+import {
+  clampTransform,
+  IDENTITY_TRANSFORM,
+  scaleTransform,
+  type ZoomTransform,
+} from './zoomTransform';
 
-const MAX_SCALE = 4;
 const TOGGLED_SCALE = 2;
+// A tap has no distance limit by default, so that two quick drags would count as a double tap.
+const MAX_TAP_DISTANCE = 40;
 
 interface CardZoomProps {
   card: Card;
@@ -28,39 +30,48 @@ interface CardZoomProps {
 /** The card across the whole screen, with pinch, double-tap and drag. */
 export function CardZoom({card, onClose}: CardZoomProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const frame = useContentFrame();
-  const imageWidth = getFittingCardWidth(card, frame);
-  const scale = useSharedValue(1);
-  // Relative to the image, so that zooming out also returns it to the center.
-  const focus = useSharedValue({x: 0, y: 0});
+  const viewport = useSafeAreaFrame();
+  const imageWidth = getFittingCardWidth(card, useContentFrame());
+  const image = {width: imageWidth, height: imageWidth / getCardAspectRatio(card)};
+  const zoom = useSharedValue(IDENTITY_TRANSFORM);
 
-  const zoomStyle = useAnimatedStyle(() => ({
-    transform: [
-      {translateX: focus.get().x * (scale.get() - 1)},
-      {translateY: focus.get().y * (scale.get() - 1)},
-      {scale: scale.get()},
-    ],
-  }));
+  const zoomStyle = useAnimatedStyle(() => {
+    // A rotation of the device changes the limits without a gesture.
+    const {scale, x, y} = clampTransform(zoom.get(), image, viewport);
+    return {transform: [{translateX: x}, {translateY: y}, {scale}]};
+  });
 
-  const toggleZoom = (): void => {
+  const getScaledZoom = (factor: number, focalX: number, focalY: number): ZoomTransform => {
     'worklet';
-    scale.set(withTiming(scale.get() > 1 ? 1 : TOGGLED_SCALE));
+    const focus = {x: focalX - viewport.width / 2, y: focalY - viewport.height / 2};
+    return clampTransform(scaleTransform(zoom.get(), factor, focus), image, viewport);
+  };
+
+  const toggleZoom = (focalX: number, focalY: number): void => {
+    'worklet';
+    const {scale} = zoom.get();
+    zoom.set(
+      withTiming(
+        scale > 1 ? {...IDENTITY_TRANSFORM} : getScaledZoom(TOGGLED_SCALE, focalX, focalY),
+      ),
+    );
   };
 
   const gesture = Gesture.Simultaneous(
-    Gesture.Tap().numberOfTaps(2).onStart(toggleZoom),
-    Gesture.Pinch().onChange(({scaleChange}) => {
-      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+    Gesture.Tap()
+      .numberOfTaps(2)
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onStart(({x, y}) => toggleZoom(x, y)),
+    Gesture.Pinch().onChange(({scaleChange, focalX, focalY}) => {
+      zoom.set(getScaledZoom(scaleChange, focalX, focalY));
     }),
-    Gesture.Pan().onChange(({changeX, changeY}) => {
-      const extraScale = scale.get() - 1;
-      if (extraScale > 0) {
-        focus.set({
-          x: clamp(focus.get().x + changeX / extraScale, -imageWidth / 2, imageWidth / 2),
-          y: clamp(focus.get().y + changeY / extraScale, -frame.height / 2, frame.height / 2),
-        });
-      }
-    }),
+    // Without averageTouches, Android follows only the last finger of a pinch.
+    Gesture.Pan()
+      .averageTouches(true)
+      .onChange(({changeX, changeY}) => {
+        const {scale, x, y} = zoom.get();
+        zoom.set(clampTransform({scale, x: x + changeX, y: y + changeY}, image, viewport));
+      }),
   );
 
   return (
@@ -70,7 +81,7 @@ export function CardZoom({card, onClose}: CardZoomProps): ReactElement {
         <GestureDetector gesture={gesture}>
           <View collapsable={false} className="flex-1 items-center justify-center">
             <Animated.View accessible role="img" aria-label={card.name} style={zoomStyle}>
-              <CardImage card={card} width={imageWidth} quality="full" />
+              <CardImage card={card} width={image.width} quality="full" />
             </Animated.View>
           </View>
         </GestureDetector>
@@ -81,7 +92,7 @@ export function CardZoom({card, onClose}: CardZoomProps): ReactElement {
             icon="magnify-plus-outline"
             label="Zoom in or out"
             className="bg-surfaceRaised"
-            onPress={() => toggleZoom()}
+            onPress={() => toggleZoom(viewport.width / 2, viewport.height / 2)}
           />
           <IconButton
             icon="close"

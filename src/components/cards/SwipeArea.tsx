@@ -6,6 +6,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 const ACTIVATION_DISTANCE = 20;
 const SWIPE_DISTANCE = 70;
 const ENTRY_OFFSET = 120;
+const SLIDE_DURATION_MS = 180;
 const BLOCKED_DRAG_RATIO = 0.2;
 // Leaves the edge of the screen to the system's back gesture.
 const BACK_GESTURE_WIDTH = 24;
@@ -39,7 +40,7 @@ export function SwipeArea({hasPrevious, hasNext, onSwipe, children}: SwipeAreaPr
         offset.set(step * ENTRY_OFFSET);
         scheduleOnRN(onSwipe, step);
       }
-      offset.set(withTiming(0, {duration: 180}));
+      offset.set(withTiming(0, {duration: SLIDE_DURATION_MS}));
     });
 
   return (

@@ -1,7 +1,5 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import type {CardFilters} from '../../domain/cards/cardFilters';
-import type {Catalog} from '../../domain/cards/catalog';
 import {getCompletion} from '../../domain/collection/completion';
 import {formatCollectionCsv} from '../../domain/collection/csvExport';
 import {formatCount, formatPercent} from '../../domain/common/text';
@@ -16,7 +14,8 @@ import {Panel} from '../common/Panel';
 import {Section} from '../common/Section';
 import {SkeletonList} from '../common/Skeleton';
 import {StatTile} from '../common/StatTile';
-import {CompletionLists} from './CompletionLists';
+import {CompletionLists, type CompletionListsProps} from './CompletionLists';
+import {UndoImportRow} from './UndoImportRow';
 
 function FirstCardsPrompt(): ReactElement {
   const navigation = useAppNavigation();
@@ -45,12 +44,8 @@ function FirstCardsPrompt(): ReactElement {
   );
 }
 
-interface CollectionOverviewProps {
-  catalog: Catalog;
-  onBrowse: (filters: Partial<CardFilters>) => void;
-}
-
-export function CollectionOverview({catalog, onBrowse}: CollectionOverviewProps): ReactElement {
+export function CollectionOverview(props: Omit<CompletionListsProps, 'counts'>): ReactElement {
+  const {catalog} = props;
   const navigation = useAppNavigation();
   const exportFile = useFileExport();
   const counts = useOwnedCounts();
@@ -76,7 +71,8 @@ export function CollectionOverview({catalog, onBrowse}: CollectionOverviewProps)
           lists. Your copies are kept.
         </AppText>
       )}
-      <CompletionLists catalog={catalog} counts={counts} onBrowse={onBrowse} />
+      <UndoImportRow />
+      <CompletionLists {...props} counts={counts} />
       <Section title="Import and export">
         <ListGroup>
           <ListRow

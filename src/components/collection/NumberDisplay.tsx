@@ -40,9 +40,7 @@ export function NumberDisplay({
         <AppText variant="title" color={isError ? 'error' : 'text'} numberOfLines={1}>
           {number}
         </AppText>
-        <AppText color={isError ? 'error' : 'textMuted'} aria-live="polite">
-          {message}
-        </AppText>
+        <AppText color={isError ? 'error' : 'textMuted'}>{message}</AppText>
         {children}
       </View>
     </View>

@@ -1,11 +1,8 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {AccessibilityInfo, ScrollView, View} from 'react-native';
 import type {CardSet} from '../../domain/cards/catalog';
 import {getNumberIndex} from '../../domain/cards/collectorNo';
-import {
-  findPrintingsByNumber,
-  isNumberComplete,
-} from '../../domain/collection/numberEntry';
+import {findPrintingsByNumber, isNumberComplete} from '../../domain/collection/numberEntry';
 import {useContentFrame} from '../../hooks/useContentFrame';
 import {useHaptics} from '../../hooks/useHaptics';
 import type {QuickAdd} from '../../hooks/useQuickAdd';
@@ -19,6 +16,10 @@ const MAX_IMAGE_HEIGHT = 420;
 const MAX_IMAGE_HEIGHT_PER_WIDTH = 0.64;
 // The header, controls and footer; in portrait also the pad.
 const RESERVED_HEIGHT = {portrait: 520, landscape: 230};
+
+function describeUnknownNumber(set: CardSet, digits: string): string {
+  return `${set.name} has no card ${digits}.`;
+}
 
 interface NumberEntryProps {
   set: CardSet;
@@ -48,6 +49,7 @@ export function NumberEntry({set, quickAdd, controls}: NumberEntryProps): ReactE
       quickAdd.addCard(card);
     } else {
       triggerHaptic('alarm');
+      AccessibilityInfo.announceForAccessibility(describeUnknownNumber(set, number));
     }
   }
 
@@ -69,7 +71,7 @@ export function NumberEntry({set, quickAdd, controls}: NumberEntryProps): ReactE
       return <NumberDisplay {...display} card={card} number={`${digits}_`} message={message} />;
     }
     if (unknownDigits !== null) {
-      const message = `${set.name} has no card ${unknownDigits}.`;
+      const message = describeUnknownNumber(set, unknownDigits);
       return <NumberDisplay {...display} isError number={unknownDigits} message={message} />;
     }
     if (lastCard?.setCode !== set.code) {

@@ -21,9 +21,7 @@ export function QuickAddTally({quickAdd, hint}: QuickAddTallyProps): ReactElemen
       <View className="flex-row items-center gap-3">
         {lastCard && <Avatar card={lastCard} name={lastCard.name} />}
         <View className="flex-1">
-          <AppText variant="figure" aria-live="polite">
-            {formatCount(addedCards.length, 'card')} added
-          </AppText>
+          <AppText variant="figure">{formatCount(addedCards.length, 'card')} added</AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={1}>
             {lastCard ? `${lastCard.collectorNo} · ${lastCard.name}` : hint}
           </AppText>

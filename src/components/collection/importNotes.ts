@@ -1,5 +1,9 @@
 import {type Card, getCardCode} from '../../domain/cards/card';
-import type {CollectionImport, UnmatchedRow} from '../../domain/collection/csvImport';
+import type {
+  CollectionImport,
+  SubstitutedRow,
+  UnmatchedRow,
+} from '../../domain/collection/csvImport';
 import {MAX_OWNED_COUNT} from '../../domain/collection/owned';
 
 /** One row of the import preview. The first note of a section carries the section's title. */
@@ -14,6 +18,7 @@ export interface ImportNote {
 const SKIP_REASONS: Record<UnmatchedRow['reason'], string> = {
   token: 'Tokens are not tracked',
   unknownCard: 'No card has this code or name',
+  numberMismatch: 'The number and the name are different cards',
   otherGame: 'From another game',
   invalidQuantity: 'The quantity is not a whole number',
 };
@@ -34,12 +39,19 @@ export function getImportNotes(
   {unmatchedRows, substitutedRows}: CollectionImport,
   cappedCards: readonly Card[],
 ): ImportNote[] {
+  const getSubstitutedRows = (reason: SubstitutedRow['reason']): SubstitutedRow[] =>
+    substitutedRows.filter(row => row.reason === reason);
   return createSection('Skipped rows', unmatchedRows, row => ({
     title: row.label,
     subtitle: `Line ${row.lineNumber} · ${SKIP_REASONS[row.reason]}`,
     qty: row.qty,
   })).concat(
-    createSection('Counted as the base printing', substitutedRows, row => ({
+    createSection('Counted by code, not by name', getSubstitutedRows('nameMismatch'), row => ({
+      title: row.label,
+      subtitle: `Line ${row.lineNumber} · ${getCardCode(row.card)} is ${row.card.name}`,
+      qty: row.qty,
+    })),
+    createSection('Counted as the base printing', getSubstitutedRows('basePrinting'), row => ({
       title: row.label,
       subtitle: `Line ${row.lineNumber} · Counted as ${getCardCode(row.card)}`,
       qty: row.qty,

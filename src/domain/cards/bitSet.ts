@@ -23,7 +23,7 @@ export function createSparseBitSet(indexes: readonly number[]): SparseBitSet {
       block = {blockIndex, bits: 0};
       blocks.push(block);
     }
-    block.bits |= 1 << index % BLOCK_SIZE;
+    block.bits |= 1 << (index % BLOCK_SIZE);
   }
   return blocks;
 }

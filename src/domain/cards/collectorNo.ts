@@ -25,7 +25,6 @@ export function parseCollectorNo(text: string): CollectorNumber | null {
   return {number: prefix + digits, variant: variant === '*' ? 's' : variant};
 }
 
-export const getNumberIndex = memoizeByObject(
-  (set: CardSet): NumberIndex =>
-    groupBy(set.cards, card => parseCollectorNo(card.collectorNo)?.number ?? ''),
+export const getNumberIndex = memoizeByObject((set: CardSet): NumberIndex =>
+  groupBy(set.cards, card => parseCollectorNo(card.collectorNo)?.number ?? ''),
 );

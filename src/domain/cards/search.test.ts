@@ -83,21 +83,26 @@ it('finds nothing for a query in another script', () => {
 
 it('keeps the sort order within a rank', () => {
   expect(searchIds('un', {sort: 'name'})).toEqual(['sfd-039', 'ven-R01', 'ogn-003']);
-  
 });
 
 it('finds the cards that a scan for every term finds', () => {
   const text = fc.string({unit: fc.constantFrom('a', 'b', 'c', ' '), maxLength: 12});
   const query = text.filter(value => value.trim() !== '');
-  const property = fc.property(fc.array(text, {maxLength: 40, size: 'max'}), query, (texts, typedQuery) => {
-    const cards = createRange(texts.length).map(index =>
-      buildCard({id: `ogn-${index}`, name: 'X', text: texts[index]}),
-    );
-    const terms = typedQuery.split(' ');
-    const expectedCards = cards.filter(card => terms.every(term => card.text.includes(term)));
+  const property = fc.property(
+    fc.array(text, {maxLength: 40, size: 'max'}),
+    query,
+    (texts, typedQuery) => {
+      const cards = createRange(texts.length).map(index =>
+        buildCard({id: `ogn-${index}`, name: 'X', text: texts[index]}),
+      );
+      const terms = typedQuery.split(' ');
+      const expectedCards = cards.filter(card => terms.every(term => card.text.includes(term)));
 
-    expect(searchIds(typedQuery, {}, buildCatalog(cards))).toEqual(expectedCards.map(({id}) => id));
-  });
+      expect(searchIds(typedQuery, {}, buildCatalog(cards))).toEqual(
+        expectedCards.map(({id}) => id),
+      );
+    },
+  );
 
   fc.assert(property, {seed: 1, numRuns: 500});
 });

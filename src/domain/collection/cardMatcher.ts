@@ -1,7 +1,16 @@
 import type {Card} from '../cards/card';
-import {type Catalog, findCardByName, getBasePrinting} from '../cards/catalog';
-import {type CollectorNumber, parseCollectorNo} from '../cards/collectorNo';
+import {type Catalog, findCardByName, getBasePrinting, getPrintings} from '../cards/catalog';
+import {parseCollectorNo} from '../cards/collectorNo';
 import {getNameKey} from '../common/text';
+import {findCardByNameKey} from '../decks/formats/cardLookup';
+import {
+  createSetCodeLookup,
+  getPrintingKey,
+  isToken,
+  parseCode,
+  parseNumber,
+  type Printing,
+} from './printing';
 
 /** The cells of a row that identify a card. An absent cell is empty. */
 export interface CardReference {
@@ -15,91 +24,96 @@ export type CardMatch =
   | {kind: 'exact'; card: Card}
   /** The catalog lacks the printing, and `card` is the base printing of the same name. */
   | {kind: 'basePrinting'; card: Card}
+  /** `card` has the row's code, and the row's name is that of another card. */
+  | {kind: 'nameMismatch'; card: Card}
+  /** The row's number and name are two cards, as when "No" is a row counter. */
+  | {kind: 'numberMismatch'}
   | {kind: 'token' | 'unknownCard'};
 
-interface Printing extends CollectorNumber {
-  setCode: string;
-  isPromo: boolean;
-}
-
-const CARD_CODE = /^([a-z]{3})[\s_\-–—]*([a-z]{0,2}\d+[a-z*]?)(?:\/\d+)?(?:[\s_\-–—]+(.+))?$/i;
-const PROMO = /promo/i;
-const SET_NAME_SUFFIX = /\s[-–—]\s.*$/;
-const NAME_SUFFIX = /\s*(\(.*\)|[-–—] starter)$/i;
-const TOKEN_NUMBER = /^t\d/;
-// Origins numbers its tokens like other cards; later sets use "T01".
-const ORIGINS_TOKEN_KEYS = ['ogn-271', 'ogn-272', 'ogn-273', 'ogn-274'];
-
-function getPrintingKey(setCode: string, {number, variant}: CollectorNumber): string {
-  return `${setCode}-${number}${variant}`;
-}
-
-function isToken(printing: Printing): boolean {
-  return (
-    TOKEN_NUMBER.test(printing.number) ||
-    ORIGINS_TOKEN_KEYS.includes(getPrintingKey(printing.setCode, printing))
-  );
-}
-
-function parseCode(code: string): Printing | null {
-  const [, setCode, collectorNo = '', suffix] = CARD_CODE.exec(code) ?? [];
-  const collectorNumber = parseCollectorNo(collectorNo);
-  return collectorNumber && {...collectorNumber, setCode: setCode.toLowerCase(), isPromo: !!suffix};
-}
+const NAME_SUFFIX = /\s*\(.*\)$/;
 
 /** Returns a function that finds a card by its code, else its set and number, else its name. */
 export function createCardMatcher(catalog: Catalog): (reference: CardReference) => CardMatch {
+  const findSetCode = createSetCodeLookup(catalog);
   const cardsByPrintingKey = new Map<string, Card>();
-  const setCodesByNameKey = new Map<string, string>();
-  for (const set of catalog.sets) {
-    const setCode = set.code.toLowerCase();
-    setCodesByNameKey.set(setCode, setCode).set(getNameKey(set.name), setCode);
-    for (const card of set.cards) {
-      const collectorNumber = parseCollectorNo(card.collectorNo);
-      if (collectorNumber) {
-        cardsByPrintingKey.set(getPrintingKey(setCode, collectorNumber), card);
-      }
+  for (const card of catalog.cards) {
+    const collectorNumber = parseCollectorNo(card.collectorNo);
+    if (collectorNumber) {
+      cardsByPrintingKey.set(getPrintingKey(card.setCode, collectorNumber), card);
     }
   }
 
-  function parseSetAndNumber({set, number}: CardReference): Printing | null {
-    const collectorNumber = parseCollectorNo(number.split('/')[0].replace('#', '').trim());
-    if (!collectorNumber) {
-      return null;
-    }
-    const setCode = setCodesByNameKey.get(getNameKey(set.replace(SET_NAME_SUFFIX, ''))) ?? '';
-    return {...collectorNumber, setCode, isPromo: PROMO.test(set)};
+  function findPrinting(printing: Printing, setCode = printing.setCode): Card | undefined {
+    return printing.isPromo ? undefined : cardsByPrintingKey.get(getPrintingKey(setCode, printing));
   }
 
-  function findByName({name, set}: CardReference): Card | undefined {
-    const card =
-      findCardByName(catalog, name) ?? findCardByName(catalog, name.replace(NAME_SUFFIX, ''));
-    const setCode = setCodesByNameKey.get(getNameKey(set));
-    const printings = card && catalog.printingsById.get(card.id);
-    return printings?.find(printing => printing.setCode.toLowerCase() === setCode) ?? card;
+  function findByName(name: string): Card | undefined {
+    return (
+      findCardByName(catalog, name) ??
+      findCardByNameKey(catalog, getNameKey(name.replace(NAME_SUFFIX, '')))
+    );
   }
 
-  return reference => {
-    const printing =
-      parseCode(reference.code) ?? parseCode(reference.number) ?? parseSetAndNumber(reference);
-    if (!printing) {
-      const card = findByName(reference);
-      // A suffix such as "(Alternate Art)" names a printing that cannot be identified.
-      const kind = findCardByName(catalog, reference.name) ? 'exact' : 'basePrinting';
-      return card ? {kind, card} : {kind: 'unknownCard'};
-    }
-    const exactCard = cardsByPrintingKey.get(getPrintingKey(printing.setCode, printing));
-    if (exactCard && !printing.isPromo) {
-      return {kind: 'exact', card: exactCard};
-    }
+  function namesOtherCard(name: string, card: Card): boolean {
+    const namedCard = name === '' || name === card.name ? card : findByName(name);
+    return namedCard !== undefined && !getPrintings(catalog, card).includes(namedCard);
+  }
+
+  function matchMissingPrinting(printing: Printing, name: string): CardMatch {
     if (isToken(printing)) {
       return {kind: 'token'};
     }
-    const card =
-      findByName(reference) ??
-      cardsByPrintingKey.get(getPrintingKey(printing.setCode, {...printing, variant: ''}));
+    const card = findByName(name) ?? findPrinting({...printing, variant: '', isPromo: false});
     return card
       ? {kind: 'basePrinting', card: getBasePrinting(catalog, card)}
       : {kind: 'unknownCard'};
+  }
+
+  function matchCode(printing: Printing, name: string): CardMatch {
+    const card = findPrinting(printing);
+    return card
+      ? {kind: namesOtherCard(name, card) ? 'nameMismatch' : 'exact', card}
+      : matchMissingPrinting(printing, name);
+  }
+
+  /** Without a set, the number chooses among the printings of the name. */
+  function findPrintingOfName(printing: Printing, name: string): Card | undefined {
+    const namedCard = findByName(name);
+    return (
+      namedCard &&
+      getPrintings(catalog, namedCard).find(card => findPrinting(printing, card.setCode) === card)
+    );
+  }
+
+  function matchNumber(printing: Printing, name: string): CardMatch {
+    const card = printing.setCode ? findPrinting(printing) : findPrintingOfName(printing, name);
+    if (!card) {
+      return matchMissingPrinting(printing, name);
+    }
+    return namesOtherCard(name, card) ? {kind: 'numberMismatch'} : {kind: 'exact', card};
+  }
+
+  function matchName(name: string, setCode: string): CardMatch {
+    const card = findByName(name);
+    if (!card) {
+      // A column headed "Card" can hold codes.
+      const printing = parseCode(name);
+      return printing ? matchCode(printing, '') : {kind: 'unknownCard'};
+    }
+    return {
+      // A suffix such as "(Alternate Art)" names a printing that cannot be identified.
+      kind: NAME_SUFFIX.test(name) ? 'basePrinting' : 'exact',
+      card: getPrintings(catalog, card).find(printing => printing.setCode === setCode) ?? card,
+    };
+  }
+
+  return ({code, name, set, number}) => {
+    const codePrinting = parseCode(code) ?? parseCode(number);
+    if (codePrinting) {
+      return matchCode(codePrinting, name);
+    }
+    const setCode = findSetCode(set);
+    const numberPrinting = parseNumber(number, set, setCode);
+    return numberPrinting ? matchNumber(numberPrinting, name) : matchName(name, setCode);
   };
 }

@@ -21,6 +21,19 @@ it('counts the copies, singles and playsets of the given cards', () => {
   });
 });
 
+it.each([
+  [{type: 'Legend'}, 1],
+  [{type: 'Battlefield'}, 1],
+  [{type: 'Rune'}, 12],
+  [{copyLimit: 1}, 1],
+  [{copyLimit: null}, 3],
+])('completes a playset of %j at %i copies', (fields, playsetSize) => {
+  const countPlaysets = count =>
+    getCompletion([buildCard(fields)], new Map([['ogn-001', count]])).playsetCount;
+
+  expect([countPlaysets(playsetSize - 1), countPlaysets(playsetSize)]).toEqual([0, 1]);
+});
+
 it('lists the rarities that occur, from Common up', () => {
   expect(getCompletionByRarity(cards, counts)).toMatchObject([
     {rarity: 'Common', cardCount: 2, singleCount: 1},

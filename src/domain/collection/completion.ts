@@ -1,8 +1,7 @@
-import {type Card, CARD_RARITIES, type CardRarity} from '../cards/card';
+import {type Card, CARD_RARITIES, type CardRarity, DEFAULT_COPY_LIMIT} from '../cards/card';
 import {groupBy} from '../common/lists';
+import {RUNE_COUNT} from '../decks/validation/formatRules';
 import type {OwnedCounts} from './owned';
-
-export const PLAYSET_SIZE = 3;
 
 /** Each printing counts as a card of its own. */
 export interface Completion {
@@ -10,12 +9,19 @@ export interface Completion {
   copyCount: number;
   /** Cards with at least one copy. */
   singleCount: number;
-  /** Cards with at least PLAYSET_SIZE copies. */
+  /** Cards with as many copies as a deck can use. */
   playsetCount: number;
 }
 
 interface RarityCompletion extends Completion {
   rarity: CardRarity;
+}
+
+function getPlaysetSize({type, copyLimit}: Card): number {
+  if (type === 'Legend' || type === 'Battlefield') {
+    return 1;
+  }
+  return type === 'Rune' ? RUNE_COUNT : (copyLimit ?? DEFAULT_COPY_LIMIT);
 }
 
 export function getCompletion(cards: readonly Card[], counts: OwnedCounts): Completion {
@@ -24,7 +30,7 @@ export function getCompletion(cards: readonly Card[], counts: OwnedCounts): Comp
     const count = counts.get(card.id) ?? 0;
     completion.copyCount += count;
     completion.singleCount += count > 0 ? 1 : 0;
-    completion.playsetCount += count >= PLAYSET_SIZE ? 1 : 0;
+    completion.playsetCount += count >= getPlaysetSize(card) ? 1 : 0;
   }
   return completion;
 }

@@ -4,11 +4,14 @@ import {getNameKey} from '../common/text';
 
 /** Column indexes. An absent column is -1. */
 export interface CsvColumns {
-  code: number;
+  /** Every column that can hold a code, because "ID" can also be a row number. */
+  codes: number[];
   name: number;
   set: number;
   number: number;
   game: number;
+  /** A "Foil" column that is read as yes or no, because the file has no "Normal" column. */
+  foilFlag: number;
   /** A row's quantity is the sum of these columns. */
   quantities: number[];
 }
@@ -26,15 +29,24 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_OFFSET = 8192;
 
 // Header names as `getNameKey` folds them, in order of preference.
-const CODE_HEADERS = ['cardid', 'variantnumber', 'cardcode', 'code', 'id'];
+const CODE_HEADERS = ['cardid', 'variantnumber', 'cardcode', 'code', 'id', 'cardnumber'];
 const NAME_HEADERS = ['cardname', 'productname', 'name', 'card'];
 const SET_HEADERS = ['setprefix', 'setcode', 'set', 'setname', 'expansion'];
 const NUMBER_HEADERS = ['cardnumber', 'collectornumber', 'printnumber', 'number', 'no'];
 const GAME_HEADERS = ['game', 'productline'];
-const NORMAL_HEADERS = ['normal', 'normalqty', 'normalquantity', 'standardqty'];
-const TOTAL_HEADERS = ['totalqtyowned', 'totalquantity'];
-const QUANTITY_HEADERS = ['quantity', 'qty', 'count', 'copies', 'owned', 'amount'];
-const FOIL_HEADERS = ['foilqty', 'foilquantity', 'foilcount'];
+const TOTAL_HEADERS = ['totalqtyowned', 'totalquantity', 'totalqty'];
+const QUANTITY_HEADERS = ['quantity', 'qty', 'count', 'copies', 'owned', 'amount', 'have'];
+const NORMAL_FINISHES = ['normal', 'nonfoil', 'regular'];
+const NORMAL_HEADERS = [
+  ...[...NORMAL_FINISHES, 'standard'].flatMap(getFinishHeaders),
+  ...NORMAL_FINISHES,
+];
+const FOIL_HEADERS = getFinishHeaders('foil');
+
+/** "Foil Qty", "Count (foil)", "Foils" and the like. */
+function getFinishHeaders(finish: string): string[] {
+  return [...QUANTITY_HEADERS.flatMap(name => [finish + name, name + finish]), `${finish}s`];
+}
 
 function findColumn(headers: string[], names: string[]): number {
   return names.map(name => headers.indexOf(name)).find(index => index !== -1) ?? -1;
@@ -47,26 +59,30 @@ function getQuantityHeaders(headers: string[]): string[][] {
   if (findColumn(headers, [...TOTAL_HEADERS, 'addtoquantity']) !== -1) {
     return [TOTAL_HEADERS, ['addtoquantity']];
   }
-  // Without a "Normal" column, "Foil" is a yes-or-no flag and not a quantity.
-  return [QUANTITY_HEADERS, FOIL_HEADERS];
+  // A foil quantity alone means that the other quantity has an unknown header.
+  return findColumn(headers, QUANTITY_HEADERS) === -1 ? [] : [QUANTITY_HEADERS, FOIL_HEADERS];
 }
 
 function findColumns(headerCells: string[]): CsvColumns {
   const headers = headerCells.map(getNameKey);
+  const quantities = getQuantityHeaders(headers)
+    .map(names => findColumn(headers, names))
+    .filter(index => index !== -1);
+  const foilIndex = headers.indexOf('foil');
   return {
-    code: findColumn(headers, CODE_HEADERS),
+    codes: CODE_HEADERS.map(name => headers.indexOf(name)).filter(index => index !== -1),
     name: findColumn(headers, NAME_HEADERS),
     set: findColumn(headers, SET_HEADERS),
     number: findColumn(headers, NUMBER_HEADERS),
     game: findColumn(headers, GAME_HEADERS),
-    quantities: getQuantityHeaders(headers)
-      .map(names => findColumn(headers, names))
-      .filter(index => index !== -1),
+    foilFlag:
+      quantities.length > 1 || TOTAL_HEADERS.includes(headers[quantities[0]]) ? -1 : foilIndex,
+    quantities,
   };
 }
 
-function hasCardColumn({code, name, set, number}: CsvColumns): boolean {
-  return code !== -1 || name !== -1 || (set !== -1 && number !== -1);
+function hasCardColumn({codes, name, set, number}: CsvColumns): boolean {
+  return codes.length > 0 || name !== -1 || (set !== -1 && number !== -1);
 }
 
 function hasQuantityColumn(columns: CsvColumns): boolean {

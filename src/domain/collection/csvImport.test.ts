@@ -6,7 +6,8 @@ const catalog = buildCatalog([
   buildCard({id: 'ogn-007', name: 'Fury Rune', setName: 'Origins'}),
   buildCard({id: 'ogn-007a', name: 'Fury Rune'}),
   buildCard({id: 'ogn-013', name: "Kai'Sa, Survivor"}),
-  buildCard({id: 'ogn-299s', name: 'Vexa, Ember Queen', collectorNo: '299*'}),
+  buildCard({id: 'ogn-299s', name: 'Vexa, Ember Queen', type: 'Legend', collectorNo: '299*'}),
+  buildCard({id: 'ogs-007', name: 'Flash', setName: 'Proving Grounds'}),
   buildCard({id: 'unl-013', name: 'Lotus Trap', setName: 'Unleashed'}),
   buildCard({id: 'unl-200', name: "Kai'Sa, Survivor"}),
 ]);
@@ -24,6 +25,7 @@ describe('finding a card', () => {
     ['OGN-007A', 'ogn-007a'],
     ['ogn 7', 'ogn-007'],
     ['OGN-013/298', 'ogn-013'],
+    ['OGN-007a-Foil', 'ogn-007a'],
     ['OGN-299S', 'ogn-299s'],
     ['OGN-299*', 'ogn-299s'],
   ])('reads the code %s', async (code, expectedId) => {
@@ -34,6 +36,8 @@ describe('finding a card', () => {
     ['Unleashed,013/219', 'unl-013'],
     ['Origins - Main Set,13', 'ogn-013'],
     ['ogn,007a/298', 'ogn-007a'],
+    ['Origins - Proving Grounds,7', 'ogs-007'],
+    ['Riftbound: Origins,13.0', 'ogn-013'],
   ])('reads the set and number %s', async (cells, expectedId) => {
     expect(await getCounts('Set,Number,Qty', `${cells},1`)).toEqual({[expectedId]: 1});
   });
@@ -44,6 +48,22 @@ describe('finding a card', () => {
 
   it('takes the printing of a name from its set', async () => {
     expect(await getCounts('Name,Set,Qty', 'KaiSa Survivor,Unleashed,1')).toEqual({'unl-200': 1});
+  });
+
+  it.each([
+    ['a code under "Card"', 'Card,Qty', 'OGN-007a,1', 'ogn-007a'],
+    ['a code under "Card Number"', 'Card Number,Qty', 'OGN-007a,1', 'ogn-007a'],
+    ['a code beside a numeric ID', 'Card ID,Code,Qty', '5,OGN-007a,1', 'ogn-007a'],
+    ['a name and number without a set', 'Name,Number,Qty', 'Fury Rune,007a,1', 'ogn-007a'],
+    ['the title of a Legend', 'Name,Qty', 'Ember Queen,1', 'ogn-299s'],
+  ])('reads %s', async (_description, header, row, expectedId) => {
+    expect(await getCounts(header, row)).toEqual({[expectedId]: 1});
+  });
+
+  it('reports a name that contradicts the code', async () => {
+    const {value} = await parseLines('Code,Name,Qty', 'UNL-013,Fury Rune,1');
+
+    expect(value.substitutedRows).toMatchObject([{lineNumber: 2, reason: 'nameMismatch'}]);
   });
 
   it('prefers the code to the name', async () => {
@@ -69,6 +89,9 @@ describe('quantities', () => {
     ['Card ID,Standard Qty,Foil Qty,Proving Grounds Qty', 'OGN-007,2,1,1', 4],
     ['Variant Number,Foil,Quantity', 'OGN-007,1,2', 2],
     ['Code,Total Quantity,Add to Quantity', 'OGN-007,,2', 2],
+    ['Code,Non-Foil,Foils', 'OGN-007,2,1', 3],
+    ['Code,Normal Count,Foil Count', 'OGN-007,2,1', 3],
+    ['Code,Qty,Qty (foil)', 'OGN-007,2,1', 3],
     ['Code,Normal,Foil,Total Quantity', 'OGN-007,2,1,3', 3],
   ])('sums the right columns of %s', async (header, row, expectedCount) => {
     expect(await getCounts(header, row)).toEqual({'ogn-007': expectedCount});
@@ -94,6 +117,7 @@ describe('unmatched rows', () => {
     ['Unleashed,T03 // T04,Brush // Buff,', 'token'],
     ['Origins,272/298,Recruit (NX),', 'token'],
     ['Origins,500,No Such Card,', 'unknownCard'],
+    ['Origins,7,Lotus Trap,', 'numberMismatch'],
     ['Alpha,1,Lotus Trap,Magic', 'otherGame'],
   ])('reports %s as %s', async (cells, reason) => {
     const {value} = await parseLines('Set,Number,Name,Game,Qty', `${cells},3`);
@@ -111,6 +135,8 @@ describe('unmatched rows', () => {
 describe('a file as a spreadsheet saves it', () => {
   it.each([
     ['semicolons', "Name;Qty\nKai'Sa, Survivor;2"],
+    ['an unquoted comma in a name', "Name,Qty\nKai'Sa, Survivor,2"],
+    ['a space before quoted cells', 'Qty, Name\n2, "KaiSa, Survivor"'],
     ['tabs', 'Code\tQty\nOGN-013\t2'],
     ['a BOM', '\uFEFF"Code",Qty\nOGN-013,2'],
     ['CRLF', 'Code,Qty\r\nOGN-013,"2"\r\n'],
@@ -134,6 +160,8 @@ describe('a file as a spreadsheet saves it', () => {
 describe('a file that is refused', () => {
   it.each([
     ['Name,Price\nFury Rune,1', 'It needs a "Quantity" column.'],
+    ['Name,Stock,Foil Qty\nFury Rune,3,1', 'It needs a "Quantity" column.'],
+    ['Name,Qty,Foil\nFury Rune,3,2', 'Line 2 has a count under "Foil".'],
     ['Item,Quantity\nApples,1', 'It needs a "Card ID" or "Name" column.'],
     ['', 'It needs a "Card ID" or "Name" column and a "Quantity" column.'],
     ['Code,Qty\nOGN-007,0', 'This file lists no cards with a quantity.'],

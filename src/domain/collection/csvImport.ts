@@ -2,7 +2,8 @@ import type {Card} from '../cards/card';
 import type {Catalog} from '../cards/catalog';
 import {sumBy} from '../common/lists';
 import type {Result} from '../common/result';
-import {type CardMatch, type CardReference, createCardMatcher} from './cardMatcher';
+import {type CardMatch, createCardMatcher} from './cardMatcher';
+import {getCardReference, getCell, joinSplitName, MAX_CELL_LENGTH, parseQuantity} from './csvCells';
 import {type CsvColumns, findCsvLayout} from './csvColumns';
 import {type ChunkListener, type CsvRow, readCsvRows} from './csvRows';
 import type {OwnedCounts} from './owned';
@@ -17,45 +18,24 @@ interface ImportRow {
 }
 
 export interface UnmatchedRow extends ImportRow {
-  reason: 'token' | 'unknownCard' | 'otherGame' | 'invalidQuantity';
+  reason: 'token' | 'unknownCard' | 'numberMismatch' | 'otherGame' | 'invalidQuantity';
 }
 
-interface SubstitutedRow extends ImportRow {
+export interface SubstitutedRow extends ImportRow {
+  reason: 'basePrinting' | 'nameMismatch';
   card: Card;
 }
 
 export interface CollectionImport {
   /** The file's totals, which can exceed MAX_OWNED_COUNT. */
   counts: OwnedCounts;
-  /** Rows for a printing that the catalog lacks, counted toward the base printing. */
+  /** Rows that count toward another printing or card than they name. */
   substitutedRows: SubstitutedRow[];
   unmatchedRows: UnmatchedRow[];
 }
 
-// A spreadsheet may write 2 as "2.0" or "2,00". "2.000" is ambiguous, and does not match.
-const QUANTITY = /^[x×+']?\s*(\d{1,6})(?:[.,]0{1,2})?\s*[x×]?$/i;
-const EMPTY_QUANTITY = /^[-–—]?$/;
 const TOTAL_LABEL = /^(grand |sub)?(total|sum):?$/i;
-// Longer than any card name. It bounds the time that the patterns spend on one cell.
-const MAX_CELL_LENGTH = 200;
 const GAME_NAME = /riftbound/i;
-
-function parseQuantity(cell: string): number {
-  return EMPTY_QUANTITY.test(cell) ? 0 : Number(QUANTITY.exec(cell.normalize('NFKC'))?.[1]);
-}
-
-function getCell(cells: string[], columnIndex: number): string {
-  return cells[columnIndex]?.trim().slice(0, MAX_CELL_LENGTH) ?? '';
-}
-
-function getCardReference(cells: string[], columns: CsvColumns): CardReference {
-  return {
-    code: getCell(cells, columns.code),
-    name: getCell(cells, columns.name),
-    set: getCell(cells, columns.set),
-    number: getCell(cells, columns.number),
-  };
-}
 
 function describeRow({lineNumber, cells}: CsvRow, columns: CsvColumns, qty: number): ImportRow {
   const {name, code} = getCardReference(cells, columns);
@@ -79,6 +59,7 @@ export async function parseCollectionCsv(
   const counts = new Map<string, number>();
   const substitutedRows: SubstitutedRow[] = [];
   const unmatchedRows: UnmatchedRow[] = [];
+  let foilCountLineNumber: number | undefined;
 
   function matchRow(cells: string[]): CardMatch | {kind: 'otherGame'} {
     const game = getCell(cells, columns.game);
@@ -92,6 +73,9 @@ export async function parseCollectionCsv(
     const isHeaderRow = columns.quantities.every(index => cells[index] === headerCells[index]);
     const qty = sumBy(columns.quantities, index => parseQuantity(getCell(cells, index)));
     const isTotalRow = TOTAL_LABEL.test(cells.find(Boolean)?.trim() ?? '');
+    if (parseQuantity(getCell(cells, columns.foilFlag)) > 1) {
+      foilCountLineNumber ??= row.lineNumber;
+    }
     if (isHeaderRow || isTotalRow || qty === 0) {
       return;
     }
@@ -105,16 +89,31 @@ export async function parseCollectionCsv(
       return;
     }
     counts.set(match.card.id, (counts.get(match.card.id) ?? 0) + qty);
-    if (match.kind === 'basePrinting') {
-      substitutedRows.push({...describeRow(row, columns, qty), card: match.card});
+    if (match.kind !== 'exact') {
+      substitutedRows.push({
+        ...describeRow(row, columns, qty),
+        reason: match.kind,
+        card: match.card,
+      });
     }
   }
 
-  const errorLineNumber = await readCsvRows(text, layout.value, addRow, onChunk);
+  const errorLineNumber = await readCsvRows(
+    text,
+    layout.value,
+    row => addRow({...row, cells: joinSplitName(row.cells, layout.value, catalog)}),
+    onChunk,
+  );
   if (errorLineNumber !== null) {
     return {
       ok: false,
       message: `Line ${errorLineNumber} has a quotation mark (") without its pair.`,
+    };
+  }
+  if (foilCountLineNumber !== undefined) {
+    return {
+      ok: false,
+      message: `Line ${foilCountLineNumber} has a count under "Foil". Rename that column "Foil Qty" to add it to the quantity, or delete it if the quantity includes foils.`,
     };
   }
   if (counts.size === 0 && unmatchedRows.length === 0) {

@@ -7,8 +7,6 @@ export type ImportMode = 'add' | 'replace';
 export interface ImportPlan {
   /** The new count of each card that changes. */
   changes: OwnedCounts;
-  /** The current count of the same cards. Applying them undoes the import. */
-  previousCounts: OwnedCounts;
   /** Cards whose total exceeds MAX_OWNED_COUNT. */
   cappedCards: Card[];
 }
@@ -21,7 +19,6 @@ export function planImport(
   mode: ImportMode,
 ): ImportPlan {
   const changes = new Map<string, number>();
-  const previousCounts = new Map<string, number>();
   const cappedCards: Card[] = [];
   for (const card of catalog.cards) {
     const currentCount = currentCounts.get(card.id) ?? 0;
@@ -32,8 +29,7 @@ export function planImport(
     }
     if (count !== currentCount) {
       changes.set(card.id, count);
-      previousCounts.set(card.id, currentCount);
     }
   }
-  return {changes, previousCounts, cappedCards};
+  return {changes, cappedCards};
 }

@@ -14,8 +14,10 @@ import {useCatalog} from '../../hooks/useCatalog';
 import type {RootScreenProps} from '../../navigation/routes';
 
 export function CardDetailScreen({route, navigation}: RootScreenProps<'CardDetail'>): ReactElement {
-  const {cardId, resultIds = []} = route.params;
+  const {cardId} = route.params;
   const catalog = useCatalog();
+  // A card data update can remove a result while this screen is open.
+  const resultIds = route.params.resultIds?.filter(id => catalog?.cardsById.has(id)) ?? [];
   // Another printing takes the position of the result that it was opened from.
   const [printing, setPrinting] = useState<{resultId: string; cardId: string} | null>(null);
   const card = catalog?.cardsById.get(printing?.resultId === cardId ? printing.cardId : cardId);

@@ -102,9 +102,27 @@ describe('Collection', () => {
   it('counts playsets', async () => {
     await openCollection({'sfd-001': 3, 'sfd-002': 2});
 
-    await press('Playsets (3 copies)', 'radio');
+    await press('Playsets', 'radio');
 
     expect(screen.getByRole('button', {name: 'SFD: 25.0%, 1 of 4'})).toBeOnTheScreen();
+  });
+
+  it('can leave Showcase cards out of a set', async () => {
+    await openCollection({'ogn-101': 1, 'ogn-101a': 1});
+
+    await press('Count Showcase cards', 'switch');
+
+    expect(screen.getByRole('button', {name: 'OGN: 3.8%, 1 of 26'})).toBeOnTheScreen();
+  });
+
+  it('keeps the goal after a set is opened', async () => {
+    await openCollection({});
+    await press('Playsets', 'radio');
+    await press(/^SFD: /);
+
+    await openTab('Collection');
+
+    expect(screen.getByRole('radio', {name: 'Playsets'})).toBeChecked();
   });
 
   it('shows the rarities of one set', async () => {

@@ -5,6 +5,7 @@ import {CardBrowser} from '../../components/cards/CardBrowser';
 import {CardGridSkeleton} from '../../components/cards/CardGridSkeleton';
 import {CardsHeader, type CardsView} from '../../components/cards/CardsHeader';
 import {CollectionOverview} from '../../components/collection/CollectionOverview';
+import type {CompletionOptions} from '../../components/collection/CompletionLists';
 import {Screen} from '../../components/common/Screen';
 import {TabHeader} from '../../components/common/ScreenHeader';
 import {type CardFilters, EMPTY_FILTERS} from '../../domain/cards/cardFilters';
@@ -17,6 +18,11 @@ function CardViews({catalog}: {catalog: Catalog}): ReactElement {
   const navigation = useAppNavigation();
   const search = useCardQuery(catalog);
   const [view, setView] = useState<CardsView>('browse');
+  // Held here, so that they outlast a look at a set in Browse.
+  const [completionOptions, setCompletionOptions] = useState<CompletionOptions>({
+    goal: 'singleCount',
+    includesShowcase: true,
+  });
 
   function browseCards(filters: Partial<CardFilters>): void {
     // Completion counts printings, so the grid must list them all.
@@ -40,7 +46,12 @@ function CardViews({catalog}: {catalog: Catalog}): ReactElement {
     <ScrollView>
       {header}
       <View className="gap-3 px-4 pb-6">
-        <CollectionOverview catalog={catalog} onBrowse={browseCards} />
+        <CollectionOverview
+          catalog={catalog}
+          options={completionOptions}
+          onChangeOptions={setCompletionOptions}
+          onBrowse={browseCards}
+        />
       </View>
     </ScrollView>
   );

@@ -128,7 +128,6 @@ export const StepPicker = memo(function StepPickerView({
         emptyState={emptyState}
         scrollKey={cards}
         minTileWidth={minTileWidth}
-        isPortraitSlot={step !== 'battlefield'}
       />
       {previewCard && (
         <CardPreviewDialog card={previewCard} onClose={() => setPreviewCard(null)}>
