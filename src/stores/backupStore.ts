@@ -1,4 +1,3 @@
-import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import {format} from 'date-fns/format';
 import {applyBackup} from '../domain/backup/applyBackup';
 import {type Backup, BACKUP_COLLECTION_NAMES, type BackupData} from '../domain/backup/backup';
@@ -13,8 +12,6 @@ import {readCorruptValues} from '../services/storage/corruptValues';
 import {readAvailableRecords} from '../services/storage/reader';
 import type {StoreContext} from './storeContext';
 
-const MAX_BYTES_PER_CODE_UNIT = 3;
-
 export interface BackupStore {
   /** Refuses to create a file that is too large to import. */
   createBackupFile(onProgress?: ProgressListener): Promise<Result<OutputFile>>;
@@ -27,14 +24,6 @@ export interface BackupStore {
   importBackup(backup: Backup, onProgress?: ProgressListener): Promise<boolean>;
   /** The raw text of the values that failed to parse, or `null` if there are none. */
   createCorruptDataFile(): Promise<OutputFile | null>;
-}
-
-function getBackupLimitMessage(text: string): string | null {
-  // Encoding is slow, so only a text that could pass the limit is measured.
-  return (
-    getSizeLimitMessage('backup', text.length * MAX_BYTES_PER_CODE_UNIT) &&
-    getSizeLimitMessage('backup', utf8fromStringLoose(text).length, 'backup')
-  );
 }
 
 export function createBackupStore({database, services, getTimestamp}: StoreContext): BackupStore {
@@ -68,7 +57,8 @@ export function createBackupStore({database, services, getTimestamp}: StoreConte
   return {
     async createBackupFile(onProgress) {
       const text = await serializeBackup(await loadCurrentBackup(), onProgress);
-      const limitMessage = getBackupLimitMessage(text);
+      // The text is ASCII, so its length is its byte count.
+      const limitMessage = getSizeLimitMessage('backup', text.length, 'backup');
       return limitMessage
         ? {ok: false, message: limitMessage}
         : {ok: true, value: createJsonFile('runetally-backup', text)};

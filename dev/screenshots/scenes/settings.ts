@@ -105,8 +105,9 @@ export const SCENES: Scene[] = [
     getData: () => ({feedback: [buildFeedback()]}),
     async run({page, capture}) {
       await openTab(page, 'Settings');
-      // The Feedback screen calls `reverse` while it renders, and React logs the error.
-      await page.evaluate('console.error = () => {}; Array.prototype.reverse = undefined');
+      await page.getByText(/ cards · /).waitFor();
+      // The Feedback screen then throws while it formats a date, and React logs the error.
+      await page.evaluate('console.error = () => {}; Date.prototype.getFullYear = undefined');
       await press(page, /^Send feedback/);
       await capture('fallback');
     },
