@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode, type RefObject} from 'react';
 import type {ScrollView} from 'react-native';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {Button} from '../common/Button';
@@ -9,7 +9,7 @@ import {ScreenHeader} from '../common/ScreenHeader';
 interface GameFormLayoutProps {
   title: string;
   hasChanges: boolean;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef?: RefObject<ScrollView | null>;
   /** Returns whether the input was valid and is saved. */
   onSave: () => boolean;
   children: ReactNode;

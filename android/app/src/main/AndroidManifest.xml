@@ -14,12 +14,14 @@
       The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only.
       enableOnBackInvokedCallback stays unset: React Native forwards predictive back to BackHandler
       from Android 16, and opting in would bypass BackHandler on Android 13 to 15.
+      largeHeap: a backup import passes the new data and the restore point to AsyncStorage in one call.
     -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
       android:icon="@mipmap/ic_launcher"
       android:allowBackup="true"
+      android:largeHeap="true"
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:fullBackupContent="@xml/full_backup_content"
       android:theme="@style/AppTheme"
