@@ -35,12 +35,15 @@ function endsMainDeckBeforeRunes(cards: ReadCard[]): boolean {
 function endsMainDeckAtBlankLine(cards: ReadCard[]): boolean {
   const mainCards = cards.filter(isMainDeckCard);
   const lineNumbers = mainCards.map(({source}) => source.lineNumber ?? 0);
-  let copyCount = 0;
-  const lastIndex = mainCards.findIndex(({qty}) => (copyCount += qty) === MAIN_DECK_SIZE);
+  const getLineGap = (index: number): number => lineNumbers[index] - lineNumbers[index - 1];
+  // The gap must follow adjacent lines: in double-spaced text it means nothing.
+  const startsBlock = (index: number): boolean =>
+    getLineGap(index) > 1 && getLineGap(index - 1) === 1;
   return (
     mainCards.every(({heading}) => heading === null) &&
-    lineNumbers[lastIndex] - lineNumbers[lastIndex - 1] === 1 &&
-    lineNumbers[lastIndex + 1] - lineNumbers[lastIndex] > 1
+    mainCards.some(
+      (_, index) => startsBlock(index) && countCopies(mainCards.slice(0, index)) === MAIN_DECK_SIZE,
+    )
   );
 }
 

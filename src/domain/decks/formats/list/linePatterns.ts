@@ -9,6 +9,8 @@ const IGNORED_LINE =
   /^\W*(invalid\W*|((qty|quantity|count|amount|copies|card|name|section|type)[\W_]*){2,4})$/i;
 /** "3x:" or "2 copies:", before the names that have this quantity. */
 export const GROUP_LABEL = /^\W*(\d{1,2})[ -]?(?:[x×]|copies|copy|ofs?)(?: each)?[*_]*:/i;
+/** Marks one line, unlike a heading, when a list has it on several. */
+export const SIDE_LINE_PREFIX = /^\W*sb:.*\w/i;
 export const STRUCK_LINE = /^\W*~~.*~~\W*$/;
 /** "+1 Name" or "-1 Name", as in a sideboard guide. */
 export const CHANGE_LINE = /^[> ]*([+−-])\d/;

@@ -183,6 +183,12 @@ describe('lines that name a card and are not in the deck', () => {
 });
 
 describe('sections', () => {
+  it('limits a repeated SB: to its own line', () => {
+    expect(importEntries('SB: 2 Mind Spark\nSB: Long Road\n3 Iron Compass')).toContainEqual(
+      buildEntry('sfd-003', 3),
+    );
+  });
+
   it('reads a section from the last column', () => {
     expect(importEntries('2,Mind Spark,Sideboard')).toEqual([buildEntry('sfd-001', 2, 'side')]);
   });

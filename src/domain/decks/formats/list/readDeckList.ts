@@ -14,6 +14,7 @@ import {
   COMMENT_PREFIX,
   GROUP_LABEL,
   isIgnoredLine,
+  SIDE_LINE_PREFIX,
   STRUCK_LINE,
   TITLE_LINE,
   WORD_CHARACTER,
@@ -175,7 +176,14 @@ export function readDeckList(
     hasChampionHeading: false,
     title: null,
   };
-  joinQuantityLines(lines, catalog).forEach(line => readLine(state, line));
+  const hasSideLinePrefixes = lines.filter(({text}) => SIDE_LINE_PREFIX.test(text)).length > 1;
+  for (const line of joinQuantityLines(lines, catalog)) {
+    const previousHeading = state.heading;
+    readLine(state, line);
+    if (hasSideLinePrefixes && SIDE_LINE_PREFIX.test(line.text)) {
+      state.heading = previousHeading;
+    }
+  }
 
   const {unreadLines, hasChampionHeading, title, unknownMainCodes} = state;
   const isPerCopy = hasOneCodePerCopy(state);
