@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {buildCard} from '../../../test/fixtures/cards';
 import {enterText, openTab, press} from '../../../test/interactions';
@@ -71,6 +72,18 @@ describe('Browse', () => {
     expect(screen.getByLabelText('3 owned')).toBeOnTheScreen();
   });
 
+  it('shows battlefields upright when they are the only results', async () => {
+    await openCards();
+
+    await enterText('Search cards', 'ashen bridge');
+
+    const tile = screen.getByRole('button', {name: 'Ashen Bridge, OGN-031'});
+    const {width, height} = StyleSheet.flatten(
+      tile.findAll(node => node.type === 'View' && node.props['aria-hidden'])[0].props.style,
+    );
+    expect(width).toBeGreaterThan(height);
+  });
+
   it('renders only the first tiles of a large catalog', async () => {
     const device = new FakeDevice();
     const cards = createRange(1000).map(index =>
@@ -80,7 +93,7 @@ describe('Browse', () => {
 
     await openCards({}, device);
 
-    expect(screen.getByText('1,000 cards')).toBeOnTheScreen();
+    expect(await screen.findByText('1,000 cards')).toBeOnTheScreen();
     expect(getTileCodes().length).toBeLessThan(100);
   });
 });
