@@ -18,8 +18,9 @@ const LEGEND_COUNT = 10;
 const DECK_COUNT = 5;
 const SEASON_DAY_COUNT = 120;
 const SESSION_END_TIME = {hours: 21, minutes: 30};
-/** Gives the demo's player a winning record. */
+/** With SEASON_SEED, gives the demo's player a winning record and good recent form. */
 const FIRST_PLAYER_BONUS = 2;
+const SEASON_SEED = 19;
 const OWNED_PERCENT_BY_RARITY = {Common: 85, Uncommon: 70, Rare: 45, Epic: 25, Showcase: 6};
 const UNFINISHED_GAME: GameScript = {
   names: ['Sam', 'Mara'],
@@ -71,6 +72,7 @@ export function buildDemoData(catalog: Catalog, now: Date, gameCount = 180): Dem
   const decks = buildDecks(legends.slice(0, DECK_COUNT), catalog, now, random);
   const history = generateGameHistory({
     gameCount,
+    seed: SEASON_SEED,
     legends,
     decks,
     endDate: getSessionEnd(subMinutes(now, 30)),

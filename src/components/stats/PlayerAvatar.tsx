@@ -9,6 +9,6 @@ interface PlayerAvatarProps {
 }
 
 /** The art of the player's latest Legend, or the player's initials. */
-export function PlayerAvatar({player: {latest}, size}: PlayerAvatarProps): ReactElement {
-  return <Avatar card={useLegendCard(latest)} name={latest.name} size={size} />;
+export function PlayerAvatar({player: {name, legend}, size}: PlayerAvatarProps): ReactElement {
+  return <Avatar card={useLegendCard(legend)} name={name} size={size} />;
 }

@@ -32,13 +32,13 @@ interface PlayerSectionProps {
 }
 
 function useOpenGames({
-  latest,
+  name,
   playerKey,
 }: PlayerRow): (subtitle: string, query: Partial<GameQuery>) => void {
   const navigation = useAppNavigation();
   return (subtitle, {subject, opponent}) =>
     navigation.navigate('GameList', {
-      title: latest.name,
+      title: name,
       subtitle,
       query: {subject: {...subject, playerKey}, opponent},
     });
@@ -153,11 +153,11 @@ export function HeadToHeadSection({player}: PlayerSectionProps): ReactElement | 
         renderRow={({opponent, tally}) => (
           <TallyRow
             key={opponent.playerKey}
-            title={`vs ${opponent.latest.name}`}
+            title={`vs ${opponent.name}`}
             tally={tally}
             leading={<PlayerAvatar player={opponent} size={40} />}
             onPress={() =>
-              openGames(`vs ${opponent.latest.name}`, {opponent: {playerKey: opponent.playerKey}})
+              openGames(`vs ${opponent.name}`, {opponent: {playerKey: opponent.playerKey}})
             }
           />
         )}

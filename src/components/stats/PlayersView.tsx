@@ -22,16 +22,16 @@ interface PlayerListRowProps {
 
 function PlayerListRow({player}: PlayerListRowProps): ReactElement {
   const navigation = useAppNavigation();
-  const {latest, tally, recentForm} = player;
+  const {name, tally, recentForm} = player;
   return (
     <Touchable
-      aria-label={`${latest.name}: ${describeTally(tally)}`}
-      onPress={() => navigation.navigate('PlayerDetail', {playerName: latest.name})}
+      aria-label={`${name}: ${describeTally(tally)}`}
+      onPress={() => navigation.navigate('PlayerDetail', {playerName: name})}
       className="flex-row items-center gap-3 p-3">
       <PlayerAvatar player={player} size={48} />
       <View className="flex-1 gap-1.5">
         <AppText variant="subheading" numberOfLines={1}>
-          {latest.name}
+          {name}
         </AppText>
         <RecentForm outcomes={recentForm} />
       </View>

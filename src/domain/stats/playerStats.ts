@@ -13,8 +13,10 @@ import {createTally, getTotalCount, groupGames, tallyGames, type Tally} from './
 export interface PlayerRow {
   /** From `getPlayerKey`. */
   playerKey: string;
-  /** The player's seat in their latest game, which has their current spelling and Legend. */
-  latest: GamePlayer;
+  /** As spelled in the player's latest game. */
+  name: string;
+  /** From the latest game in which the player had one. */
+  legend: Pick<GamePlayer, 'legendId' | 'legendName'>;
   tally: Tally;
   /** The outcomes of the latest games, oldest first. */
   recentForm: Outcome[];
@@ -44,6 +46,16 @@ function getPlayerOutcome(game: Game, playerKey: string): Outcome {
   return getOutcome(game, findPlayer(game, playerKey).seat);
 }
 
+function findLatestLegend(games: readonly Game[], playerKey: string): PlayerRow['legend'] {
+  for (let index = games.length - 1; index >= 0; index--) {
+    const {legendId, legendName} = findPlayer(games[index], playerKey);
+    if (legendName !== null) {
+      return {legendId, legendName};
+    }
+  }
+  return {legendId: null, legendName: null};
+}
+
 function sortByTotalCount<Row extends {tally: Tally}>(rows: readonly Row[]): Row[] {
   return sortBy(rows, row => getTotalCount(row.tally), 'descending');
 }
@@ -57,7 +69,8 @@ export function buildPlayerRows(allGames: readonly Game[]): PlayerRow[] {
   return sortByTotalCount(
     [...groups].map(([playerKey, {tally, games}]) => ({
       playerKey,
-      latest: findPlayer(games[games.length - 1], playerKey),
+      name: findPlayer(games[games.length - 1], playerKey).name,
+      legend: findLatestLegend(games, playerKey),
       tally,
       recentForm: games.slice(-RECENT_FORM_LENGTH).map(game => getPlayerOutcome(game, playerKey)),
       games,

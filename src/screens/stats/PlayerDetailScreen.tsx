@@ -33,13 +33,13 @@ interface PlayerDetailProps {
 function PlayerDetail({player}: PlayerDetailProps): ReactElement {
   const navigation = useAppNavigation();
   const {getCurrentTime} = useServices();
-  const {latest, playerKey, tally, recentForm, games} = player;
+  const {name, legend, playerKey, tally, recentForm, games} = player;
   // The banner appears at once; a long history is tallied in a later render.
   const talliedPlayer = useDeferredValue<PlayerRow | null>(player, null);
   return (
     <ScreenScrollView>
       <StatsBanner
-        legend={latest}
+        legend={legend}
         icon="trophy"
         label="Win rate"
         figure={formatWinRate(tally)}
@@ -62,7 +62,7 @@ function PlayerDetail({player}: PlayerDetailProps): ReactElement {
           <LatestGamesSection
             games={games}
             onSeeAll={() =>
-              navigation.navigate('GameList', {title: latest.name, query: {subject: {playerKey}}})
+              navigation.navigate('GameList', {title: name, query: {subject: {playerKey}}})
             }
           />
         </>
