@@ -9,8 +9,7 @@ export interface Notice {
   rotation?: Rotation;
 }
 
-/** Replaces the current notice. `null` hides it. */
-export type ShowNotice = (notice: Notice | null) => void;
+export type ShowNotice = (notice: Notice) => void;
 
 export const NoticeContext = createContext<ShowNotice>(() => {
   throw new Error('useNotice requires a NoticeProvider ancestor');

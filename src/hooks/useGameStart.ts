@@ -4,7 +4,7 @@ import type {Game} from '../domain/games/game';
 import {useAppNavigation} from './useAppNavigation';
 
 /**
- * Returns a function that creates a game and opens its Scoreboard, in place of a pushed screen.
+ * Returns a function that creates a game and opens its Scoreboard, which replaces a pushed screen.
  * It runs once per visit to the screen, so that a double tap starts one game.
  */
 export function useGameStart(): (createGame: () => Promise<Game>) => Promise<void> {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Card} from '../../domain/cards/card';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
@@ -15,7 +15,11 @@ interface ArtBackdropProps {
 }
 
 /** Fills its parent with a card's art, over a dark domain gradient that stands in for it. */
-export function ArtBackdrop({card, seat = 0, isTopAligned}: ArtBackdropProps): ReactElement {
+export const ArtBackdrop = memo(function ArtBackdropView({
+  card,
+  seat = 0,
+  isTopAligned,
+}: ArtBackdropProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const cardColors = card?.colors ?? SEAT_DOMAINS[seat];
   const firstDomain = getDomainStyle(cardColors[0]);
@@ -42,4 +46,4 @@ export function ArtBackdrop({card, seat = 0, isTopAligned}: ArtBackdropProps): R
       {card && size && <CardArt card={card} size={size} isTopAligned={isTopAligned} />}
     </View>
   );
-}
+});

@@ -13,7 +13,8 @@ interface FirstPlayerFieldProps {
 
 /** Optional: pressing the selected chip clears it. */
 export function FirstPlayerField({players, value, onChange}: FirstPlayerFieldProps): ReactElement {
-  const toggleValue = (option: number | 'random'): void => onChange(option === value ? null : option);
+  const toggleValue = (option: number | 'random'): void =>
+    onChange(option === value ? null : option);
   return (
     <View className="gap-1 px-3 py-2.5">
       <View className="flex-row items-center gap-3">
@@ -29,7 +30,15 @@ export function FirstPlayerField({players, value, onChange}: FirstPlayerFieldPro
         />
         {players.map((player, seat) => {
           const name = normalizePlayerName(player.name, seat);
-          return <Chip key={seat} label={name} accessibilityLabel={`${name} goes first`} isSelected={value === seat} onPress={() => toggleValue(seat)} />;
+          return (
+            <Chip
+              key={seat}
+              label={name}
+              accessibilityLabel={`${name} goes first`}
+              isSelected={value === seat}
+              onPress={() => toggleValue(seat)}
+            />
+          );
         })}
       </View>
     </View>

@@ -14,18 +14,39 @@ export function TargetScoreRow({value, onChange}: NumberRowProps): ReactElement 
     <ListRow
       icon="flag-checkered"
       title="Target score"
-      trailing={<Stepper label="target score" value={value} min={MIN_TARGET_SCORE} max={MAX_TARGET_SCORE} onChange={onChange} />}
+      trailing={
+        <Stepper
+          label="target score"
+          value={value}
+          min={MIN_TARGET_SCORE}
+          max={MAX_TARGET_SCORE}
+          onChange={onChange}
+        />
+      }
     />
   );
 }
 
-export function RoundLengthRow({value, step, onChange}: NumberRowProps & {step: number}): ReactElement {
+export function RoundLengthRow({
+  value,
+  step,
+  onChange,
+}: NumberRowProps & {step: number}): ReactElement {
   return (
     <ListRow
       icon="timer-sand"
       title="Minutes"
       subtitle="For the round"
-      trailing={<Stepper label="round minutes" value={value} min={MIN_ROUND_MINUTES} max={MAX_ROUND_MINUTES} step={step} onChange={onChange} />}
+      trailing={
+        <Stepper
+          label="round minutes"
+          value={value}
+          min={MIN_ROUND_MINUTES}
+          max={MAX_ROUND_MINUTES}
+          step={step}
+          onChange={onChange}
+        />
+      }
     />
   );
 }

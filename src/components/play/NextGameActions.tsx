@@ -64,7 +64,7 @@ export function NextGameActions({matchId}: NextGameActionsProps): ReactElement |
   return (
     <View>
       <View className="flex-row items-center gap-1">
-        <AppText variant="label" className="flex-1">
+        <AppText variant="label" className="flex-1 py-1.5">
           {gameLabel}: {choosingSide ? formatChoice(choosingSide) : 'same order after a draw'}
         </AppText>
         <Button
@@ -83,6 +83,7 @@ export function NextGameActions({matchId}: NextGameActionsProps): ReactElement |
               label={`${getSideName(side)} first`}
               icon="play"
               variant={side.seat === choosingSide.seat ? 'primary' : 'secondary'}
+              isCompact
               className="flex-1"
               onPress={() => startGame(side.seat)}
             />

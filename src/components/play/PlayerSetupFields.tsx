@@ -38,7 +38,7 @@ function PickerButton({label, value, text, onPress}: PickerButtonProps): ReactEl
     <Touchable
       aria-label={value === null ? label : `${label}: ${value}`}
       onPress={onPress}
-      className="min-h-11 min-w-16 shrink flex-row items-center gap-0.5 pl-1">
+      className={`min-h-11 min-w-16 flex-row items-center gap-0.5 pl-1 ${value === null ? '' : 'shrink'}`}>
       <AppText variant="label" color={color} numberOfLines={1} className="shrink">
         {text}
       </AppText>
@@ -75,7 +75,7 @@ export function PlayerSetupFields({
   const closePicker = (): void => setOpenPicker(null);
 
   return (
-    <View className="overflow-hidden rounded-xl bg-surface">
+    <View className="grow overflow-hidden rounded-xl bg-surface">
       <View className="flex-row gap-3 px-3 pb-1 pt-3">
         <Touchable
           aria-hidden
@@ -129,7 +129,7 @@ export function PlayerSetupFields({
               label={suggestion.name}
               accessibilityLabel={`Use ${suggestion.name} as ${seatName}`}
               leading={suggestion.legendName && <LegendAvatar legend={suggestion} size={22} />}
-              // A Legend that is already chosen for this game outranks the last one played.
+              // A Legend that is already chosen for this game takes precedence over the last one played.
               onPress={() =>
                 onChange(player.legendName ? {...player, name: suggestion.name} : suggestion)
               }

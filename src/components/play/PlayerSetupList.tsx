@@ -4,10 +4,12 @@ import {getRecentPlayers, suggestPlayers} from '../../domain/games/recent';
 import type {GameSetup, PlayerSetup} from '../../domain/games/setup';
 import {getSideSeat} from '../../domain/games/sides';
 import {useCollection} from '../../hooks/useCollection';
+import {useContentFrame} from '../../hooks/useContentFrame';
 import {AppText} from '../common/AppText';
 import {PlayerSetupFields} from './PlayerSetupFields';
 
 const MAX_SUGGESTION_COUNT = 8;
+const MIN_TWO_COLUMN_WIDTH = 600;
 
 interface PlayerSetupListProps extends Pick<GameSetup, 'players' | 'isTeamGame'> {
   onChange: (players: PlayerSetup[]) => void;
@@ -20,6 +22,7 @@ export function PlayerSetupList({
   onChange,
 }: PlayerSetupListProps): ReactElement {
   const [focusedSeat, setFocusedSeat] = useState<number | null>(null);
+  const hasTwoColumns = useContentFrame().width >= MIN_TWO_COLUMN_WIDTH;
   const games = useCollection('games');
   const recentPlayers = useMemo(() => getRecentPlayers(games ?? []), [games]);
   const names = players.map(player => player.name);
@@ -30,25 +33,29 @@ export function PlayerSetupList({
       : names.indexOf('');
 
   return (
-    <View className="gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {players.map((player, seat) => (
         <Fragment key={seat}>
           {isTeamGame && getSideSeat({isTeamGame}, seat) === seat && (
-            <AppText role="heading" variant="overline" color="textMuted">
+            <AppText role="heading" variant="overline" color="textMuted" className="w-full">
               {seat === 0 ? 'Team 1' : 'Team 2'}
             </AppText>
           )}
-          <PlayerSetupFields
-            seat={seat}
-            player={player}
-            suggestions={
-              seat === suggestedSeat ? suggestionsBySeat[seat].slice(0, MAX_SUGGESTION_COUNT) : []
-            }
-            onNameFocus={() => setFocusedSeat(seat)}
-            onChange={changedPlayer =>
-              onChange(players.map((current, index) => (index === seat ? changedPlayer : current)))
-            }
-          />
+          <View className={hasTwoColumns ? 'w-2/5 grow' : 'w-full'}>
+            <PlayerSetupFields
+              seat={seat}
+              player={player}
+              suggestions={
+                seat === suggestedSeat ? suggestionsBySeat[seat].slice(0, MAX_SUGGESTION_COUNT) : []
+              }
+              onNameFocus={() => setFocusedSeat(seat)}
+              onChange={changedPlayer =>
+                onChange(
+                  players.map((current, index) => (index === seat ? changedPlayer : current)),
+                )
+              }
+            />
+          </View>
         </Fragment>
       ))}
     </View>

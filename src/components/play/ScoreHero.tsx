@@ -11,8 +11,8 @@ const SCORE_BOTTOM_SHARE = 0.8;
 // Art that fills the height of a narrow column would be enlarged until it cuts the face.
 const NARROW_ART_HEIGHT_SHARE = 0.66;
 const SCRIM_STOPS = [
-  {offset: 0.35, color: FIXED_COLORS.black, opacity: 0},
-  {offset: 0.65, color: FIXED_COLORS.black, opacity: 0.6},
+  {offset: 0.32, color: FIXED_COLORS.black, opacity: 0},
+  {offset: 0.62, color: FIXED_COLORS.black, opacity: 0.7},
   {offset: 1, color: FIXED_COLORS.black, opacity: 1},
 ];
 

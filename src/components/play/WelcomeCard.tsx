@@ -7,6 +7,8 @@ import {AppText} from '../common/AppText';
 import {DomainIcon} from '../common/DomainIcon';
 import {Gradient} from '../common/Gradient';
 
+const MAX_FIGURE_SIZE = 96;
+const FIGURE_HEIGHT_SHARE = 0.26;
 const BACKGROUND_STOPS = [
   {offset: 0, color: getDomainStyle('Fury').color, opacity: 0.42},
   {offset: 0.5, color: getDomainStyle('Chaos').color, opacity: 0.3},
@@ -22,14 +24,17 @@ export function WelcomeCard({height}: WelcomeCardProps): ReactElement {
   return (
     <ThemeScope scheme="dark" className="overflow-hidden rounded-xl bg-black">
       <Gradient direction="diagonal" stops={BACKGROUND_STOPS} />
-      <View className="items-center justify-center gap-1 px-6 py-4" style={{minHeight: height}}>
+      <View className="items-center justify-center gap-1 px-6 py-3" style={{minHeight: height}}>
         <View aria-hidden className="items-center">
           <View className="flex-row gap-2">
             {CARD_COLORS.map(cardColor => (
               <DomainIcon key={cardColor} cardColor={cardColor} size={28} />
             ))}
           </View>
-          <AppText variant="title" allowFontScaling={false} style={{fontSize: 72}}>
+          <AppText
+            variant="title"
+            allowFontScaling={false}
+            style={{fontSize: Math.min(MAX_FIGURE_SIZE, height * FIGURE_HEIGHT_SHARE)}}>
             0 – 0
           </AppText>
         </View>

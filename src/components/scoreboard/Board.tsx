@@ -62,7 +62,7 @@ export function Board({activeGame: {game, events}}: BoardProps): ReactElement {
             targetScore={game.targetScore}
             firstSeat={game.firstSeat}
             gameWinCount={matchResult?.winCounts[index] ?? 0}
-            // The keyboard opens upright at the bottom, so the edited frame stands upright at the top.
+            // The keyboard opens upright at the bottom, so the edited frame is drawn unrotated at the top.
             bounds={isRenaming ? {...bounds, top: 0} : bounds}
             rotation={isRenaming ? 0 : getSeatRotation(game, seat, layout)}
             nameDraft={isRenaming ? nameDraft : null}

@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {createOutcome, END_REASON_LABELS, NO_RESULT} from '../../domain/games/ending';
 import type {EndReason, Game} from '../../domain/games/game';
 import {formatWin, getSides} from '../../domain/games/sides';
@@ -22,6 +23,9 @@ interface EndGameSheetProps {
 /** One tap on a result ends the game. */
 export function EndGameSheet({game, isBestOfThree, actions}: EndGameSheetProps): ReactElement {
   const [endReason, setEndReason] = useState<EndReason | null>(null);
+  const {width, height} = useSafeAreaFrame();
+  const isLandscape = width > height;
+  const columnClass = isLandscape ? 'flex-1' : '';
   return (
     <Sheet title="End game" onClose={actions.closePrompt}>
       <View>
@@ -39,41 +43,47 @@ export function EndGameSheet({game, isBestOfThree, actions}: EndGameSheetProps):
           ))}
         </View>
       </View>
-      <ListGroup>
-        {getSides(game).map(side => (
-          <ListRow
-            key={side.seat}
-            title={formatWin(side)}
-            leading={side.players.map(player => (
-              <LegendAvatar key={player.seat} legend={player} size={36} />
+      <View className={isLandscape ? 'flex-row gap-3' : 'gap-3'}>
+        <View className={columnClass}>
+          <ListGroup>
+            {getSides(game).map(side => (
+              <ListRow
+                key={side.seat}
+                title={formatWin(side)}
+                leading={side.players.map(player => (
+                  <LegendAvatar key={player.seat} legend={player} size={36} />
+                ))}
+                trailing={
+                  <AppText variant="figureLarge" className="pr-1">
+                    {side.score}
+                  </AppText>
+                }
+                onPress={() => actions.endGame(createOutcome(game, side.seat, endReason))}
+              />
             ))}
-            trailing={
-              <AppText variant="figureLarge" className="pr-1">
-                {side.score}
-              </AppText>
-            }
-            onPress={() => actions.endGame(createOutcome(game, side.seat, endReason))}
-          />
-        ))}
-      </ListGroup>
-      <ListGroup>
-        <ListRow
-          icon="equal"
-          title="Draw"
-          trailing={null}
-          onPress={() => actions.endGame(createOutcome(game, null, endReason))}
-        />
-        <ListRow
-          icon="cancel"
-          title="No result"
-          subtitle={
-            isBestOfThree ? 'Also ends the match without a result' : 'Left out of the stats'
-          }
-          isDestructive
-          trailing={null}
-          onPress={() => actions.endGame(NO_RESULT)}
-        />
-      </ListGroup>
+          </ListGroup>
+        </View>
+        <View className={columnClass}>
+          <ListGroup>
+            <ListRow
+              icon="equal"
+              title="Draw"
+              trailing={null}
+              onPress={() => actions.endGame(createOutcome(game, null, endReason))}
+            />
+            <ListRow
+              icon="cancel"
+              title="No result"
+              subtitle={
+                isBestOfThree ? 'Also ends the match without a result' : 'Left out of the stats'
+              }
+              isDestructive
+              trailing={null}
+              onPress={() => actions.endGame(NO_RESULT)}
+            />
+          </ListGroup>
+        </View>
+      </View>
     </Sheet>
   );
 }

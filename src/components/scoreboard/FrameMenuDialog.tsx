@@ -28,7 +28,7 @@ export function FrameMenuDialog({
   const [playerSeat, setPlayerSeat] = useState(seat);
   const player = game.players[playerSeat];
 
-  function turnFrame(degrees: 90 | -90): void {
+  function rotateFrame(degrees: 90 | -90): void {
     actions.editGame(current =>
       setSideRotation(current, seat, orientation, addQuarterTurn(rotation, degrees)),
     );
@@ -65,13 +65,13 @@ export function FrameMenuDialog({
           {...TILE_PROPS}
           label="Turn left"
           icon="rotate-left"
-          onPress={() => turnFrame(-90)}
+          onPress={() => rotateFrame(-90)}
         />
         <Button
           {...TILE_PROPS}
           label="Turn right"
           icon="rotate-right"
-          onPress={() => turnFrame(90)}
+          onPress={() => rotateFrame(90)}
         />
       </View>
       {player.xp === null ? (

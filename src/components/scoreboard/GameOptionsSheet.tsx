@@ -3,7 +3,14 @@ import {useServices, useStores} from '../../context/AppContext';
 import {setTargetScore} from '../../domain/games/edits';
 import type {Game} from '../../domain/games/game';
 import type {Match, RoundClock} from '../../domain/games/match';
-import {formatRemainingTime, isTimeCalled, MINUTE_MS, pauseClock, resumeClock, setRoundLength} from '../../domain/games/roundClock';
+import {
+  formatRemainingTime,
+  isTimeCalled,
+  MINUTE_MS,
+  pauseClock,
+  resumeClock,
+  setRoundLength,
+} from '../../domain/games/roundClock';
 import {resolveFirstSeat} from '../../domain/games/setup';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {Button} from '../common/Button';
@@ -46,7 +53,9 @@ function RoundClockRows({matchId, clock}: RoundClockRowsProps): ReactElement {
       <RoundLengthRow
         value={clock.durationMs / MINUTE_MS}
         step={1}
-        onChange={minuteCount => updateClock(matchId, (current, at) => setRoundLength(current, minuteCount, at))}
+        onChange={minuteCount =>
+          updateClock(matchId, (current, at) => setRoundLength(current, minuteCount, at))
+        }
       />
     </ListGroup>
   );
@@ -64,11 +73,21 @@ export function GameOptionsSheet({game, match, actions}: GameOptionsSheetProps):
     <Sheet title="Game options" onClose={actions.closePrompt}>
       {match?.clock && <RoundClockRows matchId={match.id} clock={match.clock} />}
       <ListGroup>
-        <TargetScoreRow value={game.targetScore} onChange={targetScore => actions.editGame(current => setTargetScore(current, targetScore))} />
+        <TargetScoreRow
+          value={game.targetScore}
+          onChange={targetScore =>
+            actions.editGame(current => setTargetScore(current, targetScore))
+          }
+        />
         <FirstPlayerField
           players={game.players}
           value={game.firstSeat}
-          onChange={choice => actions.editGame(current => ({...current, firstSeat: resolveFirstSeat(choice, game.playerCount, getRandomBytes)}))}
+          onChange={choice =>
+            actions.editGame(current => ({
+              ...current,
+              firstSeat: resolveFirstSeat(choice, game.playerCount, getRandomBytes),
+            }))
+          }
         />
       </ListGroup>
     </Sheet>

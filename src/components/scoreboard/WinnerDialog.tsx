@@ -16,7 +16,11 @@ export function WinnerDialog({game, seat, rotation, actions}: SeatPromptProps): 
 
   if (lead > 0) {
     return (
-      <Dialog {...dialogProps} title={`${formatWin(side)}!`} message={formatScores(game, seat)} header={<WinnerHeader side={side} />}>
+      <Dialog
+        {...dialogProps}
+        title={`${formatWin(side)}!`}
+        message={formatScores(game, seat)}
+        header={<WinnerHeader side={side} />}>
         <Button label="Confirm winner" onPress={confirmWinner} />
         <Button label="Keep playing" variant="secondary" onPress={actions.closePrompt} />
       </Dialog>

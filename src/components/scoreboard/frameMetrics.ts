@@ -33,6 +33,7 @@ export const MAX_LABEL_FONT_SCALE = 1.15;
 const PHONE_FRAME = {width: 380, height: 240};
 const MAX_SCALE = 1.7;
 const MIN_BUTTON_ROW_WIDTH = 236;
+const SMALL_FRAME_SIZE = 160;
 const MIN_TALL_HEIGHT = 250;
 const MIN_COMPACT_HEIGHT = 148;
 const MAX_COMPACT_ASPECT_RATIO = 3;
@@ -51,8 +52,8 @@ export function getFrameMetrics(size: Size): FrameMetrics {
   const fittingScale = Math.min(size.width / PHONE_FRAME.width, size.height / PHONE_FRAME.height);
   const scale = Math.min(MAX_SCALE, Math.max(1, fittingScale));
   const shape = getShape({width: size.width / scale, height: size.height / scale});
-  const isCramped = Math.min(size.width, size.height) < 160;
-  const gap = (isCramped ? 6 : 8) * scale;
+  const isSmall = Math.min(size.width, size.height) < SMALL_FRAME_SIZE;
+  const gap = (isSmall ? 6 : 8) * scale;
   const padding = gap * (shape === 'tall' ? 1.75 : 1.35);
   const width = size.width - 2 * padding;
   const height = size.height - 2 * padding;

@@ -1,7 +1,6 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useStores} from '../../context/AppContext';
-import {useNotice} from '../../context/NoticeContext';
 import {renamePlayer, setPlayerXp} from '../../domain/games/edits';
 import type {GameOutcome} from '../../domain/games/ending';
 import type {Game, GamePlayer} from '../../domain/games/game';
@@ -51,16 +50,8 @@ export function useBoardActions(gameId: string): BoardState {
   const gameStore = useStores().game;
   const navigation = useAppNavigation();
   const triggerHaptic = useHaptics();
-  const showNotice = useNotice();
   const [prompt, setPrompt] = useState<BoardPrompt | null>(null);
   const [nameDraft, setNameDraft] = useState<NameDraft | null>(null);
-
-  // Notices are drawn above dialogs, so one that is still visible would cover a new prompt.
-  useEffect(() => {
-    if (prompt) {
-      showNotice(null);
-    }
-  }, [prompt, showNotice]);
 
   const actions = useMemo((): BoardActions => {
     const editGame: BoardActions['editGame'] = change => gameStore.editGame(gameId, change);

@@ -29,7 +29,7 @@ describe('getRecentPlayers', () => {
     ]);
   });
 
-  it('looks past a game without a Legend', () => {
+  it('skips a game without a Legend', () => {
     const newerGame = buildGame({names: ['Sam'], startedAt: getTimeAfter(30)});
 
     expect(getRecentPlayers([olderGame, newerGame])[0]).toMatchObject({
@@ -43,7 +43,7 @@ describe('getRecentPlayers', () => {
   });
 });
 
-it('suggests the names that start with the typed text and are free', () => {
+it('suggests the names that start with the typed text and are unused', () => {
   const recentPlayers = ['Mara', 'Max', 'Sam'].map(name => ({...EMPTY_PLAYER_SETUP, name}));
 
   expect(suggestPlayers(recentPlayers, 'ma', ['max']).map(player => player.name)).toEqual(['Mara']);

@@ -46,15 +46,15 @@ export function getRecentPlayers(games: readonly Game[]): PlayerSetup[] {
   return [...playersByKey.values()];
 }
 
-/** The recent players who start with `typedName` and are not among `takenNames`. */
+/** The recent players who start with `typedName` and are not among `usedNames`. */
 export function suggestPlayers(
   recentPlayers: readonly PlayerSetup[],
   typedName: string,
-  takenNames: readonly string[],
+  usedNames: readonly string[],
 ): PlayerSetup[] {
-  const takenKeys = takenNames.map(getPlayerKey);
+  const usedKeys = usedNames.map(getPlayerKey);
   return recentPlayers.filter(({name}) => {
     const key = getPlayerKey(name);
-    return key.startsWith(getPlayerKey(typedName)) && !takenKeys.includes(key);
+    return key.startsWith(getPlayerKey(typedName)) && !usedKeys.includes(key);
   });
 }

@@ -20,7 +20,7 @@ describe('getRemainingMs', () => {
     expect(getRemainingMs(buildRoundClock(), getTimeAfter(minuteCount))).toBe(expected * MINUTE_MS);
   });
 
-  it('stands still during a pause', () => {
+  it('is constant during a pause', () => {
     const clock = pauseClock(buildRoundClock(), getTimeAfter(10));
 
     expect(getRemainingMs(clock, getTimeAfter(500))).toBe(50 * MINUTE_MS);

@@ -70,4 +70,3 @@ export function undoLastEvent(activeGame: ActiveGame, stamp: RecordStamp): Activ
     stamp,
   );
 }
-

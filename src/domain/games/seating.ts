@@ -33,12 +33,12 @@ export function allowsBestOfThree(seating: Seating): boolean {
 /** Also drops the options that `seating` rules out. */
 export function changeSetupSeating(setup: GameSetup, seating: Seating): GameSetup {
   const fields = changeSeating(setup, seating);
-  const isFirstSeatGone =
+  const isFirstSeatRemoved =
     typeof setup.firstSeat === 'number' && setup.firstSeat >= fields.players.length;
   return {
     ...setup,
     ...fields,
-    firstSeat: isFirstSeatGone ? null : setup.firstSeat,
+    firstSeat: isFirstSeatRemoved ? null : setup.firstSeat,
     winsRequired: allowsBestOfThree(seating) ? setup.winsRequired : 1,
   };
 }

@@ -18,7 +18,8 @@ import {useEndedGames} from '../../hooks/useEndedGames';
 import {useRematch} from '../../hooks/useRematch';
 import {useUnfinishedGameIds} from '../../hooks/useUnfinishedGameIds';
 
-const RECENT_GAME_COUNT = 4;
+const RECENT_GAME_COUNTS = {phone: 4, tablet: 8};
+const MIN_TABLET_HEIGHT = 1000;
 const CARD_WIDTH_SHARE = 0.62;
 const CARD_HEIGHT_SHARE = 0.3;
 const MIN_CARD_HEIGHT = 175;
@@ -29,9 +30,10 @@ export function HomeScreen(): ReactElement {
   const frame = useContentFrame();
   const [isToolsOpen, setIsToolsOpen] = useState(false);
   const endedGames = useEndedGames();
+  const recentGameCount = RECENT_GAME_COUNTS[frame.height < MIN_TABLET_HEIGHT ? 'phone' : 'tablet'];
   const recentGames = useMemo(
-    () => endedGames && getLatestGames(endedGames, RECENT_GAME_COUNT),
-    [endedGames],
+    () => endedGames && getLatestGames(endedGames, recentGameCount),
+    [endedGames, recentGameCount],
   );
   const lastGame = recentGames?.[0];
   const isMatchUndecided = useBestOfThreeResult(lastGame?.matchId ?? null)?.status === 'inProgress';

@@ -192,7 +192,7 @@ describe('a frame', () => {
 });
 
 describe('editing a name', () => {
-  it('stands the frame upright at the top, clear of the keyboard', async () => {
+  it('moves the frame to the top, unrotated, clear of the keyboard', async () => {
     await renderScoreboard({names: NAMES, players: [{rotation: {portrait: 90}}]});
 
     await press('Rename Sam');

@@ -8,7 +8,7 @@ import {useKeepAwake} from '../../hooks/useKeepAwake';
 import type {RootScreenProps} from '../../navigation/routes';
 
 export function ScoreboardScreen({route}: RootScreenProps<'Scoreboard'>): ReactElement {
-  // Absent only while this screen makes way for the Summary of a game that has moved to history.
+  // Absent only between the archiving of the game and the navigation to its Summary.
   const activeGame = useActiveGame(route.params.gameId);
   useKeepAwake();
   return (
