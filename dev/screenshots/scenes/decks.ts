@@ -26,6 +26,7 @@ function buildInvalidDeckData(catalog: Catalog, now: Date): DemoData {
 async function openFirstDeck(page: Page): Promise<void> {
   await openTab(page, 'Decks');
   await press(page, /alid · Classic/);
+  await findControl(page, 'Edit Runes', 'button').waitFor();
 }
 
 export const SCENES: Scene[] = [
