@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import type {Card} from '../../domain/cards/card';
 import type {Catalog} from '../../domain/cards/catalog';
+import {useContentColumn} from '../../hooks/useContentColumn';
 import {useContentFrame} from '../../hooks/useContentFrame';
 import {CardImage} from '../common/CardImage';
 import {ScreenScrollView} from '../common/Screen';
@@ -12,7 +13,6 @@ import {CardZoom} from './CardZoom';
 import {OtherPrintings} from './OtherPrintings';
 import {getFittingCardWidth} from './cardSize';
 
-const MIN_TWO_COLUMN_WIDTH = 600;
 const IMAGE_COLUMN_SHARE = 0.45;
 const IMAGE_HEIGHT_SHARE = 0.48;
 const HEADER_AND_FOOTER_HEIGHT = 140;
@@ -23,7 +23,7 @@ interface CardDetailPageProps {
   onSelectPrinting: (printing: Card) => void;
 }
 
-/** The image above the facts, or beside them on a wide screen. */
+/** The image above the facts, or beside them in landscape. */
 export function CardDetailPage({
   catalog,
   card,
@@ -31,10 +31,11 @@ export function CardDetailPage({
 }: CardDetailPageProps): ReactElement {
   const [isZoomOpen, setIsZoomOpen] = useState(false);
   const {width, height} = useContentFrame();
-  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
+  const column = useContentColumn();
+  const hasTwoColumns = width > height;
   const imageBounds = hasTwoColumns
     ? {width: width * IMAGE_COLUMN_SHARE, height: height - HEADER_AND_FOOTER_HEIGHT}
-    : {width, height: height * IMAGE_HEIGHT_SHARE};
+    : {width: column.width, height: height * IMAGE_HEIGHT_SHARE};
 
   const image = (
     <Touchable aria-label="Enlarge image" onPress={() => setIsZoomOpen(true)}>
