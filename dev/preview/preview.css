@@ -39,3 +39,12 @@ input,
 textarea {
   outline: none;
 }
+
+/*
+ * On a phone a covered screen keeps its layout. The stack's web version removes it, so that a list
+ * on that screen measures its rows as empty and mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
