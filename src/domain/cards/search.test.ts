@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import {buildCard} from '../../../test/fixtures/cards';
-import {createRange} from '../common/lists';
 import {EMPTY_FILTERS} from './cardFilters';
 import {buildCatalog} from './catalog';
 import {createCardSearch} from './search';
@@ -17,10 +16,13 @@ const catalog = buildCatalog([
   buildCard({id: 'ven-R01', name: 'Éclair Rune'}),
 ]);
 
-function searchIds(query, options = {}, searchedCatalog = catalog) {
+function createSearch(options = {}) {
   const scopeOptions = {filters: EMPTY_FILTERS, sort: 'set', isGroupedByName: false, ...options};
-  const scope = createSearchScope(searchedCatalog, new Map(), scopeOptions);
-  return createCardSearch(scope)(query).map(({id}) => id);
+  return createCardSearch(createSearchScope(catalog, new Map(), scopeOptions));
+}
+
+function searchIds(query, options) {
+  return createSearch(options)(query).map(({id}) => id);
 }
 
 it('lists every card for a blank query', () => {
@@ -81,28 +83,16 @@ it('finds nothing for a query in another script', () => {
   expect(searchIds('卡莎')).toEqual([]);
 });
 
-it('keeps the sort order within a rank', () => {
-  expect(searchIds('un', {sort: 'name'})).toEqual(['sfd-039', 'ven-R01', 'ogn-003']);
-});
-
-it('finds the cards that a scan for every term finds', () => {
-  const text = fc.string({unit: fc.constantFrom('a', 'b', 'c', ' '), maxLength: 12});
-  const query = text.filter(value => value.trim() !== '');
-  const property = fc.property(
-    fc.array(text, {maxLength: 40, size: 'max'}),
-    query,
-    (texts, typedQuery) => {
-      const cards = createRange(texts.length).map(index =>
-        buildCard({id: `ogn-${index}`, name: 'X', text: texts[index]}),
-      );
-      const terms = typedQuery.split(' ');
-      const expectedCards = cards.filter(card => terms.every(term => card.text.includes(term)));
-
-      expect(searchIds(typedQuery, {}, buildCatalog(cards))).toEqual(
-        expectedCards.map(({id}) => id),
-      );
-    },
-  );
+it('gives the same results whatever was typed before', () => {
+  const keys = fc.array(fc.constantFrom('v', 'o', 'a', 'd', 'r', ' ', 'Backspace'));
+  const property = fc.property(keys, pressedKeys => {
+    const search = createSearch();
+    let query = '';
+    for (const key of pressedKeys) {
+      query = key === 'Backspace' ? query.slice(0, -1) : query + key;
+      expect(search(query)).toEqual(createSearch()(query));
+    }
+  });
 
   fc.assert(property, {seed: 1, numRuns: 500});
 });

@@ -1,31 +1,49 @@
 import {foldText} from '../common/text';
-import {type BitSet, intersectBitSets, selectItems} from './bitSet';
 import type {Card} from './card';
 import type {CardSet} from './catalog';
 import {getNumberIndex, parseCollectorNo} from './collectorNo';
-import {NAME_START} from './searchIndex';
+import type {SearchEntry} from './searchIndex';
 import type {SearchScope} from './searchScope';
-import {findDocuments, type WordIndex} from './wordIndex';
 
 const CODE_QUERY = /^([a-z]{3}) ?((?:r|sp)?\d+[a-z]?)?$/;
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
-function matchTerms(index: WordIndex, terms: string[], candidates: BitSet): BitSet {
+function filterEntries(entries: SearchEntry[], terms: string[]): SearchEntry[] {
   return terms.reduce(
-    (matches, term) => intersectBitSets(matches, findDocuments(index, term)),
-    candidates,
+    (matches, term) => matches.filter(entry => entry.fullText.includes(term)),
+    entries,
   );
 }
 
-/** Names that start with the first term, all name matches, and all matches. */
-function getMatchTiers({index, cardBits}: SearchScope, foldedQuery: string): BitSet[] {
-  const terms = foldedQuery.split(' ');
-  const nameMatches = matchTerms(index.names, terms, cardBits);
-  return [
-    matchTerms(index.names, [NAME_START + terms[0]], nameMatches),
-    nameMatches,
-    matchTerms(index.texts, terms, cardBits),
-  ];
+/** Names that start with the query, other name matches, then rules text, each in scope order. */
+function rankMatches(matches: SearchEntry[], foldedQuery: string, terms: string[]): Card[] {
+  const prefixMatches: Card[] = [];
+  const nameMatches: Card[] = [];
+  const textMatches: Card[] = [];
+  matches.forEach(({card, nameText}) => {
+    if (!nameText.includes(terms[0]) || !terms.every(term => nameText.includes(term))) {
+      textMatches.push(card);
+    } else if (nameText.startsWith(foldedQuery)) {
+      prefixMatches.push(card);
+    } else {
+      nameMatches.push(card);
+    }
+  });
+  return prefixMatches.concat(nameMatches, textMatches);
+}
+
+function createTextSearch(entries: SearchEntry[]): (foldedQuery: string) => Card[] {
+  let previousQuery = '';
+  let previousMatches = entries;
+  return foldedQuery => {
+    const terms = foldedQuery.split(' ');
+    // A keystroke extends the query, so only its last terms and the last matches need a scan.
+    const matches = foldedQuery.startsWith(previousQuery)
+      ? filterEntries(previousMatches, terms.slice(previousQuery.split(' ').length - 1))
+      : filterEntries(entries, terms);
+    previousQuery = foldedQuery;
+    previousMatches = matches;
+    return rankMatches(matches, foldedQuery, terms);
+  };
 }
 
 /** The cards with that number or, while it is half typed, those whose number starts with it. */
@@ -39,30 +57,29 @@ function searchCollectorNo(set: CardSet, typedNumber: string): Card[] {
     : set.cards.filter(card => card.collectorNo.toLowerCase().startsWith(typedNumber));
 }
 
-function searchCards(scope: SearchScope, query: string): Card[] {
-  const {catalog, index, cardBits, includesCard} = scope;
-  if (query.trim() === '') {
-    return scope.cards;
-  }
-  const foldedQuery = foldText(query);
-  if (foldedQuery === '') {
-    return [];
-  }
-  // Folding would drop the star that marks a signed printing.
-  const [, setCode, typedNumber] = CODE_QUERY.exec(foldText(query.replace('*', 's'))) ?? [];
-  const set = setCode && catalog.sets.find(({code}) => code.toLowerCase() === setCode);
-  if (set && typedNumber !== undefined) {
-    return searchCollectorNo(set, typedNumber).filter(includesCard);
-  }
-  // A bare set code can also be the start of a word, as "ven" is of "Vengeance".
-  const setBits = set && index.bitsBySetCode.get(set.code);
-  const setTiers = setBits ? [intersectBitSets(cardBits, setBits)] : [];
-  return selectItems(index.cards, [...getMatchTiers(scope, foldedQuery), ...setTiers]);
-}
-
-/** Returns a function that searches `scope` by name, rules text or code. Name matches come first. */
+/** Returns a function that searches `scope` by name, rules text or code. */
 export function createCardSearch(scope: SearchScope): (query: string) => Card[] {
-  // One letter matches almost every card, so that listing the matches is the whole cost.
-  const resultsByLetter = new Map(LETTERS.map(letter => [letter, searchCards(scope, letter)]));
-  return query => resultsByLetter.get(query.trim().toLowerCase()) ?? searchCards(scope, query);
+  const {catalog, entries, includesCard} = scope;
+  const searchText = createTextSearch(entries);
+  return query => {
+    if (query.trim() === '') {
+      return entries.map(entry => entry.card);
+    }
+    const foldedQuery = foldText(query);
+    if (foldedQuery === '') {
+      return [];
+    }
+    // Folding would drop the star that marks a signed printing.
+    const [, setCode, typedNumber] = CODE_QUERY.exec(foldText(query.replace('*', 's'))) ?? [];
+    const set = catalog.sets.find(({code}) => code.toLowerCase() === setCode);
+    if (!set) {
+      return searchText(foldedQuery);
+    }
+    if (typedNumber !== undefined) {
+      return searchCollectorNo(set, typedNumber).filter(includesCard);
+    }
+    // A bare set code can also be the start of a word, as "ven" is of "Vengeance".
+    const setCards = entries.filter(({card}) => card.setCode === set.code).map(({card}) => card);
+    return [...new Set(searchText(foldedQuery).concat(setCards))];
+  };
 }

@@ -18,7 +18,7 @@ function getScopeIds({filters = {}, ...options}) {
     isGroupedByName: false,
     ...options,
   });
-  return scope.cards.map(card => card.id);
+  return scope.entries.map(({card}) => card.id);
 }
 
 it.each([

@@ -1,10 +1,8 @@
 import {countOwnedCopies, type OwnedCounts} from '../collection/owned';
-import {createRange} from '../common/lists';
-import {type BitSet, createBitSet} from './bitSet';
 import type {Card} from './card';
 import {type CardFilters, matchesFilters} from './cardFilters';
 import {type Catalog, getPrintings} from './catalog';
-import {type CardSort, getSearchIndex, type SearchIndex} from './searchIndex';
+import {type CardSort, getSearchIndex, type SearchEntry} from './searchIndex';
 
 interface ScopeOptions {
   filters: CardFilters;
@@ -15,13 +13,10 @@ interface ScopeOptions {
   isEligible?: (card: Card) => boolean;
 }
 
-/** The filtered, sorted cards. It is computed per filter change, and not per keystroke. */
+/** The filtered, sorted cards. It is computed per filter change, so a keystroke only scans it. */
 export interface SearchScope {
   catalog: Catalog;
-  index: SearchIndex;
-  cards: Card[];
-  /** The indexes of `cards` in `index.cards`. */
-  cardBits: BitSet;
+  entries: SearchEntry[];
   /** Whether a printing passes the filters, even if another one represents its name. */
   includesCard(card: Card): boolean;
 }
@@ -42,21 +37,12 @@ export function createSearchScope(
     return matchesFilters(card, filters, ownedCount) && (isEligible?.(card) ?? true);
   }
 
-  function isListed(card: Card): boolean {
-    return isGroupedByName
-      ? getPrintings(catalog, card).find(includesCard) === card
-      : includesCard(card);
-  }
-
-  const index = getSearchIndex(catalog, sort);
-  const cardIndexes = createRange(index.cards.length).filter(cardIndex =>
-    isListed(index.cards[cardIndex]),
-  );
-  return {
-    catalog,
-    index,
-    cards: cardIndexes.map(cardIndex => index.cards[cardIndex]),
-    cardBits: createBitSet(cardIndexes, index.cards.length),
-    includesCard,
-  };
+  const entries = getSearchIndex(catalog)
+    .getEntries(sort)
+    .filter(({card}) =>
+      isGroupedByName
+        ? getPrintings(catalog, card).find(includesCard) === card
+        : includesCard(card),
+    );
+  return {catalog, entries, includesCard};
 }
