@@ -56,11 +56,10 @@ export function useCardQuery(
 ): CardQueryState {
   const [query, setQuery] = useState({...DEFAULT_QUERY, ...initialQuery});
   const [openSheet, setOpenSheet] = useState<FilterSheet | null>(null);
-  const {filters, sort, isGroupedByName} = query;
+  // The field, chip or stepper shows a change first, and the grid follows.
+  const {text, filters, sort, isGroupedByName} = useDeferredValue(query);
   // Without an ownership filter a count change leaves the results, and so the grid, untouched.
-  const counts = useOwnedCounts(filters.ownership !== 'all');
-  // The field shows a keystroke first, and the grid follows.
-  const text = useDeferredValue(query.text);
+  const counts = useDeferredValue(useOwnedCounts(query.filters.ownership !== 'all'));
 
   const searchCards = useMemo(() => {
     const options = {filters, sort, isGroupedByName, isEligible};

@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
+import {type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import type {Card} from '../../domain/cards/card';
 import {getPrintings} from '../../domain/cards/catalog';
@@ -68,10 +68,17 @@ export function CardBrowser({search, header}: CardBrowserProps): ReactElement {
   const chips: SearchChip[] =
     query.filters.setCodes.length > 0 ? ['setCodes', ...CHIPS] : [...CHIPS, 'setCodes'];
 
+  // Read through a ref, so that new results do not re-render the tiles that stay.
+  const cardsRef = useRef(cards);
+  useEffect(() => {
+    cardsRef.current = cards;
+  }, [cards]);
   const openCard = useCallback(
-    (card: Card) =>
-      navigation.navigate('CardDetail', {cardId: card.id, resultIds: cards.map(({id}) => id)}),
-    [navigation, cards],
+    (card: Card) => {
+      const resultIds = cardsRef.current.map(({id}) => id);
+      navigation.navigate('CardDetail', {cardId: card.id, resultIds});
+    },
+    [navigation],
   );
   const renderCaption = useCallback(
     (card: Card) => (

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Card} from '../../domain/cards/card';
 import {CARD_ASPECT_RATIO} from '../../theme/artCrop';
@@ -15,8 +15,7 @@ interface CardImageProps {
   isPortraitSlot?: boolean;
 }
 
-/** A whole card. A placeholder with its name shows until the image loads, or if it never does. */
-export function CardImage({
+function CardImageView({
   card,
   width,
   quality = 'thumbnail',
@@ -55,3 +54,6 @@ export function CardImage({
     </View>
   );
 }
+
+/** A whole card. A placeholder with its name shows until the image loads, or if it never does. */
+export const CardImage = memo(CardImageView);

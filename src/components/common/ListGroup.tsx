@@ -1,7 +1,7 @@
 import {Children, Fragment, isValidElement, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View className="h-px bg-border" />;
 }
 

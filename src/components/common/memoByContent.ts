@@ -1,7 +1,7 @@
 import {type FunctionComponent, memo, type NamedExoticComponent} from 'react';
 import {shallow} from 'zustand/shallow';
 
-/** `memo` for props that are derived anew on each tap: a list or object is compared by its entries. */
+/** `memo` for props that are derived anew on each render: a list or object is compared by its entries. */
 export function memoByContent<Props extends object>(
   component: FunctionComponent<Props>,
 ): NamedExoticComponent<Props> {

@@ -1,5 +1,5 @@
 import {lightFormat} from 'date-fns/lightFormat';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useServices} from '../../context/AppContext';
 import {formatRelativeDay} from '../../domain/common/dates';
 import type {Game} from '../../domain/games/game';
@@ -17,8 +17,7 @@ interface GameRowProps {
   isDisabled?: boolean;
 }
 
-/** An ended game of any mode, as one row of a `ListGroup`. */
-export function GameRow({game, caption = 'day', onPress, isDisabled}: GameRowProps): ReactElement {
+function GameRowView({game, caption = 'day', onPress, isDisabled}: GameRowProps): ReactElement {
   const navigation = useAppNavigation();
   const {getCurrentTime} = useServices();
   return (
@@ -36,3 +35,6 @@ export function GameRow({game, caption = 'day', onPress, isDisabled}: GameRowPro
     />
   );
 }
+
+/** An ended game of any mode, as one row of a `ListGroup`. */
+export const GameRow = memo(GameRowView);

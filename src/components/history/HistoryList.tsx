@@ -9,6 +9,7 @@ import {DoubleTapShield} from '../common/DoubleTapShield';
 import {ListGroupItem} from '../common/ListGroup';
 import {ScreenList} from '../common/ScreenList';
 import {SectionHeader} from '../common/Section';
+import {memoByContent} from '../common/memoByContent';
 import {DeletableRow} from './DeletableRow';
 import {GameRow} from './GameRow';
 import {MatchRow} from './MatchRow';
@@ -42,12 +43,11 @@ function formatDayTitle(timestamp: string, now: Date): string {
   return format(timestamp, isThisYear ? 'EEEE, MMM d' : 'EEEE, MMM d, yyyy');
 }
 
-interface EntryRowProps {
-  entry: HistoryEntry;
+interface EntryRowProps extends Pick<HistoryEntry, 'id' | 'match' | 'games'> {
   isEditing: boolean;
 }
 
-function EntryRow({entry: {id, match, games}, isEditing}: EntryRowProps): ReactElement {
+function EntryRowView({id, match, games, isEditing}: EntryRowProps): ReactElement {
   const deleteGames = useDeleteGames();
   const names = getSides(games[0]).map(getSideName).join(' vs ');
   return (
@@ -66,6 +66,8 @@ function EntryRow({entry: {id, match, games}, isEditing}: EntryRowProps): ReactE
     </DeletableRow>
   );
 }
+
+const EntryRow = memoByContent(EntryRowView);
 
 interface HistoryListProps {
   /** Newest first. */
@@ -102,7 +104,12 @@ export function HistoryList({
             <SectionHeader title={formatDayTitle(item.startedAt, getCurrentTime())} />
           ) : (
             <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-              <EntryRow entry={item.entry} isEditing={isEditing} />
+              <EntryRow
+                id={item.entry.id}
+                match={item.entry.match}
+                games={item.entry.games}
+                isEditing={isEditing}
+              />
             </ListGroupItem>
           )
         }

@@ -6,9 +6,9 @@ import type {IconName} from '../../theme/icons';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
+import {memoByContent} from '../common/memoByContent';
 import {ToolbarClock, type ToolbarClockProps} from './ToolbarClock';
 import {MAX_LABEL_FONT_SCALE} from './frameMetrics';
-import {memoByContent} from './memoByContent';
 import type {BoardActions} from './useBoardActions';
 
 const SHAPE_CLASSES = {

@@ -5,6 +5,7 @@ import {getUnrotatedBounds, type Rectangle} from '../../domain/games/boardLayout
 import type {GamePlayer, Rotation} from '../../domain/games/game';
 import type {PointKind} from '../../domain/games/pointTrack';
 import {getSideName} from '../../domain/games/sides';
+import {memoByContent} from '../common/memoByContent';
 import {FrameBackground} from './FrameBackground';
 import {FrameHeader} from './FrameHeader';
 import {NameEditor} from './NameEditor';
@@ -12,7 +13,6 @@ import {PointTrack} from './PointTrack';
 import {ScoreButtons} from './ScoreButtons';
 import {getScoreWidth, ScoreFigure} from './ScoreFigure';
 import {getFrameMetrics, MIN_TOUCH_SIZE} from './frameMetrics';
-import {memoByContent} from './memoByContent';
 import type {FrameActions, NameDraft} from './useBoardActions';
 
 interface PlayerFrameProps {

@@ -6,8 +6,8 @@ import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
+import {memoByContent} from '../common/memoByContent';
 import {type FrameMetrics, MIN_TOUCH_SIZE} from './frameMetrics';
-import {memoByContent} from './memoByContent';
 
 const MIN_INLINE_LABEL_WIDTH = 96;
 const MIN_STACKED_LABEL_WIDTH = 52;

@@ -21,7 +21,7 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
 }
 
 /** Orders by code unit. `localeCompare` is too slow on Hermes for long lists. */
-export function compareKeys<Key extends string | number>(left: Key, right: Key): number {
+function compareKeys<Key extends string | number>(left: Key, right: Key): number {
   if (left === right) {
     return 0;
   }

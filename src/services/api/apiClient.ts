@@ -4,7 +4,7 @@ import type {AppServices, ProgressListener} from '../AppServices';
 import {parseCardList} from './parseCardList';
 import type {components} from './schema';
 
-export const API_TIMEOUT_MS = 15_000;
+const API_TIMEOUT_MS = 15_000;
 
 type Schemas = components['schemas'];
 
