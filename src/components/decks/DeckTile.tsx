@@ -39,7 +39,7 @@ export const DeckTile = memo(function DeckTileView({
   return (
     <View className="grow">
       <Touchable
-        aria-label={[deck.name, legend?.name, formatValidity(deck), ...details]
+        aria-label={[...new Set([deck.name, legend?.name]), formatValidity(deck), ...details]
           .filter(Boolean)
           .join(', ')}
         onPress={() => navigation.navigate('DeckDetail', {deckId: deck.id})}

@@ -46,7 +46,7 @@ export function DeckPickerSheet({
         isLast={index === options.length - 1}>
         <OptionRow
           title={deck?.name ?? 'No deck'}
-          subtitle={legend?.name}
+          subtitle={legend?.name === deck?.name ? undefined : legend?.name}
           leading={deck && <Avatar card={legend} name={deck.name} />}
           isSelected={(deck?.id ?? null) === deckId}
           onPress={() => {

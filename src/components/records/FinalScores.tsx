@@ -17,7 +17,8 @@ function PlayerLine({player, isFirst}: {player: GamePlayer; isFirst: boolean}): 
     'decks',
     decks => decks?.find(({id}) => id === player.deckId)?.name,
   );
-  const details = [player.legendName, deckName, player.xp ? `${player.xp} XP` : null];
+  // A deck's default name is its Legend's name.
+  const details = [...new Set([player.legendName, deckName]), player.xp ? `${player.xp} XP` : null];
   return (
     <View className="flex-row items-center gap-3">
       <LegendAvatar legend={player} />

@@ -95,6 +95,17 @@ describe('Game Detail', () => {
     expect(screen.getByRole('heading', {name: 'Sam & Ines win'})).toBeOnTheScreen();
   });
 
+  it('shows the name of a deck that is named after its Legend once', async () => {
+    await openGame({}, {decks: [buildDeck({name: 'Vexa, Ember Queen'})]});
+    await press('Edit');
+
+    await press('Player 1 deck');
+    await press(/^Vexa, Ember Queen/, 'radio');
+    await press('Save');
+
+    expect(screen.queryByText('Vexa, Ember Queen · Vexa, Ember Queen')).not.toBeOnTheScreen();
+  });
+
   it('restores a deleted game with its events on Undo', async () => {
     const device = await openGame({}, {events: [buildScoreEvent()]});
     await press('Delete game');
@@ -199,7 +210,7 @@ describe('Match Summary', () => {
     expect(screen.getByRole('heading', {name: 'Abandoned'})).toBeOnTheScreen();
   });
 
-  it('leaves the Game Detail below it saying that the game was deleted', async () => {
+  it('also closes the Game Detail below it when the match is deleted', async () => {
     await openMatch([0, 0]);
     await press('Go back');
     await press(/^Game 1/);
@@ -207,6 +218,15 @@ describe('Match Summary', () => {
 
     await press('Delete match');
 
-    expect(screen.getByRole('heading', {name: 'This game was deleted'})).toBeOnTheScreen();
+    expect(screen.getByRole('heading', {name: 'Stats'})).toBeOnTheScreen();
+  });
+
+  it('closes when its only game is deleted', async () => {
+    await openMatch([0]);
+    await press(/^Sam won /);
+
+    await press('Delete game');
+
+    expect(screen.getByRole('heading', {name: 'Stats'})).toBeOnTheScreen();
   });
 });

@@ -39,7 +39,9 @@ export function GameDetailScreen({route, navigation}: RootScreenProps<'GameDetai
             <IconButton
               icon="trash-can-outline"
               label="Delete game"
-              onPress={() => deleteAndLeave([game])}
+              onPress={() =>
+                deleteAndLeave([game], matchResult?.games.length === 1 ? matchId : null)
+              }
             />
           }
         />

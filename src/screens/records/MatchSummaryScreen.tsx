@@ -57,7 +57,7 @@ export function MatchSummaryScreen({
             <IconButton
               icon="trash-can-outline"
               label="Delete match"
-              onPress={() => deleteAndLeave(games)}
+              onPress={() => deleteAndLeave(games, matchId)}
             />
           }
         />
