@@ -29,16 +29,17 @@ interface PickerButtonProps {
   value: string | null;
   /** `value` as shown, or the placeholder. */
   text: string;
+  className: string;
   onPress: () => void;
 }
 
-function PickerButton({label, value, text, onPress}: PickerButtonProps): ReactElement {
+function PickerButton({label, value, text, className, onPress}: PickerButtonProps): ReactElement {
   const color = value === null ? 'primary' : 'text';
   return (
     <Touchable
       aria-label={value === null ? label : `${label}: ${value}`}
       onPress={onPress}
-      className={`min-h-11 min-w-16 flex-row items-center gap-0.5 pl-1 ${value === null ? '' : 'shrink'}`}>
+      className={`min-h-11 min-w-16 flex-row items-center gap-0.5 pl-1 ${className}`}>
       <AppText variant="label" color={color} numberOfLines={1} className="shrink">
         {text}
       </AppText>
@@ -104,6 +105,7 @@ export function PlayerSetupFields({
               label={`${seatName} Legend`}
               value={player.legendName}
               text={deckName === null ? legendText : splitCardName(legendText).shortName}
+              className={deckName === null ? 'shrink' : 'max-w-[55%]'}
               onPress={() => setOpenPicker('legend')}
             />
             {decks.length > 0 && (
@@ -111,6 +113,7 @@ export function PlayerSetupFields({
                 label={`${seatName} deck`}
                 value={deckName}
                 text={deckName ?? 'Deck'}
+                className={deckName === null ? '' : 'shrink'}
                 onPress={() => setOpenPicker('deck')}
               />
             )}

@@ -30,7 +30,9 @@ export function EndGameSheet({game, isBestOfThree, actions}: EndGameSheetProps):
     <Sheet title="End game" onClose={actions.closePrompt}>
       <View>
         <AppText variant="caption" color="textMuted">
-          {isBestOfThree && endReason === 'time' ? 'Time also ends the match' : 'Reason (optional)'}
+          {isBestOfThree && endReason === 'time'
+            ? 'Time also ends the match'
+            : 'How it ended (optional)'}
         </AppText>
         <View className="flex-row flex-wrap gap-x-2">
           {END_REASONS.map(value => (
