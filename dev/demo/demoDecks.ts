@@ -1,4 +1,4 @@
-import {type Card, splitCardName} from '../../src/domain/cards/card';
+import {type Card, parseCardName} from '../../src/domain/cards/card';
 import {type Catalog, getBasePrinting} from '../../src/domain/cards/catalog';
 import {type RandomSource, shuffleItems} from '../../src/domain/common/random';
 import type {DeckEntry, DeckList} from '../../src/domain/decks/deck';
@@ -15,7 +15,7 @@ export function listBasePrintings(catalog: Catalog): Card[] {
 }
 
 export function getDemoDeckName(legend: Card, index: number): string {
-  return `${splitCardName(legend.name).shortName} ${ARCHETYPES[index % ARCHETYPES.length]}`;
+  return `${parseCardName(legend.name).shortName} ${ARCHETYPES[index % ARCHETYPES.length]}`;
 }
 
 /** A random legal deck under `legend`. */

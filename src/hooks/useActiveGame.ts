@@ -1,8 +1,8 @@
 import type {ActiveGame} from '../domain/games/game';
 import {selectActiveGame} from '../stores/selectors';
-import {useCollectionSelector} from './useCollection';
+import {useStoredSelector} from './useStoredRecords';
 
 /** `undefined` while loading, and once the game has moved to history. */
 export function useActiveGame(gameId: string): ActiveGame | undefined {
-  return useCollectionSelector('activeGames', activeGames => selectActiveGame(activeGames, gameId));
+  return useStoredSelector('activeGames', activeGames => selectActiveGame(activeGames, gameId));
 }

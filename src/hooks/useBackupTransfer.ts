@@ -23,7 +23,7 @@ interface BackupTransfer {
   pickBackupFile(): void;
   openRestorePoint(): void;
   confirmImport(): void;
-  dismiss(): void;
+  closeDialog(): void;
 }
 
 const IDLE: BackupTransferState = {step: 'idle'};
@@ -32,7 +32,7 @@ const IDLE: BackupTransferState = {step: 'idle'};
 export function useBackupTransfer(): BackupTransfer {
   const {backup: backupStore, database} = useStores();
   const showNotice = useNotice();
-  const saveFile = useFileExport();
+  const exportFile = useFileExport();
   const pickFile = useFileImport('backup');
   const [state, setState] = useState(IDLE);
   const isRunning = useRef(false);
@@ -72,7 +72,7 @@ export function useBackupTransfer(): BackupTransfer {
     if (!file.ok) {
       return {step: 'refused', message: file.message};
     }
-    await saveFile(file.value, startProgress('Saving backup'));
+    await exportFile(file.value, startProgress('Saving backup'));
     return IDLE;
   }
 
@@ -111,6 +111,6 @@ export function useBackupTransfer(): BackupTransfer {
     pickBackupFile: () => runTask(pickBackupFile),
     openRestorePoint: () => runTask(openRestorePoint),
     confirmImport: () => runTask(confirmImport),
-    dismiss: () => setState(IDLE),
+    closeDialog: () => setState(IDLE),
   };
 }

@@ -2,7 +2,7 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import type {Card} from '../domain/cards/card';
 import {
   type CardFilters,
-  EMPTY_FILTERS,
+  EMPTY_CARD_FILTERS,
   type FilterValues,
   getFilterOptions,
 } from '../domain/cards/cardFilters';
@@ -44,7 +44,7 @@ export interface CardQueryState {
 
 const DEFAULT_QUERY: CardQuery = {
   text: '',
-  filters: EMPTY_FILTERS,
+  filters: EMPTY_CARD_FILTERS,
   sort: 'set',
   isGroupedByName: false,
 };
@@ -81,6 +81,6 @@ export function useCardQuery(
     updateQuery: changes => setQuery(current => ({...current, ...changes})),
     updateFilters: changes =>
       setQuery(current => ({...current, filters: {...current.filters, ...changes}})),
-    clearQuery: () => setQuery(current => ({...current, text: '', filters: EMPTY_FILTERS})),
+    clearQuery: () => setQuery(current => ({...current, text: '', filters: EMPTY_CARD_FILTERS})),
   };
 }

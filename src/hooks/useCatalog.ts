@@ -1,8 +1,8 @@
 import type {Catalog} from '../domain/cards/catalog';
 import {selectCatalog} from '../stores/selectors';
-import {useCollectionSelector} from './useCollection';
+import {useStoredSelector} from './useStoredRecords';
 
 /** `null` while the card data is loading or not downloaded. */
 export function useCatalog(): Catalog | null {
-  return useCollectionSelector('cards', selectCatalog);
+  return useStoredSelector('cards', selectCatalog);
 }

@@ -29,7 +29,7 @@ interface CollectionImportFlow {
 const READ_SHARE = 0.5;
 
 export function useCollectionImport(catalog: Catalog): CollectionImportFlow {
-  const importFile = useFileImport('collection');
+  const pickFile = useFileImport('collection');
   const {collection} = useStores();
   const [step, setStep] = useState<ImportStep>({name: 'start'});
   const showProgress = (fraction: number): void => setStep({name: 'reading', fraction});
@@ -48,7 +48,7 @@ export function useCollectionImport(catalog: Catalog): CollectionImportFlow {
     step,
 
     async chooseFile() {
-      const file = await importFile(fraction => showProgress(fraction * READ_SHARE));
+      const file = await pickFile(fraction => showProgress(fraction * READ_SHARE));
       if (file) {
         setStep(file.ok ? await parseFile(file.value) : {name: 'failed', message: file.message});
       }

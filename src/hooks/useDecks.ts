@@ -4,24 +4,24 @@ import type {Deck, DeckList} from '../domain/decks/deck';
 import {type DeckOwnership, getDeckOwnership} from '../domain/decks/ownership';
 import {resolveDeck} from '../domain/decks/resolveDeck';
 import {sortDecks} from '../domain/decks/savedDecks';
-import {useCollectionSelector} from './useCollection';
 import {useOwnedCounts} from './useOwnedCounts';
+import {useStoredSelector} from './useStoredRecords';
 
 /** The most recently updated deck is first; `undefined` while loading. */
 export function useSortedDecks(): Deck[] | undefined {
-  return useCollectionSelector('decks', decks => decks && sortDecks(decks));
+  return useStoredSelector('decks', decks => decks && sortDecks(decks));
 }
 
 /** `undefined` while loading; `null` when no deck has `deckId`. */
 export function useDeck(deckId: string | undefined): Deck | null | undefined {
-  return useCollectionSelector(
+  return useStoredSelector(
     'decks',
     decks => decks && (decks.find(({id}) => id === deckId) ?? null),
   );
 }
 
 export function useAreDraftsLoaded(): boolean {
-  return useCollectionSelector('deckDrafts', drafts => drafts !== undefined);
+  return useStoredSelector('deckDrafts', drafts => drafts !== undefined);
 }
 
 /** `undefined` while the collection is loading. */

@@ -4,16 +4,16 @@ import {useShallow} from 'zustand/react/shallow';
 import {useStores} from '../context/AppContext';
 import type {Game} from '../domain/games/game';
 import {hasEnded, listEndedGames} from '../domain/games/history';
-import {useCollection, useCollectionSelector} from './useCollection';
+import {useStoredRecords, useStoredSelector} from './useStoredRecords';
 
 /** Every finished or abandoned game, or `undefined` until history has loaded. */
 export function useEndedGames(): Game[] | undefined {
   // Leaves out the games in progress, so that a score tap re-renders no list of history.
-  const activeGames = useCollectionSelector(
+  const activeGames = useStoredSelector(
     'activeGames',
     useShallow(records => records?.filter(hasEnded)),
   );
-  const games = useCollection('games');
+  const games = useStoredRecords('games');
   const {deletingIds} = useStore(useStores().history.state);
   return useMemo(() => {
     const endedGames = activeGames && games && listEndedGames({activeGames, games});

@@ -1,7 +1,7 @@
 import type {Card} from '../domain/cards/card';
 import {findCardByName} from '../domain/cards/catalog';
 import {selectCatalog} from '../stores/selectors';
-import {useCollectionSelector} from './useCollection';
+import {useStoredSelector} from './useStoredRecords';
 
 export interface LegendReference {
   legendId?: string | null;
@@ -10,7 +10,7 @@ export interface LegendReference {
 
 /** The printing that was played, else the base printing of that name. */
 export function useLegendCard({legendId, legendName}: LegendReference): Card | undefined {
-  return useCollectionSelector('cards', cards => {
+  return useStoredSelector('cards', cards => {
     const catalog = selectCatalog(cards);
     if (!catalog || !legendName) {
       return undefined;

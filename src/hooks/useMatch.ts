@@ -5,7 +5,7 @@ import {memoizeByObject} from '../domain/common/memoize';
 import type {Game} from '../domain/games/game';
 import type {Match} from '../domain/games/match';
 import {getMatchResult, type MatchResult} from '../domain/games/matchResult';
-import {useCollectionSelector} from './useCollection';
+import {useStoredSelector} from './useStoredRecords';
 
 // Selectors run on every stored change, so none may scan the history.
 const indexMatches = memoizeByObject(
@@ -16,7 +16,7 @@ const NO_GAMES: Game[] = [];
 
 /** `undefined` while loading, and for a game outside a match. */
 export function useMatch(matchId: string | null): Match | undefined {
-  return useCollectionSelector('matches', matches =>
+  return useStoredSelector('matches', matches =>
     matchId === null ? undefined : matches && indexMatches(matches).get(matchId),
   );
 }
@@ -24,11 +24,11 @@ export function useMatch(matchId: string | null): Match | undefined {
 /** Covers archived and active games. `undefined` while loading, and for a game outside a match. */
 export function useMatchResult(matchId: string | null): MatchResult | undefined {
   const match = useMatch(matchId);
-  const archivedGames = useCollectionSelector(
+  const archivedGames = useStoredSelector(
     'games',
     games => match && games && (groupByMatchId(games).get(match.id) ?? NO_GAMES),
   );
-  const unarchivedGames = useCollectionSelector(
+  const unarchivedGames = useStoredSelector(
     'activeGames',
     useShallow(
       activeGames =>

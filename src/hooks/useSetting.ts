@@ -1,6 +1,6 @@
 import {getSettings, type Settings} from '../domain/settings/settings';
-import {useCollectionSelector} from './useCollection';
+import {useStoredSelector} from './useStoredRecords';
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
-  return useCollectionSelector('settings', records => getSettings(records)[key]);
+  return useStoredSelector('settings', records => getSettings(records)[key]);
 }

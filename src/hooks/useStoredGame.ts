@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {ActiveGame, Game, ScoreEvent} from '../domain/games/game';
 import {selectGameEvents} from '../domain/games/timeline';
-import {useCollection, useCollectionSelector} from './useCollection';
+import {useStoredRecords, useStoredSelector} from './useStoredRecords';
 
 /** `undefined` while loading, `null` if no record matches. */
 function findRecord<Item>(
@@ -12,7 +12,7 @@ function findRecord<Item>(
 }
 
 function useUnarchivedGame(gameId: string): ActiveGame | null | undefined {
-  return useCollectionSelector('activeGames', activeGames =>
+  return useStoredSelector('activeGames', activeGames =>
     findRecord(activeGames, ({game}) => game.id === gameId),
   );
 }
@@ -20,7 +20,7 @@ function useUnarchivedGame(gameId: string): ActiveGame | null | undefined {
 /** A game from `activeGames` or `games`: `undefined` while loading, `null` if it does not exist. */
 export function useStoredGame(gameId: string): Game | null | undefined {
   const unarchivedGame = useUnarchivedGame(gameId);
-  const games = useCollection('games');
+  const games = useStoredRecords('games');
   const archivedGame = useMemo(() => findRecord(games, ({id}) => id === gameId), [games, gameId]);
   return unarchivedGame === null ? archivedGame : unarchivedGame?.game;
 }
@@ -28,7 +28,7 @@ export function useStoredGame(gameId: string): Game | null | undefined {
 /** The events of a game, oldest first, or `undefined` until they have loaded. */
 export function useGameEvents(gameId: string): ScoreEvent[] | undefined {
   const unarchivedGame = useUnarchivedGame(gameId);
-  const events = useCollection('events');
+  const events = useStoredRecords('events');
   return useMemo(
     () => unarchivedGame?.events ?? (events && selectGameEvents(events, gameId)),
     [unarchivedGame, events, gameId],

@@ -4,7 +4,7 @@ import {useStores} from '../context/AppContext';
 import {sortBy} from '../domain/common/lists';
 import type {ActiveGame} from '../domain/games/game';
 import {hasEnded} from '../domain/games/history';
-import {useCollectionSelector} from './useCollection';
+import {useStoredSelector} from './useStoredRecords';
 
 function selectUnfinishedGameIds(activeGames: ActiveGame[] = []): string[] {
   const games = activeGames.filter(activeGame => !hasEnded(activeGame)).map(({game}) => game);
@@ -13,7 +13,7 @@ function selectUnfinishedGameIds(activeGames: ActiveGame[] = []): string[] {
 
 /** Newest first. Returns ids, so that a score tap does not re-render the caller. */
 export function useUnfinishedGameIds(): string[] {
-  const gameIds = useCollectionSelector('activeGames', useShallow(selectUnfinishedGameIds));
+  const gameIds = useStoredSelector('activeGames', useShallow(selectUnfinishedGameIds));
   const {deletingIds} = useStore(useStores().history.state);
   return gameIds.filter(gameId => !deletingIds.includes(gameId));
 }

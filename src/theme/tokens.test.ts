@@ -37,8 +37,8 @@ describe.each(Object.entries(THEME_COLORS))('the %s theme', (_scheme, colors) =>
   });
 });
 
-it.each(['conquer', 'hold', 'manual'])('keeps ink readable on %s', background => {
-  expect(getContrast(FIXED_COLORS.ink, FIXED_COLORS[background])).toBeGreaterThanOrEqual(
+it.each(['conquer', 'hold', 'manual'])('keeps nearBlack readable on %s', background => {
+  expect(getContrast(FIXED_COLORS.nearBlack, FIXED_COLORS[background])).toBeGreaterThanOrEqual(
     MIN_TEXT_CONTRAST,
   );
 });

@@ -46,7 +46,7 @@ export const THEME_COLORS: Record<ColorScheme, ThemeColors> = {
 export const FIXED_COLORS = {
   black: '#000000',
   white: '#FFFFFF',
-  ink: '#111111',
+  nearBlack: '#111111',
   conquer: '#FFB057',
   hold: '#7CC8FF',
   manual: '#E6E6E6',

@@ -1,5 +1,5 @@
 import {getCardCode} from '../../src/domain/cards/card';
-import {EMPTY_FILTERS} from '../../src/domain/cards/cardFilters';
+import {EMPTY_CARD_FILTERS} from '../../src/domain/cards/cardFilters';
 import {describeRulesTokens, tokenizeRulesText} from '../../src/domain/cards/rulesText';
 import {createCardSearch} from '../../src/domain/cards/search';
 import {createSearchScope} from '../../src/domain/cards/searchScope';
@@ -8,7 +8,7 @@ import {loadRealCatalog} from './realCatalog';
 const catalog = loadRealCatalog();
 const searchCards = createCardSearch(
   createSearchScope(catalog, new Map(), {
-    filters: EMPTY_FILTERS,
+    filters: EMPTY_CARD_FILTERS,
     sort: 'set',
     isGroupedByName: false,
   }),

@@ -22,7 +22,7 @@ export interface RiotRecord {
 
 type ChampionNames = Map<string, string>;
 
-function capitalize(text: string): string {
+function capitalizeWord(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -34,12 +34,12 @@ function getCardType({typeIds, superTypeIds}: RiotRecord): string | undefined {
   if (typeIds.includes('unit') && superTypeIds.includes('champion')) {
     return 'Champion';
   }
-  return typeIds.length === 0 ? undefined : capitalize(typeIds[0]);
+  return typeIds.length === 0 ? undefined : capitalizeWord(typeIds[0]);
 }
 
 /** The content API gives tags as slugs: "kaisa" becomes "Kai'Sa". */
 function getTagLabel(tag: string, championNames: ChampionNames): string {
-  return championNames.get(normalizeName(tag)) ?? capitalize(tag);
+  return championNames.get(normalizeName(tag)) ?? capitalizeWord(tag);
 }
 
 function findChampionName({tags}: RiotRecord, championNames: ChampionNames): string | undefined {
@@ -78,7 +78,7 @@ function mapRiotRecord(record: RiotRecord, championNames: ChampionNames): CardDr
     ...getIdentity(record, championNames),
     id: code.toLowerCase().replace('*', 's'),
     type: getCardType(record),
-    rarity: capitalize(record.rarityId),
+    rarity: capitalizeWord(record.rarityId),
     setCode,
     collectorNo,
     isSignature: record.superTypeIds.includes('signature'),

@@ -5,7 +5,7 @@ import {useStores} from '../../context/AppContext';
 import type {CardDataMeta} from '../../domain/cards/card';
 import {formatDate} from '../../domain/common/dates';
 import {formatCount} from '../../domain/common/text';
-import {useCollection} from '../../hooks/useCollection';
+import {useStoredRecords} from '../../hooks/useStoredRecords';
 import type {CardSyncState} from '../../stores/cardSyncStore';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
@@ -50,7 +50,7 @@ function SyncStatus({sync}: {sync: CardSyncState}): ReactElement {
 export function CardDataPanel(): ReactElement {
   const {cardSync} = useStores();
   const sync = useStore(cardSync.state);
-  const meta = useCollection('cardMeta')?.[0];
+  const meta = useStoredRecords('cardMeta')?.[0];
   // The daily check is silent: its outcome shows only after the player asks for an update.
   const [isRequested, setIsRequested] = useState(false);
 

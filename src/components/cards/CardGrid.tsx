@@ -6,7 +6,7 @@ import {type Card, getCardCode} from '../../domain/cards/card';
 import {useContentFrame} from '../../hooks/useContentFrame';
 import {SCREEN_MARGIN} from '../../theme/tokens';
 import {CardImage} from '../common/CardImage';
-import {ListCell} from '../common/ListCell';
+import {FlashListCell} from '../common/FlashListCell';
 import {Touchable} from '../common/Touchable';
 import {TILE_GAP, useGridLayout} from './useGridLayout';
 
@@ -71,7 +71,7 @@ export function CardGrid({
     <View className="flex-1">
       {areControlsFixed && <View className="px-4">{controls}</View>}
       <FlashList
-        CellRendererComponent={ListCell}
+        CellRendererComponent={FlashListCell}
         ref={listRef}
         data={cards}
         numColumns={columnCount}

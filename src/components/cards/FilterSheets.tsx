@@ -2,7 +2,7 @@ import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {EMPTY_FILTERS} from '../../domain/cards/cardFilters';
+import {EMPTY_CARD_FILTERS} from '../../domain/cards/cardFilters';
 import {formatCount} from '../../domain/common/text';
 import type {CardQueryState} from '../../hooks/useCardQuery';
 import {SCREEN_MARGIN} from '../../theme/tokens';
@@ -109,7 +109,7 @@ export function AllFiltersSheet({search, onClose}: SheetProps): ReactElement {
       <View style={{paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN)}}>
         <ResultButtons
           search={search}
-          onClear={() => search.updateFilters(EMPTY_FILTERS)}
+          onClear={() => search.updateFilters(EMPTY_CARD_FILTERS)}
           onClose={onClose}
         />
       </View>

@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useStores} from '../../context/AppContext';
 import {useNotice} from '../../context/NoticeContext';
-import {useCollectionSelector} from '../../hooks/useCollection';
+import {useStoredSelector} from '../../hooks/useStoredRecords';
 import {ConfirmDialog} from '../common/ConfirmDialog';
 import {ListGroup} from '../common/ListGroup';
 import {ListRow} from '../common/ListRow';
@@ -10,7 +10,7 @@ import {ListRow} from '../common/ListRow';
 export function UndoImportRow(): ReactElement | null {
   const {isImportUndoable, undoImport} = useStores().collection;
   const showNotice = useNotice();
-  const isUndoable = useCollectionSelector('owned', owned => !!owned && isImportUndoable(owned));
+  const isUndoable = useStoredSelector('owned', owned => !!owned && isImportUndoable(owned));
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (!isUndoable) {
     return null;

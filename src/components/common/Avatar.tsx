@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {type Card, splitCardName} from '../../domain/cards/card';
+import {type Card, parseCardName} from '../../domain/cards/card';
 import {getDomainStyle} from '../../theme/domains';
 import {AppText} from './AppText';
 import {CardArt} from './CardArt';
@@ -13,7 +13,7 @@ interface AvatarProps {
 }
 
 function getInitials(name: string): string {
-  const words = splitCardName(name).shortName.trim().split(/\s+/).slice(0, 2);
+  const words = parseCardName(name).shortName.trim().split(/\s+/).slice(0, 2);
   return words.map(word => [...word][0]?.toUpperCase()).join('');
 }
 

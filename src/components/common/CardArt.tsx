@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {Card} from '../../domain/cards/card';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {getArtFrame, type Size} from '../../theme/artCrop';
-import {CardPicture} from './CardPicture';
+import {CardImageLayers} from './CardImageLayers';
 
 const MAX_THUMBNAIL_WIDTH = 100;
 
@@ -26,7 +26,7 @@ export function CardArt({card, size, isTopAligned}: CardArtProps): ReactElement 
       className="pointer-events-none absolute inset-0 overflow-hidden">
       {viewSize && (
         <View className="absolute" style={getArtFrame(card.type, viewSize, isTopAligned)}>
-          <CardPicture
+          <CardImageLayers
             card={card}
             quality={viewSize.width > MAX_THUMBNAIL_WIDTH ? 'full' : 'thumbnail'}
           />

@@ -4,7 +4,7 @@ import type {Card} from '../../domain/cards/card';
 import {CARD_ASPECT_RATIO} from '../../theme/artCrop';
 import {getDomainStyle} from '../../theme/domains';
 import {AppText} from './AppText';
-import {CardPicture, type ImageQuality} from './CardPicture';
+import {CardImageLayers, type ImageQuality} from './CardImageLayers';
 import {Icon} from './Icon';
 
 interface CardImageProps {
@@ -26,7 +26,7 @@ function CardImageView({
   const isTurned = isLandscape && isPortraitSlot;
   const height = isLandscape && !isTurned ? width * CARD_ASPECT_RATIO : width / CARD_ASPECT_RATIO;
   const shortSide = Math.min(width, height);
-  const pictureStyle = isTurned
+  const imageStyle = isTurned
     ? {
         width: height,
         height: width,
@@ -48,8 +48,8 @@ function CardImageView({
         className="px-2 text-center">
         {card.name}
       </AppText>
-      <View className="absolute" style={pictureStyle}>
-        <CardPicture card={card} quality={quality} />
+      <View className="absolute" style={imageStyle}>
+        <CardImageLayers card={card} quality={quality} />
       </View>
     </View>
   );

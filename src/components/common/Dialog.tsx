@@ -5,7 +5,7 @@ import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-contex
 import type {Rotation} from '../../domain/games/game';
 import {SCREEN_MARGIN} from '../../theme/tokens';
 import {AppText} from './AppText';
-import {DoubleTapShield} from './DoubleTapShield';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {Overlay} from './Overlay';
 
 const MAX_DIALOG_WIDTH = 380;
@@ -96,7 +96,7 @@ export function Dialog({
             </View>
           </View>
         </KeyboardAvoidingView>
-        <DoubleTapShield />
+        <DoubleTapGuard />
       </Animated.View>
     </Overlay>
   );

@@ -2,7 +2,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import {type ReactElement, useRef} from 'react';
 import {useContentColumn} from '../../hooks/useContentColumn';
-import {ListCell} from './ListCell';
+import {FlashListCell} from './FlashListCell';
 
 /** The virtualized counterpart of `ScreenScrollView`. */
 export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
@@ -11,7 +11,7 @@ export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
   useScrollToTop(listRef);
   return (
     <FlashList
-      CellRendererComponent={ListCell}
+      CellRendererComponent={FlashListCell}
       ref={listRef}
       // Otherwise the list follows its first row when a sort or a new game moves it.
       maintainVisibleContentPosition={{disabled: true}}

@@ -7,7 +7,7 @@ import {useThemeColors} from '../../context/ThemeContext';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {SCREEN_MARGIN} from '../../theme/tokens';
 import {AppText} from './AppText';
-import {DoubleTapShield} from './DoubleTapShield';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
 
@@ -84,7 +84,7 @@ export function Sheet({title, isFullHeight = false, onClose, children}: SheetPro
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
-      <DoubleTapShield />
+      <DoubleTapGuard />
     </Overlay>
   );
 }

@@ -4,7 +4,7 @@ import {getDraftName} from '../../domain/decks/deckName';
 import {countStepCopies, findLegend, resolveDeck} from '../../domain/decks/resolveDeck';
 import {MAIN_DECK_SIZE} from '../../domain/decks/validation/formatRules';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useCollection} from '../../hooks/useCollection';
+import {useStoredRecords} from '../../hooks/useStoredRecords';
 import {Avatar} from '../common/Avatar';
 import {ListGroup} from '../common/ListGroup';
 import {ListRow} from '../common/ListRow';
@@ -18,7 +18,7 @@ interface DraftListProps {
 /** Leads back to work that was open in the wizard when the app was closed. */
 export function DraftList({catalog, deckId}: DraftListProps): ReactElement | null {
   const navigation = useAppNavigation();
-  const allDrafts = useCollection('deckDrafts') ?? [];
+  const allDrafts = useStoredRecords('deckDrafts') ?? [];
   const drafts = allDrafts.filter(({id}) => deckId === undefined || id === deckId);
   if (drafts.length === 0) {
     return null;

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {type Card, splitCardName} from '../../domain/cards/card';
+import {type Card, parseCardName} from '../../domain/cards/card';
 import {AppText} from '../common/AppText';
 import {DomainIcon} from '../common/DomainIcon';
 
@@ -12,7 +12,7 @@ interface LegendLineProps {
 /** The Legend's colors and name. It leaves out a champion's name that `deckName` already shows. */
 export function LegendLine({legend, deckName}: LegendLineProps): ReactElement {
   const legendName = legend?.name ?? 'Legend missing';
-  const {shortName, title} = splitCardName(legendName);
+  const {shortName, title} = parseCardName(legendName);
   return (
     <View className="shrink flex-row items-center gap-1">
       {legend?.colors.map(color => (

@@ -5,7 +5,7 @@ import {formatRelativeDay} from '../../domain/common/dates';
 import {getSideName, getSides} from '../../domain/games/sides';
 import {groupEntriesByDay, type HistoryEntry} from '../../domain/stats/historyEntries';
 import {useDeleteGames} from '../../hooks/useDeleteGames';
-import {DoubleTapShield} from '../common/DoubleTapShield';
+import {DoubleTapGuard} from '../common/DoubleTapGuard';
 import {ListGroupItem} from '../common/ListGroup';
 import {ScreenList} from '../common/ScreenList';
 import {SectionHeader} from '../common/Section';
@@ -115,7 +115,7 @@ export function HistoryList({
         }
       />
       {/* A deletion moves the next row's delete button under the finger. */}
-      {isEditing && <DoubleTapShield key={entries.length} />}
+      {isEditing && <DoubleTapGuard key={entries.length} />}
     </>
   );
 }

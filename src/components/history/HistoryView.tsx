@@ -5,10 +5,10 @@ import {
   filterHistoryEntries,
   type HistoryFilters,
 } from '../../domain/stats/historyEntries';
-import {useCollection} from '../../hooks/useCollection';
 import {useEndedGames} from '../../hooks/useEndedGames';
+import {useStoredRecords} from '../../hooks/useStoredRecords';
 import {FilterChip} from '../stats/FilterChip';
-import {ListSkeleton} from '../stats/ListSkeleton';
+import {HistorySkeleton} from '../stats/HistorySkeleton';
 import {NoFilterResults, NoGamesState} from '../stats/NoGamesState';
 import {PLAYER_COUNT_LABELS} from '../stats/statsLabels';
 import {EditButton} from './EditButton';
@@ -20,7 +20,7 @@ const NO_FILTERS: HistoryFilters = {playerCount: 'all'};
 
 export function HistoryView(): ReactElement {
   const games = useEndedGames();
-  const matches = useCollection('matches');
+  const matches = useStoredRecords('matches');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isEditing, setIsEditing] = useState(false);
   const deferredFilters = useDeferredValue(filters);
@@ -34,7 +34,7 @@ export function HistoryView(): ReactElement {
   );
 
   if (!games || !entries) {
-    return <ListSkeleton />;
+    return <HistorySkeleton />;
   }
   if (games.length === 0) {
     return (

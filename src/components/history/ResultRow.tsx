@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
-import {splitCardName} from '../../domain/cards/card';
+import {parseCardName} from '../../domain/cards/card';
 import type {GamePlayer} from '../../domain/games/game';
 import {getSideName, type Side} from '../../domain/games/sides';
 import {AppText} from '../common/AppText';
@@ -58,7 +58,7 @@ function PlayerNames({
       ))}
       {legendName !== null && (
         <AppText variant="caption" color="textMuted" numberOfLines={1} className="max-w-full">
-          {isWide ? legendName : splitCardName(legendName).shortName}
+          {isWide ? legendName : parseCardName(legendName).shortName}
         </AppText>
       )}
     </View>
@@ -67,7 +67,7 @@ function PlayerNames({
 
 function describeSide(side: Side, isWinner: boolean): string {
   const legendNames = side.players.flatMap(({legendName}) =>
-    legendName === null ? [] : [splitCardName(legendName).shortName],
+    legendName === null ? [] : [parseCardName(legendName).shortName],
   );
   const legends = legendNames.length === 0 ? '' : ` (${legendNames.join(' & ')})`;
   return `${getSideName(side)}${legends} ${isWinner ? 'won ' : ''}${side.score}`;

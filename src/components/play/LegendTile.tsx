@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {type Card, splitCardName} from '../../domain/cards/card';
+import {type Card, parseCardName} from '../../domain/cards/card';
 import {AppText} from '../common/AppText';
 import {ArtBackdrop} from '../common/ArtBackdrop';
 import {DomainIcon} from '../common/DomainIcon';
@@ -19,7 +19,7 @@ export const LegendTile = memo(function LegendTileView({
   isSelected,
   onSelect,
 }: LegendTileProps): ReactElement {
-  const {shortName, title} = splitCardName(card.name);
+  const {shortName, title} = parseCardName(card.name);
   return (
     <Touchable
       aria-label={card.name}

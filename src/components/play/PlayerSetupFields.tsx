@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {ScrollView, View} from 'react-native';
-import {splitCardName} from '../../domain/cards/card';
+import {parseCardName} from '../../domain/cards/card';
 import {truncateText} from '../../domain/common/fields';
 import {MAX_PLAYER_NAME_LENGTH} from '../../domain/games/game';
 import {applyDeckChoice} from '../../domain/games/legendChoices';
@@ -11,7 +11,7 @@ import {
   type PlayerSetup,
 } from '../../domain/games/setup';
 import {useCatalog} from '../../hooks/useCatalog';
-import {useCollection} from '../../hooks/useCollection';
+import {useStoredRecords} from '../../hooks/useStoredRecords';
 import {useLegendCard} from '../../hooks/useLegendCard';
 import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
@@ -67,7 +67,7 @@ export function PlayerSetupFields({
 }: PlayerSetupFieldsProps): ReactElement {
   const [openPicker, setOpenPicker] = useState<'legend' | 'deck' | null>(null);
   const catalog = useCatalog();
-  const decks = useCollection('decks') ?? [];
+  const decks = useStoredRecords('decks') ?? [];
   const legend = useLegendCard(player);
   const deckName = decks.find(({id}) => id === player.deckId)?.name ?? null;
   const legendText = player.legendName ?? 'Legend';
@@ -104,7 +104,7 @@ export function PlayerSetupFields({
             <PickerButton
               label={`${seatName} Legend`}
               value={player.legendName}
-              text={deckName === null ? legendText : splitCardName(legendText).shortName}
+              text={deckName === null ? legendText : parseCardName(legendText).shortName}
               className={deckName === null ? 'shrink' : 'max-w-[55%]'}
               onPress={() => setOpenPicker('legend')}
             />

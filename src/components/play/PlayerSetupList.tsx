@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {getRecentPlayers, suggestPlayers} from '../../domain/games/recent';
 import type {GameSetup, PlayerSetup} from '../../domain/games/setup';
 import {getSideSeat} from '../../domain/games/sides';
-import {useCollection} from '../../hooks/useCollection';
 import {useContentFrame} from '../../hooks/useContentFrame';
+import {useStoredRecords} from '../../hooks/useStoredRecords';
 import {AppText} from '../common/AppText';
 import {PlayerSetupFields} from './PlayerSetupFields';
 
@@ -23,7 +23,7 @@ export function PlayerSetupList({
 }: PlayerSetupListProps): ReactElement {
   const [focusedSeat, setFocusedSeat] = useState<number | null>(null);
   const hasTwoColumns = useContentFrame().width >= MIN_TWO_COLUMN_WIDTH;
-  const games = useCollection('games');
+  const games = useStoredRecords('games');
   const recentPlayers = useMemo(() => getRecentPlayers(games ?? []), [games]);
   const names = players.map(player => player.name);
   const suggestionsBySeat = names.map(name => suggestPlayers(recentPlayers, name, names));

@@ -46,8 +46,8 @@ export function ResumeCard({gameId, height}: ResumeCardProps): ReactElement | nu
           aria-label={`Resume ${gameName}`}
           onPress={() => navigation.navigate('Scoreboard', {gameId})}
           className="min-h-12 flex-1 flex-row items-center justify-center gap-2 rounded-xl bg-white">
-          <Icon name="play" tint={FIXED_COLORS.ink} />
-          <AppText variant="subheading" style={{color: FIXED_COLORS.ink}}>
+          <Icon name="play" tint={FIXED_COLORS.nearBlack} />
+          <AppText variant="subheading" style={{color: FIXED_COLORS.nearBlack}}>
             Resume
           </AppText>
           <AppText

@@ -4,10 +4,10 @@ import {useShallow} from 'zustand/react/shallow';
 import {useNotice} from '../../context/NoticeContext';
 import type {RoundClock} from '../../domain/games/match';
 import {isTimeCalled} from '../../domain/games/roundClock';
-import {useCollectionSelector} from '../../hooks/useCollection';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useHaptics} from '../../hooks/useHaptics';
 import {useMatch, useMatchResult} from '../../hooks/useMatch';
+import {useStoredSelector} from '../../hooks/useStoredRecords';
 
 /** Fires when `clock` reaches zero, and not for one that was at zero on mount. */
 function ClockAlarm({clock}: {clock: RoundClock}): null {
@@ -41,12 +41,12 @@ function MatchAlarm({matchId}: {matchId: string}): ReactElement | null {
 
 /** Watches the round clocks from outside the screens, which freeze when they lose focus. */
 export function RoundAlarms(): ReactElement {
-  const activeMatchIds = useCollectionSelector(
+  const activeMatchIds = useStoredSelector(
     'activeGames',
     useShallow((activeGames = []) => activeGames.map(({game}) => game.matchId)),
   );
   // Between two games, a match has no active game.
-  const latestMatchId = useCollectionSelector('matches', matches => matches?.at(-1)?.id);
+  const latestMatchId = useStoredSelector('matches', matches => matches?.at(-1)?.id);
   const matchIds = new Set([...activeMatchIds, latestMatchId]);
   return (
     <>{[...matchIds].map(matchId => matchId && <MatchAlarm key={matchId} matchId={matchId} />)}</>

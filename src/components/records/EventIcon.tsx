@@ -15,7 +15,7 @@ export function EventIcon({icon, color, size}: EventIconProps): ReactElement {
     <View
       className="items-center justify-center rounded-full"
       style={{width: size, height: size, backgroundColor: color}}>
-      <Icon name={icon} size={Math.round(size * 0.62)} tint={FIXED_COLORS.ink} />
+      <Icon name={icon} size={Math.round(size * 0.62)} tint={FIXED_COLORS.nearBlack} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {Game, GamePlayer} from '../../domain/games/game';
 import {getSideName, getSides, isWinningSeat, type Side} from '../../domain/games/sides';
 import {rankSides} from '../../domain/games/standings';
-import {useCollectionSelector} from '../../hooks/useCollection';
+import {useStoredSelector} from '../../hooks/useStoredRecords';
 import {POINT_KINDS, POINT_STYLES} from '../../theme/domains';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
@@ -13,7 +13,7 @@ import {ListGroup} from '../common/ListGroup';
 import {EventIcon} from './EventIcon';
 
 function PlayerLine({player, isFirst}: {player: GamePlayer; isFirst: boolean}): ReactElement {
-  const deckName = useCollectionSelector(
+  const deckName = useStoredSelector(
     'decks',
     decks => decks?.find(({id}) => id === player.deckId)?.name,
   );

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ThemeScope} from '../../context/ThemeContext';
-import {splitCardName} from '../../domain/cards/card';
+import {parseCardName} from '../../domain/cards/card';
 import type {Game, GamePlayer} from '../../domain/games/game';
 import {formatWin, getSideName, type Side} from '../../domain/games/sides';
 import {rankSides} from '../../domain/games/standings';
@@ -45,7 +45,7 @@ function formatLegendNames({players}: Side): string {
   const names = players.flatMap(player => player.legendName ?? []);
   return names.length === 1
     ? names[0]
-    : names.map(name => splitCardName(name).shortName).join(' & ');
+    : names.map(name => parseCardName(name).shortName).join(' & ');
 }
 
 interface ResultHeroProps {

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN} from '../../theme/tokens';
-import {DoubleTapShield} from '../common/DoubleTapShield';
+import {DoubleTapGuard} from '../common/DoubleTapGuard';
 import {Screen, ScreenFooter, ScreenScrollView} from '../common/Screen';
 
 const MAX_HERO_HEIGHT = 360;
@@ -47,7 +47,7 @@ export function ResultLayout({header, hero, actions, children}: ResultLayoutProp
         </View>
       </View>
       {!isLandscape && <ScreenFooter>{actions}</ScreenFooter>}
-      <DoubleTapShield />
+      <DoubleTapGuard />
     </Screen>
   );
 }

@@ -29,14 +29,14 @@ export function Board({activeGame: {game, events}}: BoardProps): ReactElement {
   const clock = match?.clock ?? null;
   const isTimeUp = useCurrentTime(at => clock !== null && isTimeCalled(clock, at));
 
-  const announceTime = useEffectEvent(() => {
+  const openTimePrompt = useEffectEvent(() => {
     if (clock?.endedTurnCount === 0) {
-      actions.announceTime();
+      actions.openTimePrompt();
     }
   });
   useEffect(() => {
     if (isTimeUp) {
-      announceTime();
+      openTimePrompt();
     }
   }, [isTimeUp]);
 

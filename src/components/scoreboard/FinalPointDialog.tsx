@@ -30,7 +30,7 @@ export function FinalPointDialog({game, seat, rotation, actions}: SeatPromptProp
       message="Did you score every battlefield this turn?"
       header={
         <View className="h-12 w-12 items-center justify-center rounded-full bg-conquer">
-          <Icon name={POINT_STYLES.conquer.icon} size={28} tint={FIXED_COLORS.ink} />
+          <Icon name={POINT_STYLES.conquer.icon} size={28} tint={FIXED_COLORS.nearBlack} />
         </View>
       }
       rotation={rotation}

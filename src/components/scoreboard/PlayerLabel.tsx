@@ -51,7 +51,7 @@ export function PlayerLabel({
             <AppText
               variant="captionStrong"
               allowFontScaling={false}
-              style={{color: FIXED_COLORS.ink, fontSize: 12 * scale}}>
+              style={{color: FIXED_COLORS.nearBlack, fontSize: 12 * scale}}>
               1st
             </AppText>
           </View>

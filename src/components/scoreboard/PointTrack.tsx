@@ -44,7 +44,9 @@ const Pip = memo(function PipView({kind, size, isFinal}: PipProps): ReactElement
     <View
       className="items-center justify-center rounded-full"
       style={{width: size, height: size, ...style}}>
-      {point && <Icon name={point.icon} size={Math.round(size * 0.62)} tint={FIXED_COLORS.ink} />}
+      {point && (
+        <Icon name={point.icon} size={Math.round(size * 0.62)} tint={FIXED_COLORS.nearBlack} />
+      )}
     </View>
   );
 });

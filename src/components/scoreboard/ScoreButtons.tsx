@@ -48,13 +48,13 @@ function ScoreButtonsView({seat, sideName, metrics, onScore}: ScoreButtonsProps)
         <Icon
           name={icon}
           size={isLabelInline ? inlineFontSize * 1.25 : 22}
-          tint={FIXED_COLORS.ink}
+          tint={FIXED_COLORS.nearBlack}
         />
         {pointWidth >= MIN_STACKED_LABEL_WIDTH && (
           <AppText
             variant="bodyStrong"
             allowFontScaling={false}
-            style={{fontSize: isLabelInline ? inlineFontSize : 12, color: FIXED_COLORS.ink}}>
+            style={{fontSize: isLabelInline ? inlineFontSize : 12, color: FIXED_COLORS.nearBlack}}>
             {label}
           </AppText>
         )}

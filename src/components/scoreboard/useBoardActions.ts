@@ -35,7 +35,7 @@ export interface BoardActions extends FrameActions {
   editGame(change: (game: Game) => Game): void;
   closePrompt(): void;
   /** Leaves a prompt that is already open, so that an answer in progress is not lost. */
-  announceTime(): void;
+  openTimePrompt(): void;
   endGame(outcome: GameOutcome): void;
 }
 
@@ -104,7 +104,7 @@ export function useBoardActions(gameId: string): BoardState {
         editGame(game => renamePlayer(game, seat, text));
         setNameDraft(null);
       },
-      announceTime() {
+      openTimePrompt() {
         setPrompt(current => current ?? {kind: 'time'});
       },
       endGame(outcome) {

@@ -10,7 +10,7 @@ import {Section} from '../common/Section';
 /** Shows only on a device where a stored value has failed to parse. */
 export function CorruptDataSection(): ReactElement | null {
   const {backup, database} = useStores();
-  const saveFile = useFileExport();
+  const exportFile = useFileExport();
   const hasCorruptData = useStore(database.state, state => state.hasCorruptData);
   const [file, setFile] = useState<OutputFile | null>(null);
 
@@ -27,7 +27,7 @@ export function CorruptDataSection(): ReactElement | null {
             icon="database-alert"
             title="Export damaged data"
             subtitle="Some saved data could not be read. It was set aside, not deleted."
-            onPress={() => saveFile(file)}
+            onPress={() => exportFile(file)}
           />
         </ListGroup>
       </Section>

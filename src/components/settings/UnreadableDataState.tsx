@@ -7,12 +7,12 @@ import {EmptyState} from '../common/EmptyState';
 /** Replaces export and import, which need every collection, while a stored value cannot be read. */
 export function UnreadableDataState(): ReactElement {
   const {backup} = useStores();
-  const saveFile = useFileExport();
+  const exportFile = useFileExport();
   const [isExporting, setIsExporting] = useState(false);
 
   async function exportPartialBackup(): Promise<void> {
     setIsExporting(true);
-    await saveFile(await backup.createPartialBackupFile());
+    await exportFile(await backup.createPartialBackupFile());
     setIsExporting(false);
   }
 

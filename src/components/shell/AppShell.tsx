@@ -3,8 +3,8 @@ import {StatusBar, useColorScheme, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices, useStores} from '../../context/AppContext';
 import {ThemeScope} from '../../context/ThemeContext';
-import {useCollectionSelector} from '../../hooks/useCollection';
 import {useSetting} from '../../hooks/useSetting';
+import {useStoredSelector} from '../../hooks/useStoredRecords';
 import {EmptyScreenState} from '../common/EmptyState';
 import {OverlayHost} from '../common/Overlay';
 import {Screen} from '../common/Screen';
@@ -20,7 +20,7 @@ interface AppShellProps {
 export function AppShell({children}: AppShellProps): ReactElement {
   const isNewerVersion = useStore(useStores().database.state, state => state.isNewerVersion);
   // Screens wait for the settings, so that they never flash in the wrong theme.
-  const hasSettings = useCollectionSelector('settings', Boolean);
+  const hasSettings = useStoredSelector('settings', Boolean);
   const themeSetting = useSetting('theme');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = themeSetting === 'system' ? systemScheme : themeSetting;

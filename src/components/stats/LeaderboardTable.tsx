@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {splitCardName} from '../../domain/cards/card';
+import {parseCardName} from '../../domain/cards/card';
 import {formatCount} from '../../domain/common/text';
 import {
   getLegendLabel,
@@ -96,7 +96,7 @@ export function LeaderboardRow({
   onPress,
 }: LeaderboardRowProps): ReactElement {
   const {widths, isCompact} = useTableLayout();
-  const {shortName, title} = splitCardName(getLegendLabel(legendName));
+  const {shortName, title} = parseCardName(getLegendLabel(legendName));
   const isSmall = isSmallSample(tally);
   const figures = [
     formatCount(getTotalCount(tally), 'game'),

@@ -20,8 +20,8 @@ import {ListGroupItem} from '../common/ListGroup';
 import {ScreenList} from '../common/ScreenList';
 import {Touchable} from '../common/Touchable';
 import {FilterChip} from './FilterChip';
+import {HistorySkeleton} from './HistorySkeleton';
 import {LeaderboardHeader, LeaderboardRow} from './LeaderboardTable';
-import {ListSkeleton} from './ListSkeleton';
 import {NoFilterResults, NoGamesState} from './NoGamesState';
 import {StatsBanner} from './StatsBanner';
 import {
@@ -89,7 +89,7 @@ export function LeaderboardView({filters, onFiltersChange}: LeaderboardViewProps
     );
   }
   if (!games) {
-    return <ListSkeleton />;
+    return <HistorySkeleton />;
   }
   return (
     <ScreenList

@@ -14,9 +14,9 @@ import {
 import {formatTally, getTotalCount} from '../../domain/stats/tally';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCatalog} from '../../hooks/useCatalog';
-import {useCollection} from '../../hooks/useCollection';
 import {useEndedGames} from '../../hooks/useEndedGames';
 import {usePlayerRows} from '../../hooks/usePlayerRows';
+import {useStoredRecords} from '../../hooks/useStoredRecords';
 import {Avatar} from '../common/Avatar';
 import {Section} from '../common/Section';
 import {ExpandableList} from './ExpandableList';
@@ -45,7 +45,7 @@ function useOpenGames({
 }
 
 export function PlayerRecordTiles({player}: PlayerSectionProps): ReactElement {
-  const matches = useCollection('matches');
+  const matches = useStoredRecords('matches');
   const games = useEndedGames();
   const {playerKey} = player;
   const matchTally = useMemo(
@@ -107,7 +107,7 @@ export function OpposingLegendsSection({player}: PlayerSectionProps): ReactEleme
 
 export function PlayerDecksSection({player}: PlayerSectionProps): ReactElement | null {
   const openGames = useOpenGames(player);
-  const decks = useCollection('decks');
+  const decks = useStoredRecords('decks');
   const catalog = useCatalog();
   const rows = useMemo(() => tallyPlayerDecks(player), [player]);
   if (!decks || rows.length === 0) {

@@ -9,7 +9,7 @@ import {ListGroupItem} from '../common/ListGroup';
 import {ScreenList} from '../common/ScreenList';
 import {SectionHeader} from '../common/Section';
 import {Touchable} from '../common/Touchable';
-import {ListSkeleton} from './ListSkeleton';
+import {HistorySkeleton} from './HistorySkeleton';
 import {NoGamesState} from './NoGamesState';
 import {PlayerAvatar} from './PlayerAvatar';
 import {RecentForm} from './RecentForm';
@@ -43,7 +43,7 @@ function PlayerListRow({player}: PlayerListRowProps): ReactElement {
 export function PlayersView(): ReactElement {
   const players = usePlayerRows();
   if (!players) {
-    return <ListSkeleton />;
+    return <HistorySkeleton />;
   }
   if (players.length === 0) {
     return (

@@ -1,4 +1,4 @@
-import {splitCardName} from '../../domain/cards/card';
+import {parseCardName} from '../../domain/cards/card';
 import type {Period, PlayerCountFilter, StatsFilters} from '../../domain/stats/filters';
 import {getLegendLabel, type LegendName} from '../../domain/stats/leaderboard';
 import {formatTally, formatWinRate, type Tally} from '../../domain/stats/tally';
@@ -21,7 +21,7 @@ export const PERIOD_LABELS: Record<Period, string> = {
 };
 
 export function getShortLegendLabel(legendName: LegendName): string {
-  return splitCardName(getLegendLabel(legendName)).shortName;
+  return parseCardName(getLegendLabel(legendName)).shortName;
 }
 
 /** For screen readers: "16–8, 66.7%". */

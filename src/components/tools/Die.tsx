@@ -42,7 +42,7 @@ function D6Face({value, size}: FaceProps): ReactElement {
           cx={50 + ((cellIndex % 3) - 1) * PIP_SPACING}
           cy={46 + (Math.floor(cellIndex / 3) - 1) * PIP_SPACING}
           r={value === 1 ? 12 : 7.5}
-          fill={value === 1 ? '#D6333A' : FIXED_COLORS.ink}
+          fill={value === 1 ? '#D6333A' : FIXED_COLORS.nearBlack}
         />
       ))}
     </Svg>
@@ -69,7 +69,7 @@ function D20Face({value, size}: FaceProps): ReactElement {
         <AppText
           variant="figure"
           allowFontScaling={false}
-          style={{fontSize: size * 0.33, marginTop: size * 0.04, color: FIXED_COLORS.ink}}>
+          style={{fontSize: size * 0.33, marginTop: size * 0.04, color: FIXED_COLORS.nearBlack}}>
           {value}
         </AppText>
       </View>

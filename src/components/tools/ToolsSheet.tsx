@@ -9,8 +9,8 @@ import {
   MAX_DICE_COUNT,
   type DiceSpec,
 } from '../../domain/tools/rolls';
-import {useCollection} from '../../hooks/useCollection';
 import {useHaptics} from '../../hooks/useHaptics';
+import {useStoredRecords} from '../../hooks/useStoredRecords';
 import type {ToolResult} from '../../stores/toolsStore';
 import {Button} from '../common/Button';
 import {SegmentedControl} from '../common/SegmentedControl';
@@ -32,7 +32,7 @@ function ToolsContent(): ReactElement {
   const {tools} = useStores();
   const triggerHaptic = useHaptics();
   const {height} = useSafeAreaFrame();
-  const rolls = useCollection('rolls') ?? [];
+  const rolls = useStoredRecords('rolls') ?? [];
   const [chosenSpec, setChosenSpec] = useState<DiceSpec | null>(null);
   const [result, setResult] = useState<ToolResult | null>(null);
   const spec = chosenSpec ?? getLastDiceSpec(rolls);

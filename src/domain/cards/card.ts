@@ -58,7 +58,7 @@ export function getCardCode(card: Card): string {
 }
 
 /** Splits "Jinx, Loose Cannon" into "Jinx" and "Loose Cannon". */
-export function splitCardName(name: string): {shortName: string; title: string | null} {
+export function parseCardName(name: string): {shortName: string; title: string | null} {
   const separatorIndex = name.indexOf(', ');
   return separatorIndex === -1
     ? {shortName: name, title: null}

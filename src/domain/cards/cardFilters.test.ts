@@ -1,5 +1,5 @@
 import {buildCard} from '../../../test/fixtures/cards';
-import {countActiveFilters, EMPTY_FILTERS, getFilterOptions} from './cardFilters';
+import {countActiveFilters, EMPTY_CARD_FILTERS, getFilterOptions} from './cardFilters';
 
 it('offers only the values that occur, in display order', () => {
   const cards = [
@@ -17,7 +17,7 @@ it('offers only the values that occur, in display order', () => {
 });
 
 it('counts each filter in use once', () => {
-  const filters = {...EMPTY_FILTERS, colors: ['Fury', 'Calm'], ownership: 'owned'};
+  const filters = {...EMPTY_CARD_FILTERS, colors: ['Fury', 'Calm'], ownership: 'owned'};
 
   expect(countActiveFilters(filters)).toBe(2);
 });

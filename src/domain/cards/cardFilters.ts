@@ -26,7 +26,7 @@ export interface CardFilters extends FilterValues {
   ownership: 'all' | 'owned' | 'missing';
 }
 
-export const EMPTY_FILTERS: CardFilters = {
+export const EMPTY_CARD_FILTERS: CardFilters = {
   colors: [],
   rarities: [],
   types: [],

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {buildCard} from '../../../test/fixtures/cards';
-import {EMPTY_FILTERS} from './cardFilters';
+import {EMPTY_CARD_FILTERS} from './cardFilters';
 import {buildCatalog} from './catalog';
 import {createCardSearch} from './search';
 import {createSearchScope} from './searchScope';
@@ -17,7 +17,12 @@ const catalog = buildCatalog([
 ]);
 
 function createSearch(options = {}) {
-  const scopeOptions = {filters: EMPTY_FILTERS, sort: 'set', isGroupedByName: false, ...options};
+  const scopeOptions = {
+    filters: EMPTY_CARD_FILTERS,
+    sort: 'set',
+    isGroupedByName: false,
+    ...options,
+  };
   return createCardSearch(createSearchScope(catalog, new Map(), scopeOptions));
 }
 
@@ -76,7 +81,7 @@ it('finds an alternate printing by its code when names are grouped', () => {
 });
 
 it('applies the filters to a code', () => {
-  expect(searchIds('ogn 39', {filters: {...EMPTY_FILTERS, types: ['Spell']}})).toEqual([]);
+  expect(searchIds('ogn 39', {filters: {...EMPTY_CARD_FILTERS, types: ['Spell']}})).toEqual([]);
 });
 
 it('finds nothing for a query in another script', () => {

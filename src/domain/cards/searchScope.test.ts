@@ -1,5 +1,5 @@
 import {buildCard} from '../../../test/fixtures/cards';
-import {EMPTY_FILTERS} from './cardFilters';
+import {EMPTY_CARD_FILTERS} from './cardFilters';
 import {buildCatalog} from './catalog';
 import {createSearchScope} from './searchScope';
 
@@ -13,7 +13,7 @@ const counts = new Map([['ogn-001a', 1]]);
 
 function getScopeIds({filters = {}, ...options}) {
   const scope = createSearchScope(catalog, counts, {
-    filters: {...EMPTY_FILTERS, ...filters},
+    filters: {...EMPTY_CARD_FILTERS, ...filters},
     sort: 'set',
     isGroupedByName: false,
     ...options,

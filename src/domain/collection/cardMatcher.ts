@@ -13,7 +13,7 @@ import {
 } from './printing';
 
 /** The cells of a row that identify a card. An absent cell is empty. */
-export interface CardReference {
+export interface CardCells {
   code: string;
   name: string;
   set: string;
@@ -33,7 +33,7 @@ export type CardMatch =
 const NAME_SUFFIX = /\s*\(.*\)$/;
 
 /** Returns a function that finds a card by its code, else its set and number, else its name. */
-export function createCardMatcher(catalog: Catalog): (reference: CardReference) => CardMatch {
+export function createCardMatcher(catalog: Catalog): (cells: CardCells) => CardMatch {
   const findSetCode = createSetCodeLookup(catalog);
   const cardsByPrintingKey = new Map<string, Card>();
   for (const card of catalog.cards) {

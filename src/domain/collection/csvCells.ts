@@ -1,6 +1,6 @@
 import {type Catalog, findCardByName} from '../cards/catalog';
 import {getNameKey} from '../common/text';
-import type {CardReference} from './cardMatcher';
+import type {CardCells} from './cardMatcher';
 import type {CsvColumns, CsvLayout} from './csvColumns';
 import {parseCode} from './printing';
 
@@ -20,7 +20,7 @@ export function getCell(cells: string[], columnIndex: number): string {
   return cells[columnIndex]?.trim().slice(0, MAX_CELL_LENGTH).replace(OUTER_QUOTES, '') ?? '';
 }
 
-export function getCardReference(cells: string[], columns: CsvColumns): CardReference {
+export function getCardCells(cells: string[], columns: CsvColumns): CardCells {
   const codes = columns.codes.map(index => getCell(cells, index));
   return {
     code: (codes.length > 1 ? codes.find(parseCode) : undefined) ?? codes[0] ?? '',

@@ -3,7 +3,7 @@ import type {Catalog} from '../cards/catalog';
 import {sumBy} from '../common/lists';
 import type {Result} from '../common/result';
 import {type CardMatch, createCardMatcher} from './cardMatcher';
-import {getCardReference, getCell, joinSplitName, MAX_CELL_LENGTH, parseQuantity} from './csvCells';
+import {getCardCells, getCell, joinSplitName, MAX_CELL_LENGTH, parseQuantity} from './csvCells';
 import {type CsvColumns, findCsvLayout} from './csvColumns';
 import {type ChunkListener, type CsvRow, readCsvRows} from './csvRows';
 import type {OwnedCounts} from './owned';
@@ -38,7 +38,7 @@ const TOTAL_LABEL = /^(grand |sub)?(total|sum):?$/i;
 const GAME_NAME = /riftbound/i;
 
 function describeRow({lineNumber, cells}: CsvRow, columns: CsvColumns, qty: number): ImportRow {
-  const {name, code} = getCardReference(cells, columns);
+  const {name, code} = getCardCells(cells, columns);
   const rowText = cells.map(cell => cell.trim()).join(',');
   return {lineNumber, rowText, label: name || code || rowText.slice(0, MAX_CELL_LENGTH), qty};
 }
@@ -64,7 +64,7 @@ export async function parseCollectionCsv(
   function matchRow(cells: string[]): CardMatch | {kind: 'otherGame'} {
     const game = getCell(cells, columns.game);
     return game === '' || GAME_NAME.test(game)
-      ? matchCard(getCardReference(cells, columns))
+      ? matchCard(getCardCells(cells, columns))
       : {kind: 'otherGame'};
   }
 

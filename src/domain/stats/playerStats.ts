@@ -32,13 +32,13 @@ export interface MonthTally {
 const RECENT_FORM_LENGTH = 5;
 const MAX_MONTH_COUNT = 12;
 
-function getKey(player: GamePlayer): string {
+function getKeyOfPlayer(player: GamePlayer): string {
   return getPlayerKey(player.name);
 }
 
 /** Of two players with one name in a game, the winner stands for the name. */
 function findPlayer(game: Game, playerKey: string): GamePlayer {
-  const players = game.players.filter(player => getKey(player) === playerKey);
+  const players = game.players.filter(player => getKeyOfPlayer(player) === playerKey);
   return players.find(({seat}) => getOutcome(game, seat) === 'win') ?? players[0];
 }
 
@@ -64,7 +64,7 @@ function sortByTotalCount<Row extends {tally: Tally}>(rows: readonly Row[]): Row
 export function buildPlayerRows(allGames: readonly Game[]): PlayerRow[] {
   const groups = groupGames(
     sortBy(allGames, game => game.startedAt),
-    getKey,
+    getKeyOfPlayer,
   );
   return sortByTotalCount(
     [...groups].map(([playerKey, {tally, games}]) => ({
@@ -92,7 +92,10 @@ export function tallyPlayerMatches(
   for (const match of matches.filter(({winsRequired}) => winsRequired > 1)) {
     const {status, winnerSeat, games} = getMatchResult(match, gamesByMatchId.get(match.id) ?? []);
     const lastGame = games[games.length - 1];
-    if (status === 'finished' && lastGame.players.some(player => getKey(player) === playerKey)) {
+    if (
+      status === 'finished' &&
+      lastGame.players.some(player => getKeyOfPlayer(player) === playerKey)
+    ) {
       tally[getPlayerOutcome({...lastGame, winnerSeat}, playerKey)]++;
     }
   }
@@ -108,7 +111,7 @@ export function tallyPlayerMonths({games, playerKey}: PlayerRow): MonthTally[] {
     .filter(startDate => startDate >= firstMonth);
   const startTimestamps = startDates.map(startDate => startDate.toISOString());
   const talliesByIndex = tallyGames(games, (player, game) =>
-    getKey(player) === playerKey
+    getKeyOfPlayer(player) === playerKey
       ? startTimestamps.findIndex(timestamp => game.startedAt >= timestamp)
       : undefined,
   );
@@ -120,13 +123,15 @@ export function tallyPlayerMonths({games, playerKey}: PlayerRow): MonthTally[] {
 /** The Legends that the player played. */
 export function tallyPlayerLegends({games, playerKey}: PlayerRow): LegendRow[] {
   return buildLegendRows(
-    tallyGames(games, player => (getKey(player) === playerKey ? player.legendName : undefined)),
+    tallyGames(games, player =>
+      getKeyOfPlayer(player) === playerKey ? player.legendName : undefined,
+    ),
   );
 }
 
 export function tallyPlayerDecks({games, playerKey}: PlayerRow): {deckId: string; tally: Tally}[] {
   const tallies = tallyGames(games, player =>
-    player.deckId !== null && getKey(player) === playerKey ? player.deckId : undefined,
+    player.deckId !== null && getKeyOfPlayer(player) === playerKey ? player.deckId : undefined,
   );
   return sortByTotalCount([...tallies].map(([deckId, tally]) => ({deckId, tally})));
 }
@@ -141,7 +146,7 @@ export function tallyHeadToHead(
   {games, playerKey}: PlayerRow,
   players: readonly PlayerRow[],
 ): {opponent: PlayerRow; tally: Tally}[] {
-  const tallies = tallyOpponents(games, {playerKey}, getKey);
+  const tallies = tallyOpponents(games, {playerKey}, getKeyOfPlayer);
   return sortByTotalCount(
     players.flatMap(opponent => {
       const tally = tallies.get(opponent.playerKey);

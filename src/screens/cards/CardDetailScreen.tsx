@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {CardDetailPage} from '../../components/cards/CardDetailPage';
-import {DomainGlow} from '../../components/cards/DomainGlow';
+import {DomainTint} from '../../components/cards/DomainTint';
 import {OwnedStepper} from '../../components/cards/OwnedStepper';
 import {SwipeArea} from '../../components/cards/SwipeArea';
 import {AppText} from '../../components/common/AppText';
@@ -46,7 +46,7 @@ export function CardDetailScreen({route, navigation}: RootScreenProps<'CardDetai
 
   return (
     <Screen edges={['top']}>
-      <DomainGlow card={card} />
+      <DomainTint card={card} />
       <ScreenHeader
         title={getCardCode(card)}
         subtitle={hasResults ? `${resultIndex + 1} of ${resultIds.length}` : undefined}

@@ -8,7 +8,7 @@ import {CollectionOverview} from '../../components/collection/CollectionOverview
 import type {CompletionOptions} from '../../components/collection/CompletionLists';
 import {Screen} from '../../components/common/Screen';
 import {TabHeader} from '../../components/common/ScreenHeader';
-import {type CardFilters, EMPTY_FILTERS} from '../../domain/cards/cardFilters';
+import {type CardFilters, EMPTY_CARD_FILTERS} from '../../domain/cards/cardFilters';
 import type {Catalog} from '../../domain/cards/catalog';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCardQuery} from '../../hooks/useCardQuery';
@@ -26,7 +26,11 @@ function CardViews({catalog}: {catalog: Catalog}): ReactElement {
 
   function browseCards(filters: Partial<CardFilters>): void {
     // Completion counts printings, so the grid must list them all.
-    search.updateQuery({text: '', filters: {...EMPTY_FILTERS, ...filters}, isGroupedByName: false});
+    search.updateQuery({
+      text: '',
+      filters: {...EMPTY_CARD_FILTERS, ...filters},
+      isGroupedByName: false,
+    });
     setView('browse');
   }
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {CatalogGate} from '../../components/cardData/CatalogGate';
-import {ImportPreview} from '../../components/collection/ImportPreview';
+import {CollectionImportPreview} from '../../components/collection/CollectionImportPreview';
 import {Button} from '../../components/common/Button';
 import {EmptyScreenState} from '../../components/common/EmptyState';
 import {ProgressDialog} from '../../components/common/ProgressDialog';
@@ -51,7 +51,7 @@ function ImportSteps({catalog}: {catalog: Catalog}): ReactElement {
       );
     case 'preview':
       return (
-        <ImportPreview
+        <CollectionImportPreview
           catalog={catalog}
           currentCounts={counts}
           fileName={step.file.fileName}

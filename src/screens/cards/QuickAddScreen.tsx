@@ -4,7 +4,7 @@ import {CatalogGate} from '../../components/cardData/CatalogGate';
 import {CardGrid} from '../../components/cards/CardGrid';
 import {NumberEntry} from '../../components/collection/NumberEntry';
 import {QuickAddCaption} from '../../components/collection/QuickAddCaption';
-import {QuickAddTally} from '../../components/collection/QuickAddTally';
+import {QuickAddFooter} from '../../components/collection/QuickAddFooter';
 import {SetAvatar} from '../../components/collection/SetAvatar';
 import {Chip} from '../../components/common/Chip';
 import {OptionSheet} from '../../components/common/OptionSheet';
@@ -73,7 +73,7 @@ function QuickAddContent({sets, initialSetCode}: QuickAddContentProps): ReactEle
       ) : (
         <NumberEntry key={set.code} set={set} quickAdd={quickAdd} controls={controls} />
       )}
-      <QuickAddTally quickAdd={quickAdd} hint={HINTS[mode]} />
+      <QuickAddFooter quickAdd={quickAdd} hint={HINTS[mode]} />
       {isSheetOpen && (
         <OptionSheet
           title="Set"

@@ -316,14 +316,14 @@ describe('faults seen in other scoreboards', () => {
     expect((await readStoredData(device.storage)).games).toHaveLength(1);
   });
 
-  it('shields a new dialog from the second tap of a double tap, for a moment', async () => {
+  it('blocks the second tap of a double tap while a new dialog opens', async () => {
     await renderScoreboard({names: NAMES, scores: [7, 0]});
-    await waitFor(() => expect(screen.queryByTestId('double-tap-shield')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('double-tap-guard')).toBeNull());
 
     fireEvent.press(screen.getByRole('button', {name: 'Hold for Sam'}));
 
-    expect(screen.getByTestId('double-tap-shield')).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByTestId('double-tap-shield')).toBeNull());
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByTestId('double-tap-guard')).toBeNull());
   });
 });
 

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {DoubleTapShield} from '../../components/common/DoubleTapShield';
+import {DoubleTapGuard} from '../../components/common/DoubleTapGuard';
 import {LightStatusBar} from '../../components/common/LightStatusBar';
 import {Board} from '../../components/scoreboard/Board';
 import {ThemeScope} from '../../context/ThemeContext';
@@ -15,7 +15,7 @@ export function ScoreboardScreen({route}: RootScreenProps<'Scoreboard'>): ReactE
     <ThemeScope scheme="dark" className="flex-1 bg-black">
       <LightStatusBar />
       {activeGame && <Board activeGame={activeGame} />}
-      <DoubleTapShield />
+      <DoubleTapGuard />
     </ThemeScope>
   );
 }

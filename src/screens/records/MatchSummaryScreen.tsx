@@ -17,10 +17,10 @@ import {getMatchSides} from '../../domain/games/matchResult';
 import {getSide} from '../../domain/games/sides';
 import {rankSides} from '../../domain/games/standings';
 import {getGameDurationMs} from '../../domain/games/timeline';
-import {useCollectionSelector} from '../../hooks/useCollection';
 import {useDeleteAndLeave} from '../../hooks/useDeleteAndLeave';
 import {useMatchResult} from '../../hooks/useMatch';
 import {useRematch} from '../../hooks/useRematch';
+import {useStoredSelector} from '../../hooks/useStoredRecords';
 import type {RootScreenProps} from '../../navigation/routes';
 
 const TITLE = 'Match summary';
@@ -33,8 +33,8 @@ export function MatchSummaryScreen({
   const result = useMatchResult(matchId);
   const deleteAndLeave = useDeleteAndLeave();
   const startRematch = useRematch();
-  const isHistoryLoading = useCollectionSelector('games', games => !games);
-  const areMatchesLoading = useCollectionSelector('matches', matches => !matches);
+  const isHistoryLoading = useStoredSelector('games', games => !games);
+  const areMatchesLoading = useStoredSelector('matches', matches => !matches);
   if (!result?.games.length) {
     const isLoading = isHistoryLoading || areMatchesLoading;
     return <RecordPlaceholder title={TITLE} recordName="match" isLoading={isLoading} />;

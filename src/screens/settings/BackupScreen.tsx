@@ -13,27 +13,27 @@ import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {Section} from '../../components/common/Section';
 import {SkeletonList} from '../../components/common/Skeleton';
 import {StatTile} from '../../components/common/StatTile';
+import {BackupPreviewDialog, SUMMARY_FIELDS} from '../../components/settings/BackupPreviewDialog';
 import {CorruptDataSection} from '../../components/settings/CorruptDataSection';
-import {ImportPreviewDialog, SUMMARY_FIELDS} from '../../components/settings/ImportPreviewDialog';
 import {UnreadableDataState} from '../../components/settings/UnreadableDataState';
 import {useStores} from '../../context/AppContext';
 import {type DataSummary, summarizeData} from '../../domain/backup/dataSummary';
 import {formatDate} from '../../domain/common/dates';
 import {useBackupTransfer} from '../../hooks/useBackupTransfer';
-import {useCollection} from '../../hooks/useCollection';
+import {useStoredRecords} from '../../hooks/useStoredRecords';
 
 function useDataSummary(): DataSummary | undefined {
-  const games = useCollection('games');
-  const activeGames = useCollection('activeGames');
-  const decks = useCollection('decks');
-  const owned = useCollection('owned');
+  const games = useStoredRecords('games');
+  const activeGames = useStoredRecords('activeGames');
+  const decks = useStoredRecords('decks');
+  const owned = useStoredRecords('owned');
   return (
     games && activeGames && decks && owned && summarizeData({games, activeGames, decks, owned})
   );
 }
 
 function BackupContent({summary}: {summary: DataSummary}): ReactElement {
-  const restorePointTime = useCollection('restorePoint')?.[0]?.createdAt;
+  const restorePointTime = useStoredRecords('restorePoint')?.[0]?.createdAt;
   const {state, ...transfer} = useBackupTransfer();
   return (
     <>
@@ -71,13 +71,13 @@ function BackupContent({summary}: {summary: DataSummary}): ReactElement {
 
       {state.step === 'working' && <ProgressDialog title={state.title} fraction={state.fraction} />}
       {state.step === 'confirming' && (
-        <ImportPreviewDialog
+        <BackupPreviewDialog
           backup={state.backup}
           source={state.source}
           currentSummary={summary}
           restorePointTime={restorePointTime}
           onConfirm={transfer.confirmImport}
-          onClose={transfer.dismiss}
+          onClose={transfer.closeDialog}
         />
       )}
       {state.step === 'refused' && (
@@ -85,8 +85,8 @@ function BackupContent({summary}: {summary: DataSummary}): ReactElement {
           header={<Icon name="file-alert" size={40} color="error" />}
           title={state.message}
           message={[state.cause, 'Your data has not changed.'].filter(Boolean).join('\n')}
-          onClose={transfer.dismiss}>
-          <Button label="OK" variant="secondary" onPress={transfer.dismiss} />
+          onClose={transfer.closeDialog}>
+          <Button label="OK" variant="secondary" onPress={transfer.closeDialog} />
         </Dialog>
       )}
     </>

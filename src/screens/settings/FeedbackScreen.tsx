@@ -5,10 +5,10 @@ import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {Section} from '../../components/common/Section';
 import {FeedbackForm} from '../../components/settings/FeedbackForm';
 import {FeedbackItem} from '../../components/settings/FeedbackItem';
-import {useCollection} from '../../hooks/useCollection';
+import {useStoredRecords} from '../../hooks/useStoredRecords';
 
 export function FeedbackScreen(): ReactElement {
-  const items = useCollection('feedback') ?? [];
+  const items = useStoredRecords('feedback') ?? [];
   return (
     <Screen edges={['top']}>
       <ScreenHeader title="Feedback" />

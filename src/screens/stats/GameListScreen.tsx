@@ -5,7 +5,7 @@ import {Screen} from '../../components/common/Screen';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {EditButton} from '../../components/history/EditButton';
 import {HistoryList} from '../../components/history/HistoryList';
-import {ListSkeleton} from '../../components/stats/ListSkeleton';
+import {HistorySkeleton} from '../../components/stats/HistorySkeleton';
 import {NoGamesLeftState} from '../../components/stats/NoGamesState';
 import {listFilterLabels} from '../../components/stats/statsLabels';
 import {formatCount} from '../../domain/common/text';
@@ -27,7 +27,7 @@ export function GameListScreen({route}: RootScreenProps<'GameList'>): ReactEleme
   return (
     <Screen>
       <ScreenHeader title={title} subtitle={subtitle} />
-      {!entries && <ListSkeleton />}
+      {!entries && <HistorySkeleton />}
       {entries?.length === 0 && <NoGamesLeftState />}
       {entries && entries.length > 0 && (
         <HistoryList

@@ -3,15 +3,15 @@ import {AppText} from '../../components/common/AppText';
 import {Screen, ScreenScrollView} from '../../components/common/Screen';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {Section} from '../../components/common/Section';
+import {HistorySkeleton} from '../../components/stats/HistorySkeleton';
 import {LatestGamesSection} from '../../components/stats/LatestGamesSection';
 import {LegendTallyList} from '../../components/stats/LegendTallyList';
-import {ListSkeleton} from '../../components/stats/ListSkeleton';
 import {MatchupGrid} from '../../components/stats/MatchupGrid';
 import {NoGamesLeftState} from '../../components/stats/NoGamesState';
 import {PointShares} from '../../components/stats/PointShares';
 import {StatTileRow} from '../../components/stats/StatTileRow';
 import {getShortLegendLabel, listFilterLabels} from '../../components/stats/statsLabels';
-import {splitCardName} from '../../domain/cards/card';
+import {parseCardName} from '../../domain/cards/card';
 import {memoizeByObject} from '../../domain/common/memoize';
 import type {Game} from '../../domain/games/game';
 import {
@@ -123,7 +123,7 @@ export function LegendMatchupsScreen({route}: RootScreenProps<'LegendMatchups'>)
   const {legendName, filters} = route.params;
   const games = useFilteredGames(filters);
   const deferredName = useDeferredValue(legendName);
-  const {shortName, title} = splitCardName(getLegendLabel(legendName));
+  const {shortName, title} = parseCardName(getLegendLabel(legendName));
   return (
     <Screen>
       <ScreenHeader
@@ -139,7 +139,7 @@ export function LegendMatchupsScreen({route}: RootScreenProps<'LegendMatchups'>)
           filters={filters}
         />
       ) : (
-        <ListSkeleton />
+        <HistorySkeleton />
       )}
     </Screen>
   );

@@ -4,8 +4,8 @@ import {Panel} from '../../components/common/Panel';
 import {Screen, ScreenScrollView} from '../../components/common/Screen';
 import {ScreenHeader} from '../../components/common/ScreenHeader';
 import {SkeletonList} from '../../components/common/Skeleton';
+import {HistorySkeleton} from '../../components/stats/HistorySkeleton';
 import {LatestGamesSection} from '../../components/stats/LatestGamesSection';
-import {ListSkeleton} from '../../components/stats/ListSkeleton';
 import {NoGamesLeftState} from '../../components/stats/NoGamesState';
 import {
   HeadToHeadSection,
@@ -80,7 +80,7 @@ export function PlayerDetailScreen({route}: RootScreenProps<'PlayerDetail'>): Re
   return (
     <Screen>
       <ScreenHeader title={playerName} />
-      {!players && <ListSkeleton />}
+      {!players && <HistorySkeleton />}
       {players && (player ? <PlayerDetail player={player} /> : <NoGamesLeftState />)}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
-import {type Card, splitCardName} from '../../../domain/cards/card';
+import {type Card, parseCardName} from '../../../domain/cards/card';
 import {type Catalog, getPrintings} from '../../../domain/cards/catalog';
 import {
   countCardCopies,
@@ -66,7 +66,7 @@ interface TileFooterProps extends CardControlProps {
 export function TileFooter({onPreview, ...props}: TileFooterProps): ReactElement {
   const {card, step, catalog} = props;
   const isChosen = useCardQty(props) > 0;
-  const {shortName, title} = splitCardName(card.name);
+  const {shortName, title} = parseCardName(card.name);
   const label = hasQuantities(step) ? card.name : shortName;
   const caption = <CardCaption label={label} printings={getPrintings(catalog, card)} />;
   return (

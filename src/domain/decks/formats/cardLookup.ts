@@ -1,4 +1,4 @@
-import {type Card, getCardCode, splitCardName} from '../../cards/card';
+import {type Card, getCardCode, parseCardName} from '../../cards/card';
 import {type Catalog, getBasePrinting} from '../../cards/catalog';
 import {parseCollectorNo} from '../../cards/collectorNo';
 import {memoizeByObject} from '../../common/memoize';
@@ -10,7 +10,7 @@ const getLegendsByTitleKey = memoizeByObject((catalog: Catalog) => {
   const legends = catalog.cards.filter(card => card.type === 'Legend');
   return new Map(
     legends.map(legend => [
-      getNameKey(splitCardName(legend.name).title ?? legend.name),
+      getNameKey(parseCardName(legend.name).title ?? legend.name),
       getBasePrinting(catalog, legend),
     ]),
   );

@@ -2,7 +2,7 @@ import {useFlashListContext} from '@shopify/flash-list';
 import type {ReactElement, Ref} from 'react';
 import {View, type ViewProps} from 'react-native';
 
-interface ListCellProps extends ViewProps {
+interface FlashListCellProps extends ViewProps {
   ref?: Ref<View>;
   index: number;
 }
@@ -11,7 +11,7 @@ interface ListCellProps extends ViewProps {
  * The `CellRendererComponent` of every FlashList. A cell's layout event can arrive after the data
  * has shrunk, and FlashList 2.3 then throws "index out of bounds" (Shopify/flash-list#2291).
  */
-export function ListCell({index, onLayout, ...viewProps}: ListCellProps): ReactElement {
+export function FlashListCell({index, onLayout, ...viewProps}: FlashListCellProps): ReactElement {
   const list = useFlashListContext();
   return (
     <View

@@ -4,10 +4,10 @@ import {useStores} from '../context/AppContext';
 import type {CollectionName, StoredData} from '../domain/storedData/collections';
 
 /**
- * Loads a collection, and re-renders only when the result of `select` changes by reference.
+ * Loads a stored collection, and re-renders only when the result of `select` changes by reference.
  * `select` receives `undefined` until the collection has loaded.
  */
-export function useCollectionSelector<Name extends CollectionName, Value>(
+export function useStoredSelector<Name extends CollectionName, Value>(
   name: Name,
   select: (records: StoredData[Name] | undefined) => Value,
 ): Value {
@@ -18,9 +18,9 @@ export function useCollectionSelector<Name extends CollectionName, Value>(
   return useStore(database.state, ({collections}) => select(collections[name]));
 }
 
-/** The records of a collection, or `undefined` until it has loaded. */
-export function useCollection<Name extends CollectionName>(
+/** The records of a stored collection, or `undefined` until it has loaded. */
+export function useStoredRecords<Name extends CollectionName>(
   name: Name,
 ): StoredData[Name] | undefined {
-  return useCollectionSelector(name, records => records);
+  return useStoredSelector(name, records => records);
 }

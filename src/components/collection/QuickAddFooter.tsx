@@ -7,13 +7,13 @@ import {Avatar} from '../common/Avatar';
 import {Button} from '../common/Button';
 import {ScreenFooter} from '../common/Screen';
 
-interface QuickAddTallyProps {
+interface QuickAddFooterProps {
   quickAdd: QuickAdd;
   /** Shown until the first card is added. */
   hint: string;
 }
 
-export function QuickAddTally({quickAdd, hint}: QuickAddTallyProps): ReactElement {
+export function QuickAddFooter({quickAdd, hint}: QuickAddFooterProps): ReactElement {
   const {addedCards, undoLastCard} = quickAdd;
   const lastCard = addedCards.at(-1);
   return (

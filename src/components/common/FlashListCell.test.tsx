@@ -1,13 +1,13 @@
 import {FlashList} from '@shopify/flash-list';
 import {render, screen} from '@testing-library/react-native';
 import {Text, View} from 'react-native';
-import {ListCell} from './ListCell';
+import {FlashListCell} from './FlashListCell';
 
 function buildList(items: string[]) {
   return (
     <FlashList
       data={items}
-      CellRendererComponent={ListCell}
+      CellRendererComponent={FlashListCell}
       renderItem={({item}) => <Text>{item}</Text>}
     />
   );
@@ -15,7 +15,7 @@ function buildList(items: string[]) {
 
 it('ignores the layout event of a cell whose item is gone', () => {
   render(buildList(['first', 'second']));
-  const {onLayout} = screen.UNSAFE_getAllByType(ListCell)[1].findByType(View).props;
+  const {onLayout} = screen.UNSAFE_getAllByType(FlashListCell)[1].findByType(View).props;
 
   screen.rerender(buildList([]));
 

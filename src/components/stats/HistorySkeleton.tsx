@@ -4,7 +4,7 @@ import {CONTENT_COLUMN_STYLE} from '../common/Screen';
 import {SkeletonList} from '../common/Skeleton';
 
 /** Stands in for a screen's content while history loads. */
-export function ListSkeleton(): ReactElement {
+export function HistorySkeleton(): ReactElement {
   return (
     <View className="flex-1 overflow-hidden pt-1" style={CONTENT_COLUMN_STYLE}>
       <SkeletonList label="Loading games" rowCount={6} />

@@ -15,7 +15,7 @@ export const SUMMARY_FIELDS = [
   {key: 'ownedCopyCount', label: 'Cards owned'},
 ] as const;
 
-interface ImportPreviewDialogProps {
+interface BackupPreviewDialogProps {
   backup: Backup;
   source: BackupSource;
   currentSummary: DataSummary;
@@ -25,14 +25,14 @@ interface ImportPreviewDialogProps {
   onClose: () => void;
 }
 
-export function ImportPreviewDialog({
+export function BackupPreviewDialog({
   backup,
   source,
   currentSummary,
   restorePointTime,
   onConfirm,
   onClose,
-}: ImportPreviewDialogProps): ReactElement {
+}: BackupPreviewDialogProps): ReactElement {
   const importedSummary = summarizeData(backup.data);
   return (
     <Dialog

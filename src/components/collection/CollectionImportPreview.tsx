@@ -9,7 +9,7 @@ import {sumBy} from '../../domain/common/lists';
 import {formatCount} from '../../domain/common/text';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
-import {ListCell} from '../common/ListCell';
+import {FlashListCell} from '../common/FlashListCell';
 import {ListGroup, ListGroupItem} from '../common/ListGroup';
 import {ListRow} from '../common/ListRow';
 import {OptionRow} from '../common/OptionRow';
@@ -33,7 +33,7 @@ function renderNote({item}: ListRenderItemInfo<ImportNote>): ReactElement {
   );
 }
 
-interface ImportPreviewProps {
+interface CollectionImportPreviewProps {
   catalog: Catalog;
   currentCounts: OwnedCounts;
   fileName: string;
@@ -43,14 +43,14 @@ interface ImportPreviewProps {
 }
 
 /** What an import would do, with every row that does not count as written. */
-export function ImportPreview({
+export function CollectionImportPreview({
   catalog,
   currentCounts,
   fileName,
   collectionImport,
   onConfirm,
   onChooseFile,
-}: ImportPreviewProps): ReactElement {
+}: CollectionImportPreviewProps): ReactElement {
   const [mode, setMode] = useState<ImportMode>('add');
   const {counts, unmatchedRows} = collectionImport;
   const plan = useMemo(
@@ -96,7 +96,7 @@ export function ImportPreview({
   return (
     <>
       <FlashList
-        CellRendererComponent={ListCell}
+        CellRendererComponent={FlashListCell}
         data={notes}
         renderItem={renderNote}
         ListHeaderComponent={summary}

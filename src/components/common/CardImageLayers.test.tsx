@@ -2,7 +2,7 @@ import {act} from '@testing-library/react-native';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {TEST_CARDS} from '../../../test/fixtures/cards';
 import {flushPendingWork, renderComponent} from '../../../test/renderApp';
-import {CardPicture} from './CardPicture';
+import {CardImageLayers} from './CardImageLayers';
 
 const THUMBNAIL_URL = 'https://images.example.com/ogn-001.webp';
 
@@ -10,7 +10,7 @@ it('loads an image that failed offline once the device is online', async () => {
   const device = new FakeDevice();
   device.setConnected(false);
   const card = {...TEST_CARDS[0], thumbnailUrl: THUMBNAIL_URL};
-  await renderComponent(<CardPicture card={card} quality="thumbnail" />, {device});
+  await renderComponent(<CardImageLayers card={card} quality="thumbnail" />, {device});
 
   act(() => device.setConnected(true));
   await flushPendingWork();

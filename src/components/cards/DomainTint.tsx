@@ -4,12 +4,12 @@ import type {Card} from '../../domain/cards/card';
 import {getDomainStyle} from '../../theme/domains';
 import {Gradient} from '../common/Gradient';
 
-interface DomainGlowProps {
+interface DomainTintProps {
   card: Card;
 }
 
 /** Tints the top of a screen with the card's color. */
-export function DomainGlow({card}: DomainGlowProps): ReactElement {
+export function DomainTint({card}: DomainTintProps): ReactElement {
   const {color} = getDomainStyle(card.colors[0]);
   return (
     <View className="pointer-events-none absolute inset-x-0 top-0 h-3/5">

@@ -16,7 +16,7 @@ function RetryingImage({uri}: {uri: string}): ReactElement | null {
   return hasFailed ? null : <CachedImage uri={uri} onError={() => setHasFailed(true)} />;
 }
 
-interface CardPictureProps {
+interface CardImageLayersProps {
   card: Card;
   quality: ImageQuality;
 }
@@ -25,7 +25,7 @@ interface CardPictureProps {
  * The card's image, filling the parent; nothing until it loads. The thumbnail lies beneath the
  * full image, because it is smaller and more often cached.
  */
-export function CardPicture({card, quality}: CardPictureProps): ReactElement {
+export function CardImageLayers({card, quality}: CardImageLayersProps): ReactElement {
   const thumbnailUrl = card.thumbnailUrl ?? card.imageUrl;
   const uris = new Set(quality === 'full' ? [thumbnailUrl, card.imageUrl] : [thumbnailUrl]);
   return (
