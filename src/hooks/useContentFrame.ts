@@ -1,6 +1,6 @@
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {Size} from '../theme/artCrop';
+import type {Size} from '../domain/common/geometry';
 import {SCREEN_MARGIN} from '../theme/tokens';
 
 /** The size of the screen inside its safe area and side margins. It needs no layout pass. */

@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
-import type {Size} from '../theme/artCrop';
+import type {Size} from '../domain/common/geometry';
 
 /** The size of the view that receives the returned handler as `onLayout`; `null` before layout. */
 export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {

@@ -1,12 +1,12 @@
 import {AxiosError, isAxiosError} from 'axios';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {DAY_MS, HOUR_MS} from '../domain/common/dates';
 import {getSettings, mergeSettings} from '../domain/settings/settings';
 import type {StoredData} from '../domain/storedData/collections';
+import {subscribeToReconnect} from '../services/subscribeToReconnect';
 import type {StoreContext} from './storeContext';
-import {subscribeToReconnect} from './subscribeToReconnect';
 
-const MS_PER_HOUR = 3_600_000;
-const CHECK_INTERVAL_MS = 24 * MS_PER_HOUR;
+const CHECK_INTERVAL_MS = DAY_MS;
 
 export type CardSyncFailure = 'unreachable' | 'timeout' | 'serverError' | 'invalidResponse';
 
@@ -95,7 +95,7 @@ export function createCardSyncStore(context: StoreContext): CardSyncStore {
     syncCards,
     start() {
       void syncCardsIfDue();
-      const timer = setInterval(syncCardsIfDue, MS_PER_HOUR);
+      const timer = setInterval(syncCardsIfDue, HOUR_MS);
       const unsubscribe = subscribeToReconnect(services.connectivity, syncCards);
       return () => {
         clearInterval(timer);

@@ -1,6 +1,6 @@
 import {type Feedback, setFeedbackStatus} from '../domain/feedback/feedback';
+import {subscribeToReconnect} from '../services/subscribeToReconnect';
 import type {StoreContext} from './storeContext';
-import {subscribeToReconnect} from './subscribeToReconnect';
 
 export interface FeedbackStore {
   /** Stores the item, then tries to send it. */

@@ -1,17 +1,8 @@
 import type {CardType} from '../domain/cards/card';
+import type {Rectangle, Size} from '../domain/common/geometry';
 
 /** Width over height of a portrait card. */
 export const CARD_ASPECT_RATIO = 744 / 1039;
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-interface ImageFrame extends Size {
-  left: number;
-  top: number;
-}
 
 /** The part of the image without text or frame, as fractions of its size. */
 const PORTRAIT_CROP = {left: 0.23, top: 0.065, width: 0.69, height: 0.555};
@@ -23,7 +14,7 @@ const TOP_SHARE_OF_OVERFLOW = 0.12;
 const LEFT_SHARE_OF_OVERFLOW = 0.33;
 
 /** Where to put the whole card image so that its art covers `view`. */
-export function getArtFrame(cardType: CardType, view: Size, isTopAligned = false): ImageFrame {
+export function getArtFrame(cardType: CardType, view: Size, isTopAligned = false): Rectangle {
   const isLandscape = cardType === 'Battlefield';
   const crop = isLandscape ? LANDSCAPE_CROP : PORTRAIT_CROP;
   const aspectRatio = isLandscape ? 1 / CARD_ASPECT_RATIO : CARD_ASPECT_RATIO;

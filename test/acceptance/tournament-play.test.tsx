@@ -1,5 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
-import {MINUTE_MS} from '../../src/domain/games/roundClock';
+import {MINUTE_MS} from '../../src/domain/common/dates';
 import type {FakeDevice} from '../fakes/FakeDevice';
 import {enterText, openTab, press} from '../interactions';
 import {renderApp, restartApp} from '../renderApp';

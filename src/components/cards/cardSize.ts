@@ -1,5 +1,6 @@
 import type {Card} from '../../domain/cards/card';
-import {CARD_ASPECT_RATIO, type Size} from '../../theme/artCrop';
+import type {Size} from '../../domain/common/geometry';
+import {CARD_ASPECT_RATIO} from '../../theme/artCrop';
 
 /** The width of the upright card over its height. */
 export function getCardAspectRatio(card: Card): number {

@@ -1,5 +1,5 @@
 import {clamp} from 'react-native-reanimated';
-import type {Size} from '../../theme/artCrop';
+import type {Size} from '../../domain/common/geometry';
 
 const MAX_SCALE = 4;
 

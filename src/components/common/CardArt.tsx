@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Card} from '../../domain/cards/card';
+import type {Size} from '../../domain/common/geometry';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
-import {getArtFrame, type Size} from '../../theme/artCrop';
+import {getArtFrame} from '../../theme/artCrop';
 import {CardImageLayers} from './CardImageLayers';
 
 const MAX_THUMBNAIL_WIDTH = 100;

@@ -1,7 +1,7 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {useServices} from '../../context/AppContext';
 import type {Card} from '../../domain/cards/card';
-import {subscribeToReconnect} from '../../stores/subscribeToReconnect';
+import {subscribeToReconnect} from '../../services/subscribeToReconnect';
 
 export type ImageQuality = 'thumbnail' | 'full';
 

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {truncateText} from '../../domain/common/fields';
+import {truncateText} from '../../domain/common/text';
 import type {NameSuggestion, UnmatchedLine} from '../../domain/decks/formats/importDeck';
 import {AppText} from '../common/AppText';
 import {Avatar} from '../common/Avatar';
+import {ExpandableList} from '../common/ExpandableList';
 import {Icon} from '../common/Icon';
 import {Section} from '../common/Section';
 import {Touchable} from '../common/Touchable';
-import {ExpandableList} from '../stats/ExpandableList';
 
 const MAX_SHOWN_LINE_LENGTH = 120;
 

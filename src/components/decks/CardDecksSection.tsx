@@ -7,9 +7,9 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCatalog} from '../../hooks/useCatalog';
 import {useSortedDecks} from '../../hooks/useDecks';
 import {Avatar} from '../common/Avatar';
+import {ExpandableList} from '../common/ExpandableList';
 import {ListRow} from '../common/ListRow';
 import {Section} from '../common/Section';
-import {ExpandableList} from '../stats/ExpandableList';
 
 interface CardDecksSectionProps {
   card: Card;

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {countCharacters, truncateText} from '../../domain/common/fields';
+import {countCharacters, truncateText} from '../../domain/common/text';
 import {MAX_DECK_NAME_LENGTH} from '../../domain/decks/deck';
 import {TextField} from '../common/TextField';
 

@@ -1,5 +1,6 @@
+import type {Size} from '../../domain/common/geometry';
 import {createRange} from '../../domain/common/lists';
-import {CARD_ASPECT_RATIO, type Size} from '../../theme/artCrop';
+import {CARD_ASPECT_RATIO} from '../../theme/artCrop';
 import {TILE_GAP} from '../cards/useGridLayout';
 
 /** Narrower cards cannot be recognized, so the hand scrolls instead. */

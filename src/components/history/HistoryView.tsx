@@ -7,7 +7,7 @@ import {
 } from '../../domain/stats/historyEntries';
 import {useEndedGames} from '../../hooks/useEndedGames';
 import {useStoredRecords} from '../../hooks/useStoredRecords';
-import {FilterChip} from '../stats/FilterChip';
+import {FilterChip} from '../common/FilterChip';
 import {HistorySkeleton} from '../stats/HistorySkeleton';
 import {NoFilterResults, NoGamesState} from '../stats/NoGamesState';
 import {PLAYER_COUNT_LABELS} from '../stats/statsLabels';

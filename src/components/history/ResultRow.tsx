@@ -5,10 +5,10 @@ import {parseCardName} from '../../domain/cards/card';
 import type {GamePlayer} from '../../domain/games/game';
 import {getSideName, type Side} from '../../domain/games/sides';
 import {AppText} from '../common/AppText';
+import {AvatarGroup} from '../common/AvatarGroup';
 import {Badge} from '../common/Badge';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
-import {AvatarGroup} from './AvatarGroup';
 
 const NARROW_SCREEN_WIDTH = 360;
 const WIDE_SCREEN_WIDTH = 600;

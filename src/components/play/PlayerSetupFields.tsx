@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {parseCardName} from '../../domain/cards/card';
-import {truncateText} from '../../domain/common/fields';
+import {truncateText} from '../../domain/common/text';
 import {MAX_PLAYER_NAME_LENGTH} from '../../domain/games/game';
 import {applyDeckChoice} from '../../domain/games/legendChoices';
 import {

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {formatDuration, formatRelativeDay} from '../../domain/common/dates';
+import {formatDuration, formatRelativeDay, MINUTE_MS} from '../../domain/common/dates';
 import type {Game} from '../../domain/games/game';
-import {getElapsedMs, MINUTE_MS} from '../../domain/games/roundClock';
+import {getElapsedMs} from '../../domain/games/roundClock';
 import {getSideName, getSides} from '../../domain/games/sides';
 import {useActiveGame} from '../../hooks/useActiveGame';
 import {useAppNavigation} from '../../hooks/useAppNavigation';

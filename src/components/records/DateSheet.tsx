@@ -8,13 +8,13 @@ import {startOfWeek} from 'date-fns/startOfWeek';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useServices} from '../../context/AppContext';
+import {DAYS_PER_WEEK} from '../../domain/common/dates';
 import {createRange} from '../../domain/common/lists';
 import {AppText} from '../common/AppText';
 import {IconButton} from '../common/IconButton';
 import {Sheet} from '../common/Sheet';
 import {Touchable} from '../common/Touchable';
 
-const DAYS_PER_WEEK = 7;
 // The most that a month spans. A constant count keeps the sheet's height between months.
 const WEEK_COUNT = 6;
 

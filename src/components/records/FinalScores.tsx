@@ -7,10 +7,10 @@ import {useStoredSelector} from '../../hooks/useStoredRecords';
 import {POINT_KINDS, POINT_STYLES} from '../../theme/domains';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
+import {EventIcon} from '../common/EventIcon';
 import {Icon} from '../common/Icon';
 import {LegendAvatar} from '../common/LegendAvatar';
 import {ListGroup} from '../common/ListGroup';
-import {EventIcon} from './EventIcon';
 
 function PlayerLine({player, isFirst}: {player: GamePlayer; isFirst: boolean}): ReactElement {
   const deckName = useStoredSelector(

@@ -2,11 +2,11 @@ import {useMemo, type ReactElement} from 'react';
 import type {Game} from '../../domain/games/game';
 import {buildTimeline, listScoreChanges} from '../../domain/games/timeline';
 import {useGameEvents} from '../../hooks/useStoredGame';
+import {ExpandableList} from '../common/ExpandableList';
 import {ListGroup} from '../common/ListGroup';
 import {ListRow} from '../common/ListRow';
 import {Section} from '../common/Section';
 import {SkeletonList} from '../common/Skeleton';
-import {ExpandableList} from '../stats/ExpandableList';
 import {ScoreChart} from './ScoreChart';
 import {TimelineRow} from './TimelineRow';
 

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {countCharacters, truncateText} from '../../domain/common/fields';
+import {countCharacters, truncateText} from '../../domain/common/text';
 import {MAX_NOTE_LENGTH} from '../../domain/games/game';
 import {Section} from '../common/Section';
 import {TextField} from '../common/TextField';

@@ -3,10 +3,10 @@ import type {Game} from '../../domain/games/game';
 import type {GameResult} from '../../domain/games/historyEdits';
 import {getSideName, getSides} from '../../domain/games/sides';
 import {AppText} from '../common/AppText';
+import {AvatarGroup} from '../common/AvatarGroup';
 import {ListGroup} from '../common/ListGroup';
 import {OptionRow} from '../common/OptionRow';
 import {Section} from '../common/Section';
-import {AvatarGroup} from '../history/AvatarGroup';
 
 interface ResultOptionsProps {
   game: Game;

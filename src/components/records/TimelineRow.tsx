@@ -7,7 +7,7 @@ import type {TimelineEntry} from '../../domain/games/timeline';
 import {POINT_STYLES} from '../../theme/domains';
 import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
-import {EventIcon} from './EventIcon';
+import {EventIcon} from '../common/EventIcon';
 
 const EVENT_STYLES = {
   conquer: POINT_STYLES.conquer,

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useServices, useStores} from '../../context/AppContext';
+import {MINUTE_MS} from '../../domain/common/dates';
 import {setTargetScore} from '../../domain/games/edits';
 import type {Game} from '../../domain/games/game';
 import type {Match, RoundClock} from '../../domain/games/match';
 import {
   formatRemainingTime,
   isTimeCalled,
-  MINUTE_MS,
   pauseClock,
   resumeClock,
   setRoundLength,

@@ -1,7 +1,7 @@
 import {type ReactElement, useEffect, useEffectEvent} from 'react';
 import {View} from 'react-native';
 import {useServices} from '../../context/AppContext';
-import {truncateText} from '../../domain/common/fields';
+import {truncateText} from '../../domain/common/text';
 import {MAX_PLAYER_NAME_LENGTH} from '../../domain/games/game';
 import {AppTextInput} from '../common/AppTextInput';
 import {IconButton} from '../common/IconButton';

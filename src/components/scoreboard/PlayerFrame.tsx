@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {getUnrotatedBounds, type Rectangle} from '../../domain/games/boardLayout';
+import type {Rectangle} from '../../domain/common/geometry';
+import {getUnrotatedBounds} from '../../domain/games/boardLayout';
 import type {GamePlayer, Rotation} from '../../domain/games/game';
 import type {PointKind} from '../../domain/games/pointTrack';
 import {getSideName} from '../../domain/games/sides';

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {DAY_MS} from '../../domain/common/dates';
 import type {ToolbarPosition} from '../../domain/games/boardLayout';
 import type {Game} from '../../domain/games/game';
 import {EXTRA_TURN_COUNT, type RoundClock} from '../../domain/games/match';
@@ -13,8 +14,6 @@ import {
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const SHAPE_STYLES = {
   row: {className: 'min-h-12 min-w-[88px] px-2.5', fontSize: 24},

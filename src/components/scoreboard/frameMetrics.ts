@@ -1,4 +1,4 @@
-import type {Size} from '../../domain/games/boardLayout';
+import type {Size} from '../../domain/common/geometry';
 
 /**
  * - `tall`: name, score, point track and a row of buttons, one below the other.

@@ -1,7 +1,7 @@
 import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useServices, useStores} from '../../context/AppContext';
-import {countCharacters} from '../../domain/common/fields';
+import {countCharacters} from '../../domain/common/text';
 import {
   type Feedback,
   getMessageError,

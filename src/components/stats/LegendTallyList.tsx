@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {getLegendLabel, type LegendName, type LegendRow} from '../../domain/stats/leaderboard';
+import {ExpandableList} from '../common/ExpandableList';
 import {LegendAvatar} from '../common/LegendAvatar';
-import {ExpandableList} from './ExpandableList';
 import {TallyRow} from './TallyRow';
 
 interface LegendTallyListProps {

@@ -4,8 +4,8 @@ import {sumBy} from '../../domain/common/lists';
 import type {GamePlayer} from '../../domain/games/game';
 import {POINT_KINDS, POINT_STYLES} from '../../theme/domains';
 import {AppText} from '../common/AppText';
+import {EventIcon} from '../common/EventIcon';
 import {Panel} from '../common/Panel';
-import {EventIcon} from '../records/EventIcon';
 
 interface PointSharesProps {
   points: GamePlayer['points'];

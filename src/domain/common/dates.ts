@@ -1,8 +1,10 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 
-const DAYS_PER_WEEK = 7;
-const MS_PER_MINUTE = 60_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
 
 /** "Today", "Yesterday", "Fri", "Mar 3" or "Mar 3, 2026", by the local calendar. */
 export function formatRelativeDay(timestamp: string, now: Date): string {
@@ -26,7 +28,7 @@ export function formatDate(timestamp: string): string {
 
 /** "18 min" or "1 h 5 min". */
 export function formatDuration(durationMs: number): string {
-  const minuteCount = Math.max(0, Math.round(durationMs / MS_PER_MINUTE));
+  const minuteCount = Math.max(0, Math.round(durationMs / MINUTE_MS));
   return minuteCount < 60
     ? `${minuteCount} min`
     : `${Math.floor(minuteCount / 60)} h ${minuteCount % 60} min`;

@@ -19,6 +19,15 @@ export function getNameKey(name: string): string {
   return foldText(name).replaceAll(' ', '');
 }
 
+/** Counts Unicode code points, as the server does: an emoji is one character, not two. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+export function truncateText(text: string, maxLength: number): string {
+  return [...text].slice(0, maxLength).join('');
+}
+
 /** An integer with thousands separators: 1394 → "1,394". `toLocaleString` is slow on Hermes. */
 export function formatInteger(value: number): string {
   return String(value).replace(THOUSANDS_BOUNDARIES, ',');

@@ -1,5 +1,5 @@
 import type {Catalog} from '../cards/catalog';
-import {truncateText} from '../common/fields';
+import {truncateText} from '../common/text';
 import {type DeckDraft, type DeckList, MAX_DECK_NAME_LENGTH} from './deck';
 import {findLegend} from './resolveDeck';
 

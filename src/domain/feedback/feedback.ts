@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {countCharacters, createTextSchema, idSchema, timestampSchema} from '../common/fields';
-import {formatCount} from '../common/text';
+import {createTextSchema, idSchema, timestampSchema} from '../common/fields';
+import {countCharacters, formatCount} from '../common/text';
 
 const MIN_MESSAGE_LENGTH = 10;
 export const MAX_MESSAGE_LENGTH = 2000;

@@ -1,4 +1,5 @@
-import {addQuarterTurn, getBoardLayout, getUnrotatedBounds, type Rectangle} from './boardLayout';
+import type {Rectangle} from '../common/geometry';
+import {addQuarterTurn, getBoardLayout, getUnrotatedBounds} from './boardLayout';
 
 const PORTRAIT = {width: 360, height: 700};
 const LANDSCAPE = {width: 772, height: 346};

@@ -1,16 +1,7 @@
+import type {Rectangle, Size} from '../common/geometry';
 import {createRange} from '../common/lists';
 import type {Game, Orientation, Rotation} from './game';
 import {getSides, getSideSeat} from './sides';
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Rectangle extends Size {
-  left: number;
-  top: number;
-}
 
 interface FramePosition {
   bounds: Rectangle;

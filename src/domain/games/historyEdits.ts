@@ -1,4 +1,4 @@
-import {truncateText} from '../common/fields';
+import {truncateText} from '../common/text';
 import {createOutcome, endGame, NO_RESULT} from './ending';
 import {MAX_NOTE_LENGTH, type Game} from './game';
 import {createGame, normalizePlayerName, type GameSetup, type PlayerSetup} from './setup';

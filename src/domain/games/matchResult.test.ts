@@ -6,8 +6,8 @@ import {
   buildRoundClock,
   getTimeAfter,
 } from '../../../test/fixtures/games';
+import {MINUTE_MS} from '../common/dates';
 import {findChoosingSide, findGameToFollow, getMatchResult} from './matchResult';
-import {MINUTE_MS} from './roundClock';
 
 const SECOND_GAME = {id: 'game-2', matchId: 'match-1', startedAt: getTimeAfter(20)};
 

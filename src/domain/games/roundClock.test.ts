@@ -1,10 +1,10 @@
 import {buildGame, buildRoundClock, getTimeAfter} from '../../../test/fixtures/games';
+import {MINUTE_MS} from '../common/dates';
 import {
   changeEndedTurnCount,
   formatClockTime,
   getRemainingMs,
   isRoundOver,
-  MINUTE_MS,
   pauseClock,
   proposeOutcomeAtTime,
   resumeClock,

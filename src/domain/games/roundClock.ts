@@ -1,9 +1,9 @@
+import {MINUTE_MS} from '../common/dates';
 import type {GameOutcome} from './ending';
 import type {Game} from './game';
 import {EXTRA_TURN_COUNT, type RoundClock} from './match';
 import {getLead, getSides} from './sides';
 
-export const MINUTE_MS = 60_000;
 export const DEFAULT_ROUND_MINUTES = 60;
 export const MIN_ROUND_MINUTES = 5;
 export const MAX_ROUND_MINUTES = 180;

@@ -1,8 +1,9 @@
-import {truncateText} from '../common/fields';
+import {MINUTE_MS} from '../common/dates';
 import {getRandomIndex, type RandomSource} from '../common/random';
+import {truncateText} from '../common/text';
 import {MAX_PLAYER_NAME_LENGTH, type Game, type GamePlayer, type RecordStamp} from './game';
 import type {Match} from './match';
-import {MINUTE_MS, startRoundClock} from './roundClock';
+import {startRoundClock} from './roundClock';
 
 export const DEFAULT_TARGET_SCORE = 8;
 export const TEAM_TARGET_SCORE = 11;

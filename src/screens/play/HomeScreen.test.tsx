@@ -9,7 +9,7 @@ import {press, pressTwice} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {getScore, readActiveGame, startGame} from '../../../test/steps/play';
 import {readStoredData} from '../../../test/storedData';
-import {MINUTE_MS} from '../../domain/games/roundClock';
+import {MINUTE_MS} from '../../domain/common/dates';
 
 it('says that there are no games yet', async () => {
   await renderApp();

@@ -1,10 +1,10 @@
 import {useRef, useState, type ReactElement} from 'react';
 import {AccessibilityInfo, Keyboard, type ScrollView, View} from 'react-native';
+import {AvatarGroup} from '../../components/common/AvatarGroup';
 import {ListGroup} from '../../components/common/ListGroup';
 import {ListRow} from '../../components/common/ListRow';
 import {Section} from '../../components/common/Section';
 import {Stepper} from '../../components/common/Stepper';
-import {AvatarGroup} from '../../components/history/AvatarGroup';
 import {PlayerSetupList} from '../../components/play/PlayerSetupList';
 import {SeatingControl} from '../../components/play/SeatingControl';
 import {GameFormLayout} from '../../components/records/GameFormLayout';

@@ -7,9 +7,9 @@ import {removeCards} from '../../../domain/decks/editDeck';
 import type {DeckCard} from '../../../domain/decks/resolveDeck';
 import type {DeckStep} from '../../../domain/decks/steps';
 import type {DraftEditor} from '../../../hooks/useDraftEditor';
+import {ExpandableList} from '../../common/ExpandableList';
 import {IconButton} from '../../common/IconButton';
 import {SectionHeader} from '../../common/Section';
-import {ExpandableList} from '../../stats/ExpandableList';
 import {DeckCardRow} from '../DeckCardRow';
 
 interface IneligibleCardListProps {

@@ -1,5 +1,5 @@
 import type {Catalog} from '../../../cards/catalog';
-import {countCharacters} from '../../../common/fields';
+import {countCharacters} from '../../../common/text';
 import {MAX_DECK_NAME_LENGTH} from '../../deck';
 import {countCopies} from '../../resolveDeck';
 import {getSectionForType} from '../../steps';

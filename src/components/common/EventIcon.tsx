@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {IconName} from '../../theme/icons';
 import {FIXED_COLORS} from '../../theme/tokens';
-import {Icon} from '../common/Icon';
+import {Icon} from './Icon';
 
 interface EventIconProps {
   icon: IconName;

@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
-import {Chip} from '../common/Chip';
-import {OptionSheet} from '../common/OptionSheet';
+import {Chip} from './Chip';
+import {OptionSheet} from './OptionSheet';
 
 interface FilterChipProps<Value extends string> {
   title: string;

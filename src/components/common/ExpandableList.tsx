@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
-import {Button} from '../common/Button';
-import {ListGroup} from '../common/ListGroup';
+import {Button} from './Button';
+import {ListGroup} from './ListGroup';
 
 const INITIAL_ROW_COUNT = 5;
 const ADDED_ROW_COUNT = 15;

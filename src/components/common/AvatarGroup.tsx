@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {GamePlayer} from '../../domain/games/game';
-import {LegendAvatar} from '../common/LegendAvatar';
+import {LegendAvatar} from './LegendAvatar';
 
 /** By player count. Each avatar's size and position are fractions of the group's size. */
 const LAYOUTS: Record<number, {scale: number; positions: [left: number, top: number][]}> = {

@@ -1,4 +1,4 @@
-import type {ConnectivityService} from '../services/AppServices';
+import type {ConnectivityService} from './AppServices';
 
 /** Calls `listener` when the device goes from offline to online. Returns the unsubscribe function. */
 export function subscribeToReconnect(
