@@ -57,8 +57,7 @@ export function CardSearchControls({
   extraChips,
 }: CardSearchControlsProps): ReactElement {
   const {openSheet, setOpenSheet} = search;
-  const {width, height} = useContentFrame();
-  const isLandscape = width > height;
+  const {isLandscape} = useContentFrame();
   const {text, filters} = search.query;
   const filterCount = countActiveFilters(filters);
   const closeSheet = (): void => setOpenSheet(null);

@@ -20,8 +20,7 @@ interface CardsHeaderProps {
 }
 
 export function CardsHeader({view, onChangeView, onQuickAdd}: CardsHeaderProps): ReactElement {
-  const {width, height} = useContentFrame();
-  const isLandscape = width > height;
+  const {isLandscape} = useContentFrame();
   const viewTabs = (
     <SegmentedControl
       role="tab"

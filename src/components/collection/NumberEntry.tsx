@@ -29,12 +29,11 @@ interface NumberEntryProps {
 
 /** Adds a card as soon as the typed digits can mean no other, or else on "Add". */
 export function NumberEntry({set, quickAdd, controls}: NumberEntryProps): ReactElement {
-  const {width, height} = useContentFrame();
+  const {width, height, isLandscape} = useContentFrame();
   const triggerHaptic = useHaptics();
   const numberIndex = getNumberIndex(set);
   const [digits, setDigits] = useState('');
   const [unknownDigits, setUnknownDigits] = useState<string | null>(null);
-  const isLandscape = width > height;
   const freeHeight = height - RESERVED_HEIGHT[isLandscape ? 'landscape' : 'portrait'];
   const imageHeight = Math.max(
     MIN_IMAGE_HEIGHT,

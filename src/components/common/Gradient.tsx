@@ -1,6 +1,7 @@
 import {memo, type ReactElement, useId} from 'react';
 import {View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import {FIXED_COLORS} from '../../theme/tokens';
 
 const END_POINTS = {
   down: {x2: '0', y2: '1'},
@@ -13,6 +14,11 @@ export interface GradientStop {
   offset: number;
   color: string;
   opacity?: number;
+}
+
+/** The stops of a black gradient that keeps text readable on art. */
+export function createScrim(...stops: [offset: number, opacity: number][]): GradientStop[] {
+  return stops.map(([offset, opacity]) => ({offset, opacity, color: FIXED_COLORS.black}));
 }
 
 interface GradientProps {

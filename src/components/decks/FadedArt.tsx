@@ -1,15 +1,10 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Card} from '../../domain/cards/card';
-import {FIXED_COLORS} from '../../theme/tokens';
 import {ArtBackdrop} from '../common/ArtBackdrop';
-import {Gradient, type GradientStop} from '../common/Gradient';
+import {createScrim, Gradient} from '../common/Gradient';
 
-const FADE_STOPS: GradientStop[] = [
-  {offset: 0, color: FIXED_COLORS.black},
-  {offset: 0.3, color: FIXED_COLORS.black, opacity: 0.62},
-  {offset: 0.6, color: FIXED_COLORS.black, opacity: 0},
-];
+const FADE_STOPS = createScrim([0, 1], [0.3, 0.62], [0.6, 0]);
 
 interface FadedArtProps {
   card: Card | undefined;

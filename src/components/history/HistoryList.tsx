@@ -2,7 +2,7 @@ import {format} from 'date-fns/format';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useServices} from '../../context/AppContext';
 import {formatRelativeDay} from '../../domain/common/dates';
-import {getSideName, getSides} from '../../domain/games/sides';
+import {formatSideNames, getSides} from '../../domain/games/sides';
 import {groupEntriesByDay, type HistoryEntry} from '../../domain/stats/historyEntries';
 import {useDeleteGames} from '../../hooks/useDeleteGames';
 import {DoubleTapGuard} from '../common/DoubleTapGuard';
@@ -49,7 +49,7 @@ interface EntryRowProps extends Pick<HistoryEntry, 'id' | 'match' | 'games'> {
 
 function EntryRowView({id, match, games, isEditing}: EntryRowProps): ReactElement {
   const deleteGames = useDeleteGames();
-  const names = getSides(games[0]).map(getSideName).join(' vs ');
+  const names = formatSideNames(getSides(games[0]));
   return (
     <DeletableRow
       contentId={id}

@@ -2,8 +2,8 @@ import {BottomSheetFlatList} from '@gorhom/bottom-sheet';
 import {type ReactElement, useMemo} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {sortBy} from '../../domain/common/lists';
 import type {Deck} from '../../domain/decks/deck';
+import {sortDecks} from '../../domain/decks/savedDecks';
 import {useCatalog} from '../../hooks/useCatalog';
 import {SCREEN_MARGIN} from '../../theme/tokens';
 import {Avatar} from '../common/Avatar';
@@ -32,10 +32,7 @@ export function DeckPickerSheet({
 }: DeckPickerSheetProps): ReactElement {
   const catalog = useCatalog();
   const insets = useSafeAreaInsets();
-  const options = useMemo(
-    () => [null, ...sortBy(decks, deck => deck.updatedAt, 'descending')],
-    [decks],
-  );
+  const options = useMemo(() => [null, ...sortDecks(decks)], [decks]);
 
   function renderOption({item: deck, index}: {item: Deck | null; index: number}): ReactElement {
     const legend = catalog?.cardsById.get(deck?.legendId ?? '');

@@ -1,7 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {useStores} from '../../context/AppContext';
-import {sortBy} from '../../domain/common/lists';
 import {
   findChoosingSide,
   findGameToFollow,
@@ -10,6 +9,7 @@ import {
 } from '../../domain/games/matchResult';
 import {isTimeCalled} from '../../domain/games/roundClock';
 import {formatWin, getSideName, getSides, type Side} from '../../domain/games/sides';
+import {rankSides} from '../../domain/games/standings';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useGameStart} from '../../hooks/useGameStart';
 import {useMatch, useMatchResult} from '../../hooks/useMatch';
@@ -22,7 +22,7 @@ function formatChoice(side: Side): string {
 }
 
 function formatEarlyResult(result: MatchResult): string {
-  const [leader, runnerUp] = sortBy(getMatchSides(result), side => side.score, 'descending');
+  const [leader, runnerUp] = rankSides(getMatchSides(result), null);
   const score = `${leader.score}–${runnerUp.score}`;
   return leader.score === runnerUp.score
     ? `It counts as a ${score} draw.`

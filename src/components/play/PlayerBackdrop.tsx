@@ -14,12 +14,13 @@ function PlayerColumn({player}: {player: GamePlayer}): ReactElement {
 
 interface PlayerBackdropProps {
   players: readonly GamePlayer[];
+  className?: string;
 }
 
 /** Fills its parent with one column of Legend art per player. */
-export function PlayerBackdrop({players}: PlayerBackdropProps): ReactElement {
+export function PlayerBackdrop({players, className = ''}: PlayerBackdropProps): ReactElement {
   return (
-    <View className="absolute inset-0 flex-row">
+    <View className={`absolute inset-0 flex-row ${className}`}>
       {players.map(player => (
         <PlayerColumn key={player.seat} player={player} />
       ))}

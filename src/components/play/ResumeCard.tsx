@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {formatDuration, formatRelativeDay, MINUTE_MS} from '../../domain/common/dates';
 import type {Game} from '../../domain/games/game';
 import {getElapsedMs} from '../../domain/games/roundClock';
-import {getSideName, getSides} from '../../domain/games/sides';
+import {formatSideNames, getSides} from '../../domain/games/sides';
 import {useActiveGame} from '../../hooks/useActiveGame';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
@@ -38,7 +38,7 @@ export function ResumeCard({gameId, height}: ResumeCardProps): ReactElement | nu
     return null;
   }
   const sides = getSides(game);
-  const gameName = sides.map(getSideName).join(' vs ');
+  const gameName = formatSideNames(sides);
   return (
     <ScoreHero sides={sides} height={height}>
       <View className="flex-row gap-2">

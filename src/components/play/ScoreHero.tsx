@@ -2,19 +2,14 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {ThemeScope} from '../../context/ThemeContext';
 import {getSideName, type Side} from '../../domain/games/sides';
-import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
-import {Gradient} from '../common/Gradient';
+import {createScrim, Gradient} from '../common/Gradient';
 import {PlayerBackdrop} from './PlayerBackdrop';
 
 const SCORE_BOTTOM_SHARE = 0.8;
 // Art that fills the height of a narrow column would be enlarged until it cuts the face.
 const NARROW_ART_HEIGHT_SHARE = 0.66;
-const SCRIM_STOPS = [
-  {offset: 0.32, color: FIXED_COLORS.black, opacity: 0},
-  {offset: 0.62, color: FIXED_COLORS.black, opacity: 0.7},
-  {offset: 1, color: FIXED_COLORS.black, opacity: 1},
-];
+const SCRIM_STOPS = createScrim([0.32, 0], [0.62, 0.7], [1, 1]);
 
 function PlayerNames({side, className}: {side: Side; className: string}): ReactElement {
   return (

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {Game, GamePlayer} from '../../domain/games/game';
 import {getSideName, getSides, isWinningSeat, type Side} from '../../domain/games/sides';
 import {rankSides} from '../../domain/games/standings';
-import {useStoredSelector} from '../../hooks/useStoredRecords';
+import {useDeck} from '../../hooks/useDecks';
 import {POINT_KINDS, POINT_STYLES} from '../../theme/domains';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
@@ -13,10 +13,7 @@ import {LegendAvatar} from '../common/LegendAvatar';
 import {ListGroup} from '../common/ListGroup';
 
 function PlayerLine({player, isFirst}: {player: GamePlayer; isFirst: boolean}): ReactElement {
-  const deckName = useStoredSelector(
-    'decks',
-    decks => decks?.find(({id}) => id === player.deckId)?.name,
-  );
+  const deckName = useDeck(player.deckId ?? undefined)?.name;
   // A deck's default name is its Legend's name.
   const details = [...new Set([player.legendName, deckName]), player.xp ? `${player.xp} XP` : null];
   return (

@@ -3,13 +3,12 @@ import {set} from 'date-fns/set';
 import {useState, type ReactElement} from 'react';
 import {useServices} from '../../context/AppContext';
 import {formatDate} from '../../domain/common/dates';
-import {MAX_TARGET_SCORE, MIN_TARGET_SCORE} from '../../domain/games/game';
 import {previewDraft, type PastGameDraft} from '../../domain/games/pastGameDraft';
 import {ListGroup} from '../common/ListGroup';
 import {ListRow} from '../common/ListRow';
 import {OptionSheet} from '../common/OptionSheet';
 import {Section} from '../common/Section';
-import {Stepper} from '../common/Stepper';
+import {TargetScoreRow} from '../play/GameOptionRows';
 import {DateSheet} from './DateSheet';
 
 interface PastGameDetailsProps {
@@ -49,18 +48,9 @@ export function PastGameDetails({draft, onChange}: PastGameDetailsProps): ReactE
           subtitle={firstSeatOptions.find(({value}) => value === draft.firstSeat)?.label}
           onPress={() => setOpenSheet('firstSeat')}
         />
-        <ListRow
-          icon="flag-checkered"
-          title="Target score"
-          trailing={
-            <Stepper
-              label="target score"
-              value={draft.targetScore}
-              min={MIN_TARGET_SCORE}
-              max={MAX_TARGET_SCORE}
-              onChange={targetScore => onChange({...draft, targetScore})}
-            />
-          }
+        <TargetScoreRow
+          value={draft.targetScore}
+          onChange={targetScore => onChange({...draft, targetScore})}
         />
       </ListGroup>
       {openSheet === 'date' && (

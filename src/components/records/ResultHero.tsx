@@ -2,21 +2,15 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ThemeScope} from '../../context/ThemeContext';
 import {parseCardName} from '../../domain/cards/card';
-import type {Game, GamePlayer} from '../../domain/games/game';
-import {formatWin, getSideName, type Side} from '../../domain/games/sides';
+import type {Game} from '../../domain/games/game';
+import {formatSideNames, formatWin, type Side} from '../../domain/games/sides';
 import {rankSides} from '../../domain/games/standings';
-import {useLegendCard} from '../../hooks/useLegendCard';
-import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
-import {ArtBackdrop} from '../common/ArtBackdrop';
-import {Gradient, type GradientStop} from '../common/Gradient';
+import {createScrim, Gradient} from '../common/Gradient';
 import {Icon} from '../common/Icon';
+import {PlayerBackdrop} from '../play/PlayerBackdrop';
 
-const SCRIM_STOPS: GradientStop[] = [
-  {offset: 0, color: FIXED_COLORS.black, opacity: 0},
-  {offset: 0.4, color: FIXED_COLORS.black, opacity: 0.7},
-  {offset: 1, color: FIXED_COLORS.black, opacity: 0.94},
-];
+const SCRIM_STOPS = createScrim([0, 0], [0.4, 0.7], [1, 0.94]);
 const TITLE_FONT_SIZE = {min: 24, max: 38};
 /** Characters times font size that fit on one line beside the score. */
 const TITLE_LINE_CAPACITY = 480;
@@ -26,14 +20,6 @@ const STATUSES_WITHOUT_WINNER = {
   abandoned: {title: 'Abandoned', icon: 'cancel'},
   inProgress: {title: 'Not decided yet', icon: 'timer-sand'},
 } as const;
-
-function PlayerArt({player}: {player: GamePlayer}): ReactElement {
-  return (
-    <View className="flex-1">
-      <ArtBackdrop card={useLegendCard(player)} seat={player.seat} />
-    </View>
-  );
-}
 
 function getTitleFontSize(title: string): number {
   const {min, max} = TITLE_FONT_SIZE;
@@ -64,9 +50,7 @@ export function ResultHero({result, sides, overline}: ResultHeroProps): ReactEle
   const {title, icon} = hasWinner
     ? {title: formatWin(leader), icon: 'crown' as const}
     : STATUSES_WITHOUT_WINNER[result.status];
-  const subtitle = hasWinner
-    ? formatLegendNames(leader)
-    : [leader, ...others].map(getSideName).join(' vs ');
+  const subtitle = hasWinner ? formatLegendNames(leader) : formatSideNames([leader, ...others]);
   const accentColor = hasWinner ? 'winner' : 'text';
 
   return (
@@ -75,11 +59,9 @@ export function ResultHero({result, sides, overline}: ResultHeroProps): ReactEle
       className={`grow rounded-[22px] ${hasWinner ? 'bg-winner p-0.5' : 'bg-transparent'}`}>
       <View className="grow justify-end overflow-hidden rounded-[20px] bg-black">
         <View
-          className="absolute inset-0 flex-row gap-0.5"
+          className="absolute inset-0"
           style={{opacity: result.status === 'abandoned' ? 0.55 : 1}}>
-          {players.map(player => (
-            <PlayerArt key={player.seat} player={player} />
-          ))}
+          <PlayerBackdrop players={players} className="gap-0.5" />
         </View>
         <View className="flex-row items-end gap-3 px-4 pb-3.5 pt-10">
           <Gradient direction="down" stops={SCRIM_STOPS} />

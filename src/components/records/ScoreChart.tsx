@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import Svg, {Circle, Line, Path} from 'react-native-svg';
 import {useThemeColors} from '../../context/ThemeContext';
 import type {Game} from '../../domain/games/game';
-import {formatClockTime} from '../../domain/games/roundClock';
+import {formatElapsedTime} from '../../domain/games/roundClock';
 import {getSideName, getSides} from '../../domain/games/sides';
 import type {TimelineEntry} from '../../domain/games/timeline';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
@@ -114,7 +114,7 @@ export function ScoreChart({game, changes}: ScoreChartProps): ReactElement {
       <View className="flex-row justify-between" style={{paddingLeft: PLOT_MARGIN.left}}>
         {[0, 0.5, 1].map(fraction => (
           <AppText key={fraction} variant="small" color="textMuted">
-            {formatClockTime(Math.floor((fraction * durationMs) / 1000))}
+            {formatElapsedTime(fraction * durationMs)}
           </AppText>
         ))}
       </View>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Game} from '../../domain/games/game';
-import {formatClockTime} from '../../domain/games/roundClock';
+import {formatElapsedTime} from '../../domain/games/roundClock';
 import {getSide, getSideName, getSides} from '../../domain/games/sides';
 import type {TimelineEntry} from '../../domain/games/timeline';
 import {POINT_STYLES} from '../../theme/domains';
@@ -39,7 +39,7 @@ export function TimelineRow({game, entry}: TimelineRowProps): ReactElement {
   const {event, elapsedMs, scores, isEffective} = entry;
   const side = getSide(game, event.seat);
   const sideIndex = getSides(game).findIndex(({seat}) => seat === side.seat);
-  const time = formatClockTime(Math.floor(elapsedMs / 1000));
+  const time = formatElapsedTime(elapsedMs);
   const description = describeEvent(entry);
   return (
     <View

@@ -5,18 +5,13 @@ import {useThemeColors} from '../../context/ThemeContext';
 import type {GamePlayer} from '../../domain/games/game';
 import {useLegendCard} from '../../hooks/useLegendCard';
 import {getDomainStyle, SEAT_DOMAINS} from '../../theme/domains';
-import {FIXED_COLORS} from '../../theme/tokens';
-import {Gradient, type GradientStop} from '../common/Gradient';
+import {createScrim, Gradient} from '../common/Gradient';
 import {PlayerBackdrop} from '../play/PlayerBackdrop';
 import {type FrameMetrics, type FrameShape, MIN_TOUCH_SIZE} from './frameMetrics';
 
 const FRAME_RADIUS = 22;
 const BORDER_WIDTH = 2;
 const NAMEPLATE_OPACITY = 0.4;
-
-function createScrim(...opacityByOffset: [number, number][]): GradientStop[] {
-  return opacityByOffset.map(([offset, opacity]) => ({offset, opacity, color: FIXED_COLORS.black}));
-}
 
 const VERTICAL_SCRIM = createScrim([0, 0.25], [0.15, 0], [0.55, 0.05], [1, 1]);
 const LEFT_SCRIM = createScrim([0, 1], [0.15, 0.6], [0.38, 0]);

@@ -5,7 +5,7 @@ import type {Game} from '../../domain/games/game';
 import {EXTRA_TURN_COUNT, type RoundClock} from '../../domain/games/match';
 import type {MatchResult} from '../../domain/games/matchResult';
 import {
-  formatClockTime,
+  formatElapsedTime,
   formatRemainingTime,
   getElapsedMs,
   isRoundOver,
@@ -25,7 +25,7 @@ function formatGameTime(startedAt: string, clock: RoundClock | null, at: string)
   if (!clock) {
     const elapsedMs = getElapsedMs(startedAt, at);
     return elapsedMs < DAY_MS
-      ? formatClockTime(Math.floor(elapsedMs / 1000))
+      ? formatElapsedTime(elapsedMs)
       : `${Math.floor(elapsedMs / DAY_MS)} d`;
   }
   if (!isTimeCalled(clock, at)) {

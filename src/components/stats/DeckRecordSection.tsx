@@ -3,8 +3,8 @@ import {buildDeckStats} from '../../domain/stats/deckStats';
 import {getLegendLabel} from '../../domain/stats/leaderboard';
 import {formatTally, formatWinRate, getTotalCount} from '../../domain/stats/tally';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useDeck} from '../../hooks/useDecks';
 import {useEndedGames} from '../../hooks/useEndedGames';
-import {useStoredSelector} from '../../hooks/useStoredRecords';
 import {ListGroup} from '../common/ListGroup';
 import {ListRow} from '../common/ListRow';
 import {Section} from '../common/Section';
@@ -21,10 +21,7 @@ interface DeckRecordSectionProps {
 /** The record of a deck, and its matchups. */
 export function DeckRecordSection({deckId}: DeckRecordSectionProps): ReactElement {
   const navigation = useAppNavigation();
-  const title = useStoredSelector(
-    'decks',
-    decks => decks?.find(({id}) => id === deckId)?.name ?? '',
-  );
+  const title = useDeck(deckId)?.name ?? '';
   // The deck appears first; a long history is tallied in a later render.
   const games = useDeferredValue(useEndedGames() ?? null, null);
   const stats = useMemo(() => games && buildDeckStats(games, deckId), [games, deckId]);

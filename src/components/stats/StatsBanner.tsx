@@ -3,16 +3,12 @@ import {View} from 'react-native';
 import {ThemeScope} from '../../context/ThemeContext';
 import {type LegendReference, useLegendCard} from '../../hooks/useLegendCard';
 import type {IconName} from '../../theme/icons';
-import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {ArtBackdrop} from '../common/ArtBackdrop';
-import {Gradient} from '../common/Gradient';
+import {createScrim, Gradient} from '../common/Gradient';
 import {Icon} from '../common/Icon';
 
-const SCRIM_STOPS = [
-  {offset: 0, color: FIXED_COLORS.black},
-  {offset: 0.45, color: FIXED_COLORS.black, opacity: 0},
-];
+const SCRIM_STOPS = createScrim([0, 1], [0.45, 0]);
 
 interface StatsBannerProps {
   legend: LegendReference;

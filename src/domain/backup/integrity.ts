@@ -1,12 +1,9 @@
 import {type Game, isEventOfGame} from '../games/game';
+import {listAllGames} from '../games/history';
 import type {BackupData} from './backup';
 
 /** Returns the first fault that it finds, or `undefined`. */
 type IntegrityCheck = (data: BackupData) => string | undefined;
-
-function listAllGames({games, activeGames}: BackupData): Game[] {
-  return games.concat(activeGames.map(({game}) => game));
-}
 
 function indexGames(games: Game[]): Map<string, Game> {
   return new Map(games.map(game => [game.id, game]));

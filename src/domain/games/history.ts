@@ -16,6 +16,10 @@ export function hasEnded({game}: ActiveGame): boolean {
   return game.status !== 'inProgress';
 }
 
+export function listAllGames({activeGames, games}: GameLists): Game[] {
+  return games.concat(activeGames.map(({game}) => game));
+}
+
 /** Every ended game, also one that is not yet archived. Usually `games` itself. */
 export function listEndedGames({activeGames, games}: GameLists): Game[] {
   const endedGames = activeGames.filter(hasEnded).map(({game}) => game);

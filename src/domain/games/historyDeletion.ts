@@ -1,5 +1,4 @@
-import type {Game} from './game';
-import type {GameRecords} from './history';
+import {type GameRecords, listAllGames} from './history';
 import type {Match} from './match';
 import {getMatchResult} from './matchResult';
 
@@ -20,10 +19,6 @@ function splitItems<Item>(items: Item[], isDeleted: (item: Item) => boolean): [I
   const endIndex = items.indexOf(deletedItems[deletedItems.length - 1], startIndex) + 1;
   const itemsBetween = items.slice(startIndex, endIndex).filter(item => !isDeleted(item));
   return [items.slice(0, startIndex).concat(itemsBetween, items.slice(endIndex)), deletedItems];
-}
-
-function listAllGames({activeGames, games}: Pick<GameRecords, 'activeGames' | 'games'>): Game[] {
-  return games.concat(activeGames.map(({game}) => game));
 }
 
 function listMatchIds(records: Pick<GameRecords, 'activeGames' | 'games'>): Set<string | null> {

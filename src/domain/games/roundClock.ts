@@ -83,6 +83,10 @@ export function formatClockTime(secondCount: number): string {
     : `${Math.floor(minuteCount / 60)}:${padToTwoDigits(minuteCount % 60)}:${seconds}`;
 }
 
+export function formatElapsedTime(elapsedMs: number): string {
+  return formatClockTime(Math.floor(elapsedMs / 1000));
+}
+
 /** Rounds up, so that it reads 0:00 only once time is called. */
 export function formatRemainingTime(clock: RoundClock, at: string): string {
   return formatClockTime(Math.ceil(getRemainingMs(clock, at) / 1000));

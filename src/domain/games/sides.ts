@@ -51,6 +51,11 @@ export function updateSide(game: Game, seat: number, changes: Partial<GamePlayer
   return {...game, players};
 }
 
+/** "Sam vs Mara". */
+export function formatSideNames(sides: readonly Side[]): string {
+  return sides.map(getSideName).join(' vs ');
+}
+
 /** "Sam wins" or "Sam & Ines win". */
 export function formatWin(side: Side): string {
   return `${getSideName(side)} ${side.players.length === 1 ? 'wins' : 'win'}`;

@@ -38,12 +38,11 @@ export function HomeScreen(): ReactElement {
   const lastGame = recentGames?.[0];
   const isMatchUndecided = useBestOfThreeResult(lastGame?.matchId ?? null)?.status === 'inProgress';
   const [newestGameId, ...olderGameIds] = useUnfinishedGameIds();
-  const isLandscape = frame.width > frame.height;
   const cardHeight = Math.min(
     frame.width * CARD_WIDTH_SHARE,
     Math.max(frame.height * CARD_HEIGHT_SHARE, MIN_CARD_HEIGHT),
   );
-  const columnClass = `gap-3 ${isLandscape ? 'flex-1' : ''}`;
+  const columnClass = `gap-3 ${frame.isLandscape ? 'flex-1' : ''}`;
 
   return (
     <Screen edges={['top']}>
@@ -54,7 +53,7 @@ export function HomeScreen(): ReactElement {
         }
       />
       <ScreenScrollView>
-        <View className={isLandscape ? 'flex-row gap-4' : 'gap-3'}>
+        <View className={frame.isLandscape ? 'flex-row gap-4' : 'gap-3'}>
           <View className={columnClass}>
             {recentGames?.length === 0 && !newestGameId && <WelcomeCard height={cardHeight} />}
             {newestGameId && <ResumeCard gameId={newestGameId} height={cardHeight} />}

@@ -16,8 +16,8 @@ import {DEFAULT_ROUND_MINUTES} from '../../domain/games/roundClock';
 import {allowsBestOfThree, changeSetupSeating, getSeating} from '../../domain/games/seating';
 import {DEFAULT_GAME_SETUP, EMPTY_PLAYER_SETUP, type GameSetup} from '../../domain/games/setup';
 import {useCatalog} from '../../hooks/useCatalog';
+import {useDeck} from '../../hooks/useDecks';
 import {useGameStart} from '../../hooks/useGameStart';
-import {useStoredRecords} from '../../hooks/useStoredRecords';
 import type {RootScreenProps} from '../../navigation/routes';
 
 export function NewGameScreen({route}: RootScreenProps<'NewGame'>): ReactElement {
@@ -25,7 +25,7 @@ export function NewGameScreen({route}: RootScreenProps<'NewGame'>): ReactElement
   const openGame = useGameStart();
   const catalog = useCatalog();
   // The screen that passes a deckId has already loaded the decks and the catalog.
-  const deck = useStoredRecords('decks')?.find(({id}) => id === route.params?.deckId) ?? null;
+  const deck = useDeck(route.params?.deckId) ?? null;
   const [setup, setSetup] = useState<GameSetup>(() => ({
     ...DEFAULT_GAME_SETUP,
     players: [applyDeckChoice(EMPTY_PLAYER_SETUP, deck, catalog), EMPTY_PLAYER_SETUP],

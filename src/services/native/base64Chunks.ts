@@ -1,5 +1,6 @@
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
+import {yieldToEventLoop} from '../../domain/common/batches';
 import type {ProgressListener} from '../AppServices';
 
 // File content crosses to native code as base64. Converting a chunk of this many characters
@@ -41,7 +42,7 @@ export async function decodeInChunks(
     bytes.set(chunk, byteCount);
     byteCount += chunk.length;
     onProgress?.(Math.min(endIndex / base64.length, 1));
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   return bytes.subarray(0, byteCount);
 }

@@ -4,10 +4,10 @@ import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-contex
 import {ThemeScope} from '../../../context/ThemeContext';
 import type {Card} from '../../../domain/cards/card';
 import type {Deck} from '../../../domain/decks/deck';
-import {FIXED_COLORS, MAX_CONTENT_WIDTH} from '../../../theme/tokens';
+import {MAX_CONTENT_WIDTH} from '../../../theme/tokens';
 import {AppText} from '../../common/AppText';
 import {ArtBackdrop} from '../../common/ArtBackdrop';
-import {Gradient, type GradientStop} from '../../common/Gradient';
+import {createScrim, Gradient} from '../../common/Gradient';
 import {CONTENT_COLUMN_STYLE} from '../../common/Screen';
 import {DeckValidityBadge} from '../DeckValidityBadge';
 import {FadedArt} from '../FadedArt';
@@ -17,12 +17,7 @@ const MAX_HERO_HEIGHT = 300;
 /** On a narrow screen the name lies on the art, and needs room below the face. */
 const MIN_HERO_HEIGHTS = {narrow: 200, wide: 160};
 const HERO_SHARE_OF_SCREEN = 0.3;
-const SCRIM_STOPS: GradientStop[] = [
-  {offset: 0, color: FIXED_COLORS.black, opacity: 0.5},
-  {offset: 0.3, color: FIXED_COLORS.black, opacity: 0},
-  {offset: 0.55, color: FIXED_COLORS.black, opacity: 0.25},
-  {offset: 1, color: FIXED_COLORS.black, opacity: 0.92},
-];
+const SCRIM_STOPS = createScrim([0, 0.5], [0.3, 0], [0.55, 0.25], [1, 0.92]);
 
 export function useHeroHeight(): number {
   const {width, height} = useSafeAreaFrame();
@@ -37,6 +32,7 @@ interface DeckHeroProps {
 
 export function DeckHero({deck, legend}: DeckHeroProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const minHeight = useHeroHeight();
   const isWide = useSafeAreaFrame().width >= MAX_CONTENT_WIDTH;
   return (
     <ThemeScope scheme="dark">
@@ -50,7 +46,7 @@ export function DeckHero({deck, legend}: DeckHeroProps): ReactElement {
       )}
       <View
         className="justify-end gap-1 pb-3"
-        style={[CONTENT_COLUMN_STYLE, {minHeight: useHeroHeight(), paddingTop: insets.top + 56}]}>
+        style={[CONTENT_COLUMN_STYLE, {minHeight, paddingTop: insets.top + 56}]}>
         <AppText
           role="heading"
           variant="title"
