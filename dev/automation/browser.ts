@@ -28,7 +28,7 @@ export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
   });
 }
 
-export interface AppPage {
+interface AppPage {
   page: Page;
   /** The errors and warnings that the app has printed. */
   consoleMessages: string[];

@@ -24,6 +24,10 @@ export function enterText(page: Page, label: string | RegExp, text: string): Pro
   return page.getByRole('textbox', options).or(page.getByRole('searchbox', options)).fill(text);
 }
 
+export function scrollToHeading(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('heading', {name}).evaluate(heading => heading.scrollIntoView());
+}
+
 /** Presses the button `name`, and answers the file picker that it opens. */
 export async function pickFile(page: Page, name: string | RegExp, content: string): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)]);

@@ -1,7 +1,7 @@
 import type {Page} from 'playwright-core';
 import {MAX_LABEL_FONT_SCALE} from '../../src/components/scoreboard/frameMetrics';
 
-export interface Device {
+interface Device {
   width: number;
   height: number;
   insets: {top: number; bottom: number; left: number; right: number};

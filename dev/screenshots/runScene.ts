@@ -11,7 +11,7 @@ import type {Scene} from './scene';
 // Covers a layout pass, the images that it requests and the longest entering animation.
 const RENDER_DELAY_MS = 600;
 
-export interface RunOptions {
+interface RunOptions {
   browser: Browser;
   previewUrl: string;
   catalog: Catalog;

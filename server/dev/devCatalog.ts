@@ -9,7 +9,7 @@ import {readCardFile} from '../src/import/cardFile.js';
 // The source of an operator's import is a file's base name, which has no slash.
 const SAMPLE_SOURCE = 'dev/sampleCatalog';
 
-export interface DevCatalogOptions {
+interface DevCatalogOptions {
   /** Served from memory; the database's catalog stays as it is. */
   cardFile?: string;
   /** Points every card at /images/<card id>.webp. */

@@ -9,7 +9,7 @@ export interface Notice {
   rotation?: Rotation;
 }
 
-export type ShowNotice = (notice: Notice) => void;
+type ShowNotice = (notice: Notice) => void;
 
 export const NoticeContext = createContext<ShowNotice>(() => {
   throw new Error('useNotice requires a NoticeProvider ancestor');

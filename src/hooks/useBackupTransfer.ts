@@ -11,7 +11,7 @@ import {useFileImport} from './useFileImport';
 
 export type BackupSource = 'file' | 'restorePoint';
 
-export type BackupTransferState =
+type BackupTransferState =
   | {step: 'idle'}
   | {step: 'working'; title: string; fraction: number}
   | {step: 'confirming'; backup: Backup; source: BackupSource}

@@ -3,7 +3,7 @@ import type {IconName} from './icons';
 import {FIXED_COLORS} from './tokens';
 
 /** A domain always shows its icon with its color, for players who cannot tell the colors apart. */
-export interface DomainStyle {
+interface DomainStyle {
   color: string;
   icon: IconName;
 }

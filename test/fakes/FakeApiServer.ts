@@ -2,7 +2,7 @@ import {type AxiosAdapter, AxiosError, CanceledError, type InternalAxiosRequestC
 import type {Card} from '../../src/domain/cards/card';
 import {TEST_CARDS} from '../fixtures/cards';
 
-export type FakeServerMode =
+type FakeServerMode =
   'ok' | 'unreachable' | 'slow' | 'serverError' | 'badRequest' | 'html' | 'truncatedBody';
 
 interface FakeResponse {

@@ -3,16 +3,13 @@ import {formatCollectionCsv} from '../../src/domain/collection/csvExport';
 import {parseCollectionCsv} from '../../src/domain/collection/csvImport';
 import {decodeText} from '../../src/domain/common/decodeText';
 import {sumBy} from '../../src/domain/common/lists';
+import {unwrapResult} from '../fixtures/result';
 import {getRealDataPath, loadRealCatalog} from './realCatalog';
 
 const catalog = loadRealCatalog();
 
 async function importText(text: string) {
-  const result = await parseCollectionCsv(text, catalog);
-  if (!result.ok) {
-    throw new Error(result.message);
-  }
-  return result.value;
+  return unwrapResult(await parseCollectionCsv(text, catalog));
 }
 
 function importFile(fileName: string) {

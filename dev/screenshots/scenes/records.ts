@@ -1,5 +1,5 @@
 import type {Page} from 'playwright-core';
-import {enterText, openTab, press} from '../../automation/controls';
+import {enterText, openTab, press, scrollToHeading} from '../../automation/controls';
 import {buildRecordedGames, type GameScript} from '../../demo/recordedGames';
 import type {Scene} from '../scene';
 
@@ -66,10 +66,6 @@ async function openGameDetail(page: Page): Promise<void> {
   await press(page, /\d [AP]M$/);
 }
 
-function scrollToTop(page: Page, heading: string): Promise<void> {
-  return page.getByRole('heading', {name: heading}).evaluate(element => element.scrollIntoView());
-}
-
 function createScene(name: string, scripts: GameScript[], run: Scene['run']): Scene {
   return {
     name: `records-${name}`,
@@ -82,7 +78,7 @@ const GAME_SCENES = Object.entries(GAME_SCRIPTS).map(([name, script]) =>
   createScene(`game-${name}`, [script], async ({page, capture}) => {
     await openGameDetail(page);
     await capture('result');
-    await scrollToTop(page, 'Score over time');
+    await scrollToHeading(page, 'Score over time');
     await capture('timeline');
   }),
 );
@@ -131,7 +127,7 @@ export const SCENES: Scene[] = [
     await press(page, 'Use Sam as Player 1');
     await press(page, 'Use Mara as Player 2');
     await press(page, 'Mara won', 'radio');
-    await scrollToTop(page, 'Result');
+    await scrollToHeading(page, 'Result');
     await capture('result');
     await press(page, /^Date/);
     await capture('date');

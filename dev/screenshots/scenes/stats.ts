@@ -1,7 +1,7 @@
 import type {Page} from 'playwright-core';
 import {generateGameHistory} from '../../../test/fixtures/gameHistory';
 import {buildFinishedGame, buildMatch, type GameOverrides} from '../../../test/fixtures/games';
-import {findControl, openTab, press} from '../../automation/controls';
+import {findControl, openTab, press, scrollToHeading} from '../../automation/controls';
 import {buildDemoData} from '../../demo/demoData';
 import {listBasePrintings} from '../../demo/demoDecks';
 import type {Scene, SceneContext} from '../scene';
@@ -19,10 +19,6 @@ const UNUSUAL_GAMES: GameOverrides[] = [
   {scores: [12, 10, 15, 11], winnerSeat: 2},
   {scores: [11, 11, 9, 9], isTeamGame: true},
 ];
-
-function scrollToHeading(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('heading', {name}).evaluate(heading => heading.scrollIntoView());
-}
 
 /** Drags the first finished game to the left, and leaves the pointer down. */
 async function dragFirstGame(page: Page): Promise<void> {

@@ -12,7 +12,7 @@ export interface Catalog {
   bans: Ban[];
 }
 
-export interface CatalogHeader {
+interface CatalogHeader {
   /** Changes with every import. */
   revision: string;
   /** The name of the imported file. */

@@ -15,7 +15,7 @@ export interface ReceivedFeedback extends Feedback {
   receivedAt: Date;
 }
 
-export interface FeedbackFilter {
+interface FeedbackFilter {
   category?: Feedback['category'];
   since?: Date;
   limit: number;

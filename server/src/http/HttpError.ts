@@ -1,5 +1,5 @@
 /** The `code` of the `Error` schema in openapi.yaml. */
-export type ErrorCode =
+type ErrorCode =
   | 'invalid_request'
   | 'not_found'
   | 'rate_limited'

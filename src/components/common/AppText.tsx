@@ -18,7 +18,7 @@ const VARIANT_CLASSES = {
   small: 'font-medium text-[12px]',
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

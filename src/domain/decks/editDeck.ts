@@ -9,7 +9,7 @@ import {RUNE_COUNT} from './validation/formatRules';
 const ID_FIELDS = {legend: 'legendId', champion: 'championId'} as const;
 
 /** What an edit applies to: every printing with the name of `card`, in one step. */
-export interface EditTarget {
+interface EditTarget {
   card: Card;
   step: DeckStep;
   catalog: Catalog;

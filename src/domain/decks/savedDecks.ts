@@ -8,7 +8,7 @@ import {getDraftName} from './deckName';
 import {countCopies, findLegend} from './resolveDeck';
 import {validateDeck} from './validation/validateDeck';
 
-export interface DeckUsage {
+interface DeckUsage {
   deck: Deck;
   qty: number;
 }

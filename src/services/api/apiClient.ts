@@ -8,13 +8,13 @@ const API_TIMEOUT_MS = 15_000;
 
 type Schemas = components['schemas'];
 
-export interface CardDownload {
+interface CardDownload {
   cards: Card[];
   /** The version that the response carries as its ETag. */
   version: string | null;
 }
 
-export type FeedbackOutcome = 'accepted' | 'rejected' | 'undelivered';
+type FeedbackOutcome = 'accepted' | 'rejected' | 'undelivered';
 
 /**
  * The card requests reject with an `AxiosError` (a `CanceledError` after the timeout), or with

@@ -12,7 +12,7 @@ import type {Writer} from './writer';
 const SCHEMA_VERSION_KEY = 'schemaVersion';
 
 /** Reads stored data, and queues the writes that repair or migrate it. */
-export interface Loader {
+interface Loader {
   /** Migrates older data. Resolves to `false`, and queues nothing, if the data is newer. */
   prepareSchema(): Promise<boolean>;
   readCollection(name: CollectionName): Promise<unknown[]>;

@@ -4,7 +4,7 @@ import {migrateRecord, type Migration} from '../../domain/storedData/migrations'
 import type {KeyValueStorage} from '../AppServices';
 import {getPageKey} from './pages';
 
-export interface StoredPage {
+interface StoredPage {
   key: string;
   /** The valid records of the page. */
   records: unknown[];

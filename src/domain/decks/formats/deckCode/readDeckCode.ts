@@ -16,7 +16,7 @@ const UPPER_CASE_WORD = /^[A-Z][A-Z0-9]*$/;
 /** Zero bytes make runs of "A" in every code, and no word has one. */
 const ZERO_BYTE_RUN = /aaa/i;
 
-export interface FoundDeckCode {
+interface FoundDeckCode {
   content: DeckCodeContent;
   isWholeText: boolean;
 }
