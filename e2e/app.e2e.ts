@@ -4,7 +4,7 @@ import {readFileSync} from 'node:fs';
 import {after, before, it} from 'node:test';
 import type {Browser, Page} from 'playwright-core';
 import {createAppPage, launchBrowser} from '../dev/automation/browser';
-import {enterText, openTab, pickFile, press} from '../dev/automation/controls';
+import {enterText, openTab, pickFile, pressControl} from '../dev/automation/controls';
 import {type ApiServer, SERVER_DIRECTORY, startApiServer} from '../dev/automation/startApiServer';
 import {type Preview, startPreview} from '../dev/automation/startPreview';
 import {buildCatalog} from '../src/domain/cards/catalog';
@@ -39,17 +39,17 @@ async function fetchLegendNames() {
 }
 
 async function playGameToEight(page: Page, legendNames: string[]) {
-  await press(page, 'New game');
+  await pressControl(page, 'New game');
   for (const [seat, legendName] of legendNames.entries()) {
-    await press(page, `Player ${seat + 1} Legend`);
-    await press(page, legendName);
+    await pressControl(page, `Player ${seat + 1} Legend`);
+    await pressControl(page, legendName);
   }
-  await press(page, 'Start');
+  await pressControl(page, 'Start');
   for (let score = 0; score < 8; score++) {
-    await press(page, 'Hold for Player 1');
+    await pressControl(page, 'Hold for Player 1');
   }
-  await press(page, 'Confirm winner');
-  await press(page, 'Save');
+  await pressControl(page, 'Confirm winner');
+  await pressControl(page, 'Save');
 }
 
 /** The text of the only game in History. */
@@ -76,10 +76,10 @@ it('finds a scored game with its Legends in History after a restart', async () =
 it('11. Offline feedback: reaches the database once the device is back online', async () => {
   const {page} = await launchApp();
   await openTab(page, 'Settings');
-  await press(page, /^Send feedback/);
+  await pressControl(page, /^Send feedback/);
   await page.context().setOffline(true);
   await enterText(page, 'Message', 'No signal in the basement 🎲');
-  await press(page, 'Send');
+  await pressControl(page, 'Send');
   await page.getByText('Queued').waitFor();
 
   await page.context().setOffline(false);
@@ -97,17 +97,17 @@ it('moves a game to a new device through a backup file', async () => {
   const {page: oldPage} = await launchApp();
   await playGameToEight(oldPage, []);
   await openTab(oldPage, 'Settings');
-  await press(oldPage, /^Backup/);
+  await pressControl(oldPage, /^Backup/);
   const [download] = await Promise.all([
     oldPage.waitForEvent('download'),
-    press(oldPage, 'Export backup'),
+    pressControl(oldPage, 'Export backup'),
   ]);
 
   const {page: newPage} = await launchApp();
   await openTab(newPage, 'Settings');
-  await press(newPage, /^Backup/);
+  await pressControl(newPage, /^Backup/);
   await pickFile(newPage, /^Import backup/, readFileSync(await download.path(), 'utf8'));
-  await press(newPage, 'Replace my data');
+  await pressControl(newPage, 'Replace my data');
   await newPage.getByText('Backup imported').waitFor();
   await newPage.reload();
 

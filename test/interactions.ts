@@ -4,13 +4,13 @@ import {flushPendingWork} from './renderApp';
 type ControlRole = 'button' | 'tab' | 'radio' | 'checkbox' | 'switch';
 
 /** Presses the control that a screen reader would announce as `name`. */
-export async function press(name: string | RegExp, role: ControlRole = 'button') {
+export async function pressControl(name: string | RegExp, role: ControlRole = 'button') {
   fireEvent.press(await screen.findByRole(role, {name}));
   await flushPendingWork();
 }
 
 /** Presses a button twice before the app can render the result of the first press. */
-export async function pressTwice(name: string) {
+export async function pressButtonTwice(name: string) {
   const button = await screen.findByRole('button', {name});
   act(() => {
     fireEvent.press(button);
@@ -20,7 +20,7 @@ export async function pressTwice(name: string) {
 }
 
 export function openTab(name: string) {
-  return press(name, 'tab');
+  return pressControl(name, 'tab');
 }
 
 export async function enterText(label: string | RegExp, text: string) {

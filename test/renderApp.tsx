@@ -41,7 +41,7 @@ export function setWindow({width, height, insets}: typeof PORTRAIT) {
   fireEvent(provider, 'insetsChange', {nativeEvent: {insets, frame: {x: 0, y: 0, width, height}}});
 }
 
-async function launch(
+async function renderRoot(
   createRoot: (services: AppServices) => ReactElement,
   {device = new FakeDevice(), data = {}, window = PORTRAIT}: RenderOptions,
 ) {
@@ -54,7 +54,7 @@ async function launch(
 
 /** Launches the whole app on a fake device, and returns the device. */
 export function renderApp(options: RenderOptions = {}) {
-  return launch(services => <App services={services} />, options);
+  return renderRoot(services => <App services={services} />, options);
 }
 
 /** Kills the app, and launches it again on what had been stored. */
@@ -68,7 +68,7 @@ const Stack = createNativeStackNavigator();
 
 /** Renders `element` as the only screen of the app. */
 export function renderComponent(element: ReactElement, options: RenderOptions = {}) {
-  return launch(
+  return renderRoot(
     services => (
       <GestureHandlerRootView>
         <SafeAreaProvider>

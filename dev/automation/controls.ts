@@ -7,7 +7,7 @@ export function findControl(page: Page, name: string | RegExp, role: ControlRole
   return page.getByRole(role, {name, exact: true}).first();
 }
 
-export function press(
+export function pressControl(
   page: Page,
   name: string | RegExp,
   role: ControlRole = 'button',
@@ -16,7 +16,7 @@ export function press(
 }
 
 export function openTab(page: Page, name: string): Promise<void> {
-  return press(page, name, 'tab');
+  return pressControl(page, name, 'tab');
 }
 
 export function enterText(page: Page, label: string | RegExp, text: string): Promise<void> {
@@ -30,7 +30,7 @@ export function scrollToHeading(page: Page, name: string | RegExp): Promise<void
 
 /** Presses the button `name`, and answers the file picker that it opens. */
 export async function pickFile(page: Page, name: string | RegExp, content: string): Promise<void> {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, name)]);
   await chooser.setFiles({
     name: 'import.txt',
     mimeType: 'text/plain',

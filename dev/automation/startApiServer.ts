@@ -11,9 +11,9 @@ export interface ApiServer {
   stop(): Promise<void>;
 }
 
-/** Starts the dev server on a free port and a throwaway database. */
+/** Starts the dev server on a free port and a temporary database. */
 export async function startApiServer(): Promise<ApiServer> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/throwawayMain.ts'], {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/temporaryDatabaseMain.ts'], {
     cwd: SERVER_DIRECTORY,
     env: {INIT_CWD: process.cwd(), ...process.env, PORT: '0'},
     stdio: ['ignore', 'pipe', 'inherit'],

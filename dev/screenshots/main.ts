@@ -26,7 +26,9 @@ const {values: options, positionals: namePrefixes} = parseArgs({
 function loadScenes(): Scene[] {
   return readdirSync(SCENE_DIRECTORY)
     .flatMap((fileName): Scene[] => require(path.join(SCENE_DIRECTORY, fileName)).SCENES)
-    .filter(({name}) => namePrefixes.length === 0 || namePrefixes.some(p => name.startsWith(p)));
+    .filter(
+      ({name}) => namePrefixes.length === 0 || namePrefixes.some(prefix => name.startsWith(prefix)),
+    );
 }
 
 async function captureScreenshots(): Promise<void> {

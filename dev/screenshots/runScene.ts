@@ -28,7 +28,7 @@ export async function runScene(scene: Scene, options: RunOptions): Promise<strin
   const problems: string[] = [];
   const emulateDevice = await createDeviceEmulator(page);
 
-  async function capture(stateName: string): Promise<void> {
+  async function captureState(stateName: string): Promise<void> {
     for (const deviceName of deviceNames) {
       await emulateDevice(DEVICES[deviceName]);
       for (const theme of themes) {
@@ -55,7 +55,7 @@ export async function runScene(scene: Scene, options: RunOptions): Promise<strin
     await emulateDevice(DEVICES.phone);
     await scene.prepare?.(page);
     await page.goto(previewUrl);
-    await scene.run({page, catalog, capture});
+    await scene.run({page, catalog, captureState});
   } catch (error) {
     problems.push(String(error));
     await page.screenshot({path: path.join(outputDirectory, `${scene.name}-failure.png`)});

@@ -6,7 +6,7 @@ export interface SceneContext {
   page: Page;
   catalog: Catalog;
   /** Saves the current state as `<scene>-<stateName>` in every selected size and theme. */
-  capture(stateName: string): Promise<void>;
+  captureState(stateName: string): Promise<void>;
 }
 
 /** One walk through the app, from its launch on Home. */

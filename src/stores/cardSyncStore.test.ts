@@ -6,7 +6,7 @@ import {createStores} from './createStores';
 const MS_PER_HOUR = 3_600_000;
 const NEW_CARDS = [buildCard({id: 'unl-001'})];
 
-async function syncOnce(device: FakeDevice) {
+async function runSync(device: FakeDevice) {
   const {cardSync} = createStores(device.createServices());
   void cardSync.syncCards();
   await jest.advanceTimersByTimeAsync(15_000);
@@ -15,7 +15,7 @@ async function syncOnce(device: FakeDevice) {
 
 async function createSyncedDevice() {
   const device = new FakeDevice();
-  await syncOnce(device);
+  await runSync(device);
   device.server.requests.length = 0;
   return device;
 }
@@ -39,7 +39,7 @@ it('downloads the cards on the first launch', async () => {
 it('requests only the meta when the version is unchanged', async () => {
   const device = await createSyncedDevice();
 
-  await syncOnce(device);
+  await runSync(device);
 
   expect(device.server.requests).toEqual(['GET /cards/meta']);
 });
@@ -48,7 +48,7 @@ it('replaces the cards when the version differs', async () => {
   const device = await createSyncedDevice();
   device.server.publishCards(NEW_CARDS, 'v2');
 
-  await syncOnce(device);
+  await runSync(device);
 
   expect((await readStoredData(device.storage)).cards).toEqual(NEW_CARDS);
 });
@@ -57,7 +57,7 @@ it('stores the version of the ETag when a CDN lags behind the meta', async () =>
   const device = new FakeDevice();
   device.server.etagVersion = 'v0';
 
-  await syncOnce(device);
+  await runSync(device);
 
   expect((await readStoredData(device.storage)).cardMeta[0].version).toBe('v0');
 });
@@ -90,13 +90,13 @@ describe.each([
   });
 
   it('keeps the old catalog', async () => {
-    await syncOnce(device);
+    await runSync(device);
 
     expect((await readStoredData(device.storage)).cards).toEqual(TEST_CARDS);
   });
 
   it(`reports ${failure}`, async () => {
-    expect(await syncOnce(device)).toEqual({status: 'failed', failure});
+    expect(await runSync(device)).toEqual({status: 'failed', failure});
   });
 });
 

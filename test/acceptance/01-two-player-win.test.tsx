@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {openTab, press} from '../interactions';
+import {openTab, pressControl} from '../interactions';
 import {renderApp, restartApp} from '../renderApp';
 import {scoreHolds, startGame} from '../steps/play';
 import {readStoredData} from '../storedData';
@@ -10,7 +10,7 @@ it('1. 2-player win: eight Holds and a confirmation put a finished game in Histo
 
   await scoreHolds('Player 1', 8);
   expect(screen.getByRole('heading', {name: 'Player 1 wins!'})).toBeOnTheScreen();
-  await press('Confirm winner');
+  await pressControl('Confirm winner');
 
   const {games} = await readStoredData(device.storage);
   expect(games).toMatchObject([{status: 'finished', winnerSeat: 0, targetScore: 8}]);

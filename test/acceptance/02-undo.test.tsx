@@ -1,13 +1,13 @@
 import {screen} from '@testing-library/react-native';
-import {press} from '../interactions';
+import {pressControl} from '../interactions';
 import {endGameWith, getScore, renderScoreboard} from '../steps/play';
 
 it('2. Undo: reverses a Conquer, and the timeline shows the undo event', async () => {
   await renderScoreboard({scores: [3, 0]});
-  await press('Conquer for Player 1');
+  await pressControl('Conquer for Player 1');
   expect(getScore('Player 1')).toBe(4);
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(getScore('Player 1')).toBe(3);
   await endGameWith('Player 1 wins');

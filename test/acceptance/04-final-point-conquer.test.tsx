@@ -1,11 +1,11 @@
-import {press} from '../interactions';
+import {pressControl} from '../interactions';
 import {getScore, readActiveGame, renderScoreboard} from '../steps/play';
 
 it('4. Final-point conquer: a declined confirmation logs an event with delta 0', async () => {
   const device = await renderScoreboard({scores: [7, 0], targetScore: 8});
 
-  await press('Conquer for Player 1');
-  await press('No, draw a card');
+  await pressControl('Conquer for Player 1');
+  await pressControl('No, draw a card');
 
   expect(getScore('Player 1')).toBe(7);
   const {events} = await readActiveGame(device);

@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {enterText, press} from '../interactions';
+import {enterText, pressControl} from '../interactions';
 import {LANDSCAPE, PORTRAIT, renderApp, setWindow} from '../renderApp';
 import {getRotation, startGame} from '../steps/play';
 
 async function startFourPlayerGame() {
   await renderApp({window: LANDSCAPE});
-  await startGame(() => press('4', 'radio'));
+  await startGame(() => pressControl('4', 'radio'));
 }
 
 it('5. 4-player landscape: each of four frames is rotated toward its own edge', async () => {
@@ -27,9 +27,9 @@ it('5. 4-player landscape: each of four frames is rotated toward its own edge', 
 
 it('5. 4-player landscape: a name edited inline persists after the device is rotated', async () => {
   await startFourPlayerGame();
-  await press('Rename Player 3');
+  await pressControl('Rename Player 3');
   await enterText('Player name', 'Ines');
-  await press('Save name');
+  await pressControl('Save name');
 
   setWindow(PORTRAIT);
 

@@ -1,19 +1,19 @@
 import {screen} from '@testing-library/react-native';
 import {buildDeck} from '../fixtures/decks';
-import {enterText, press} from '../interactions';
+import {enterText, pressControl} from '../interactions';
 import {openDeckDetail} from '../steps/decks';
 
 const COLOR_ERROR = "Calm Sentinel is outside your Legend's colors (Fury, Mind)";
 
 it("7. Color restriction: a card outside the Legend's colors gives a color error", async () => {
   await openDeckDetail(buildDeck());
-  await press('Edit deck');
-  await press('Show all colors', 'switch');
+  await pressControl('Edit deck');
+  await pressControl('Show all colors', 'switch');
   await enterText('Search cards', 'Calm Sentinel');
 
-  await press('Increase Calm Sentinel');
+  await pressControl('Increase Calm Sentinel');
   expect(screen.getByRole('button', {name: `Deck check: ${COLOR_ERROR}`})).toBeOnTheScreen();
 
-  await press('Finish');
+  await pressControl('Finish');
   expect(screen.getByRole('button', {name: COLOR_ERROR})).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {sumBy} from '../../src/domain/common/lists';
 import {buildDeck} from '../fixtures/decks';
-import {openTab, press} from '../interactions';
+import {openTab, pressControl} from '../interactions';
 import {renderApp} from '../renderApp';
 
 /** The total quantity under each header of a text export. */
@@ -15,10 +15,10 @@ function sumSections(text: string) {
 it('8. Text export: the preview has six headers, 40 main cards, 12 runes and 3 battlefields', async () => {
   const device = await renderApp({data: {decks: [buildDeck()]}});
   await openTab('Decks');
-  await press(/^Vexa Burn/);
+  await pressControl(/^Vexa Burn/);
 
-  await press('Export Text');
-  await press('Share');
+  await pressControl('Export Text');
+  await pressControl('Share');
 
   const [sharedText] = device.sharedTexts;
   expect(screen.getByText(sharedText, {normalizer: text => text})).toBeOnTheScreen();

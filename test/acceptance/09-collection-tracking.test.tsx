@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {enterText, openTab, press} from '../interactions';
+import {enterText, openTab, pressControl} from '../interactions';
 import {getTileCodes, openCards} from '../steps/cards';
 
 it('9. Collection tracking: a card set to 2 appears under "Owned only" and raises its set', async () => {
@@ -9,12 +9,12 @@ it('9. Collection tracking: a card set to 2 appears under "Owned only" and raise
 
   await openTab('Browse');
   await enterText('Search cards', 'mind spark');
-  await press('Mind Spark, SFD-001');
-  await press('Increase owned copies');
-  await press('Increase owned copies');
-  await press('Go back');
-  await press('Clear search');
-  await press('Owned only');
+  await pressControl('Mind Spark, SFD-001');
+  await pressControl('Increase owned copies');
+  await pressControl('Increase owned copies');
+  await pressControl('Go back');
+  await pressControl('Clear search');
+  await pressControl('Owned only');
 
   expect(getTileCodes()).toEqual(['SFD-001']);
   expect(screen.getByLabelText('2 owned')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {openTab, press} from '../interactions';
+import {openTab, pressControl} from '../interactions';
 import {renderApp} from '../renderApp';
 import {scoreHolds, startGame} from '../steps/play';
 import {openStatsView} from '../steps/stats';
@@ -8,18 +8,18 @@ const LEGEND_A = 'Vexa, Ember Queen';
 const LEGEND_B = 'Orrin, Tide Warden';
 
 async function chooseLegends() {
-  await press(/^Player 1 Legend/);
-  await press(LEGEND_A);
-  await press(/^Player 2 Legend/);
-  await press(LEGEND_B);
+  await pressControl(/^Player 1 Legend/);
+  await pressControl(LEGEND_A);
+  await pressControl(/^Player 2 Legend/);
+  await pressControl(LEGEND_B);
 }
 
 async function playGameWonBy(playerName: string) {
   await openTab('Play');
   await startGame(chooseLegends);
   await scoreHolds(playerName, 8);
-  await press('Confirm winner');
-  await press('Save');
+  await pressControl('Confirm winner');
+  await pressControl('Save');
 }
 
 it('10. Leaderboard: two wins and a loss show 66.7%, 33.3% and a 2–1 matchup', async () => {
@@ -32,6 +32,6 @@ it('10. Leaderboard: two wins and a loss show 66.7%, 33.3% and a 2–1 matchup',
   expect(screen.getByRole('button', {name: /^Vexa, Ember Queen: /})).toHaveTextContent(/66\.7%/);
   expect(screen.getByRole('button', {name: /^Orrin, Tide Warden: /})).toHaveTextContent(/33\.3%/);
 
-  await press(/^Vexa, Ember Queen: /);
+  await pressControl(/^Vexa, Ember Queen: /);
   expect(screen.getByRole('button', {name: /^Vexa.* against Orrin/})).toHaveTextContent('2–1');
 });

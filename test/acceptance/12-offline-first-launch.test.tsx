@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {FakeDevice} from '../fakes/FakeDevice';
-import {openTab, press} from '../interactions';
+import {openTab, pressControl} from '../interactions';
 import {renderApp} from '../renderApp';
 import {getScore, scoreHolds, startGame} from '../steps/play';
 
@@ -37,7 +37,7 @@ describe('12. Offline first launch', () => {
     await openTab('Cards');
 
     device.server.mode = 'ok';
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByRole('button', {name: /Vexa, Firestarter/})).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import {screen, within} from '@testing-library/react-native';
 import {MINUTE_MS} from '../../src/domain/common/dates';
 import type {FakeDevice} from '../fakes/FakeDevice';
-import {enterText, openTab, press} from '../interactions';
+import {enterText, openTab, pressControl} from '../interactions';
 import {renderApp, restartApp} from '../renderApp';
 import {
   endGameWith,
@@ -19,7 +19,7 @@ async function startMatch(...switchNames: string[]) {
     await enterText('Player 1 name', 'Sam');
     await enterText('Player 2 name', 'Mara');
     for (const switchName of switchNames) {
-      await press(switchName, 'switch');
+      await pressControl(switchName, 'switch');
     }
   });
   return device;
@@ -32,10 +32,10 @@ async function endGameAfter(device: FakeDevice, minuteCount: number, result: str
 
 /** Starts with the dialog that opens when time is called. */
 async function playExtraTurns() {
-  await press('Start extra turn 1');
+  await pressControl('Start extra turn 1');
   for (const label of ['Start extra turn 2', 'Start extra turn 3', 'End the last turn']) {
-    await press(/^Extra turns/);
-    await press(label);
+    await pressControl(/^Extra turns/);
+    await pressControl(label);
   }
 }
 
@@ -44,7 +44,7 @@ function findClock(text: string) {
 }
 
 async function openHistory() {
-  await press('Save');
+  await pressControl('Save');
   await openTab('History');
 }
 
@@ -53,15 +53,15 @@ describe('a best of three', () => {
     const device = await startMatch('Best of three');
     await endGameAfter(device, 10, 'Sam wins');
     await restartApp(device);
-    await press('Mara first');
+    await pressControl('Mara first');
     await endGameAfter(device, 10, 'Mara wins');
-    await press('Sam first');
+    await pressControl('Sam first');
     await scoreHolds('Sam', 4);
     await restartAndResume(device);
     expect(await findClock('0:00, Game 3, 1–1')).toBeOnTheScreen();
 
     await scoreHolds('Sam', 4);
-    await press('Confirm winner');
+    await pressControl('Confirm winner');
     await openHistory();
 
     expect(
@@ -73,7 +73,7 @@ describe('a best of three', () => {
     const device = await startMatch('Best of three');
     await endGameAfter(device, 10, 'Sam wins');
 
-    await press('Mara first');
+    await pressControl('Mara first');
 
     expect((await readActiveGame(device)).game.firstSeat).toBe(1);
   });
@@ -81,10 +81,10 @@ describe('a best of three', () => {
   it('keeps the first player after a drawn game', async () => {
     const device = await startMatch('Best of three');
     await endGameAfter(device, 10, 'Sam wins');
-    await press('Mara first');
+    await pressControl('Mara first');
     await endGameAfter(device, 10, 'Draw');
 
-    await press('Start game 3');
+    await pressControl('Start game 3');
 
     expect((await readActiveGame(device)).game.firstSeat).toBe(1);
   });
@@ -93,7 +93,7 @@ describe('a best of three', () => {
     const device = await startMatch('Best of three');
     await endGameAfter(device, 10, 'Sam wins');
 
-    await press('Sam first');
+    await pressControl('Sam first');
 
     expect(device.isKeptAwake).toBe(true);
   });
@@ -101,11 +101,11 @@ describe('a best of three', () => {
   it('keeps the match and its other game when one game is deleted', async () => {
     const device = await startMatch('Best of three');
     await endGameAfter(device, 10, 'Sam wins');
-    await press('Mara first');
+    await pressControl('Mara first');
     await scoreHolds('Mara', 1);
     await endGameAfter(device, 10, 'Mara wins');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     const {games, events, matches} = await readStoredData(device.storage);
     expect(games).toMatchObject([{winnerSeat: 0, matchId: matches[0].id}]);
@@ -117,7 +117,7 @@ describe('the round clock', () => {
   it('spans the games of a match and runs while the app is closed', async () => {
     const device = await startMatch('Best of three', 'Round clock');
     await endGameAfter(device, 20, 'Sam wins');
-    await press('Mara first');
+    await pressControl('Mara first');
 
     device.advanceTime(15 * MINUTE_MS);
     await restartAndResume(device);
@@ -128,8 +128,8 @@ describe('the round clock', () => {
   it('stays paused through a restart', async () => {
     const device = await startMatch('Round clock');
     device.advanceTime(10 * MINUTE_MS);
-    await press(/^Game options/);
-    await press('Pause clock');
+    await pressControl(/^Game options/);
+    await pressControl('Pause clock');
 
     device.advanceTime(90 * MINUTE_MS);
     await restartAndResume(device);
@@ -139,9 +139,9 @@ describe('the round clock', () => {
 
   it('takes a time extension', async () => {
     await startMatch('Round clock');
-    await press(/^Game options/);
+    await pressControl(/^Game options/);
 
-    await press('Increase round minutes');
+    await pressControl('Increase round minutes');
 
     expect(screen.getByText('61:00 left')).toBeOnTheScreen();
   });
@@ -163,7 +163,7 @@ describe('the round clock', () => {
 
     await playExtraTurns();
     expect(screen.getByRole('heading', {name: 'Mara wins at time'})).toBeOnTheScreen();
-    await press('Confirm result');
+    await pressControl('Confirm result');
 
     expect(await screen.findByText('Mara won the match 1–0')).toBeOnTheScreen();
   });
@@ -171,16 +171,16 @@ describe('the round clock', () => {
   it('draws the match on equal game wins and a 1-point lead, after a restart', async () => {
     const device = await startMatch('Best of three', 'Round clock');
     await endGameAfter(device, 25, 'Sam wins');
-    await press('Mara first');
+    await pressControl('Mara first');
     await endGameAfter(device, 25, 'Mara wins');
-    await press('Sam first');
+    await pressControl('Sam first');
     await scoreHolds('Sam', 1);
     device.advanceTime(11 * MINUTE_MS);
     await restartAndResume(device);
 
     await playExtraTurns();
     expect(screen.getByRole('heading', {name: 'A draw at time'})).toBeOnTheScreen();
-    await press('Confirm result');
+    await pressControl('Confirm result');
 
     expect(await screen.findByText('Match drawn 1–1')).toBeOnTheScreen();
   });
@@ -188,7 +188,7 @@ describe('the round clock', () => {
   it('keeps the count of extra turns through a restart', async () => {
     const device = await startMatch('Round clock');
     device.advanceTime(60 * MINUTE_MS);
-    await press('Start extra turn 1');
+    await pressControl('Start extra turn 1');
 
     await restartAndResume(device);
 
@@ -201,7 +201,7 @@ describe('the round clock', () => {
 
     device.advanceTime(3 * MINUTE_MS);
     await screen.findByText('Time is up, so no new game starts');
-    await press('End match');
+    await pressControl('End match');
 
     expect(await screen.findByText('Sam won the match 1–0')).toBeOnTheScreen();
   });
@@ -213,13 +213,13 @@ describe('a 2v2 game', () => {
 
   it('is won by a team at 11 shared points, after a restart', async () => {
     const device = await renderApp();
-    await startGame(() => press('2v2', 'radio'));
+    await startGame(() => pressControl('2v2', 'radio'));
     await scoreHolds(SECOND_TEAM, 9);
     await restartAndResume(device);
     expect([getScore(FIRST_TEAM), getScore(SECOND_TEAM)]).toEqual([0, 9]);
 
     await scoreHolds(SECOND_TEAM, 2);
-    await press('Confirm winner');
+    await pressControl('Confirm winner');
     await openHistory();
 
     expect(
@@ -229,12 +229,12 @@ describe('a 2v2 game', () => {
 
   it("shows a teammate's Legend on the team's frame", async () => {
     await renderApp();
-    await startGame(() => press('2v2', 'radio'));
+    await startGame(() => pressControl('2v2', 'radio'));
 
-    await press(`Menu for ${FIRST_TEAM}`);
-    await press('Player 2', 'radio');
-    await press('Change Legend');
-    await press('Orrin, Tide Warden');
+    await pressControl(`Menu for ${FIRST_TEAM}`);
+    await pressControl('Player 2', 'radio');
+    await pressControl('Change Legend');
+    await pressControl('Orrin, Tide Warden');
 
     const label = screen.getByRole('button', {name: 'Rename Player 2'});
     expect(within(label).getByText('Orrin, Tide Warden')).toBeOnTheScreen();

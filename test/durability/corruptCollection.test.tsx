@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {COLLECTION_NAMES} from '../../src/domain/storedData/collections';
 import {FakeDevice} from '../fakes/FakeDevice';
 import {buildBackupData} from '../fixtures/backupData';
-import {openTab, press} from '../interactions';
+import {openTab, pressControl} from '../interactions';
 import {renderApp} from '../renderApp';
 import {writeStoredData} from '../storedData';
 
@@ -17,8 +17,8 @@ it.each(COLLECTION_NAMES)('stays usable and keeps the raw text when %s is corrup
   for (const tabName of ['Cards', 'Decks', 'Stats', 'Settings']) {
     await openTab(tabName);
   }
-  await press(/^Backup/);
-  await press('Export backup');
+  await pressControl(/^Backup/);
+  await pressControl('Export backup');
   await screen.findByText(/^Saved runetally-backup/);
 
   expect(device.storage.values.get(`${name}.corrupt`)).toBe(CORRUPT_TEXT);

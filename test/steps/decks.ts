@@ -1,6 +1,6 @@
 import type {Deck} from '../../src/domain/decks/deck';
 import type {StoredData} from '../../src/domain/storedData/collections';
-import {openTab, press} from '../interactions';
+import {openTab, pressControl} from '../interactions';
 import {renderApp} from '../renderApp';
 
 export async function openDecksTab(data: Partial<StoredData> = {}) {
@@ -11,6 +11,6 @@ export async function openDecksTab(data: Partial<StoredData> = {}) {
 
 export async function openDeckDetail(deck: Deck, data: Partial<StoredData> = {}) {
   const device = await openDecksTab({decks: [deck], ...data});
-  await press(new RegExp(`^${deck.name},.*alid`));
+  await pressControl(new RegExp(`^${deck.name},.*alid`));
   return device;
 }

@@ -1,12 +1,12 @@
-import {enterText, openTab, press} from '../interactions';
+import {enterText, openTab, pressControl} from '../interactions';
 
 export async function openFeedbackForm() {
   await openTab('Settings');
-  await press(/^Send feedback/);
+  await pressControl(/^Send feedback/);
 }
 
 export async function sendFeedback(message: string) {
   await openFeedbackForm();
   await enterText('Message', message);
-  await press('Send');
+  await pressControl('Send');
 }

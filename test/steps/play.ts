@@ -2,39 +2,39 @@ import {screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import type {FakeDevice} from '../fakes/FakeDevice';
 import {buildActiveGame, type GameOverrides} from '../fixtures/games';
-import {press} from '../interactions';
+import {pressControl} from '../interactions';
 import {PORTRAIT, renderApp, restartApp} from '../renderApp';
 import {readStoredData} from '../storedData';
 
 /** From Home to the Scoreboard. `configureGame` runs on New Game. */
 export async function startGame(configureGame?: () => Promise<unknown>) {
-  await press('New game');
+  await pressControl('New game');
   await configureGame?.();
-  await press('Start');
+  await pressControl('Start');
 }
 
 /** Launches the app with one game in progress, and opens its Scoreboard. */
 export async function renderScoreboard(overrides: GameOverrides = {}, window = PORTRAIT) {
   const device = await renderApp({data: {activeGames: [buildActiveGame(overrides)]}, window});
-  await press('Resume');
+  await pressControl('Resume');
   return device;
 }
 
 export async function restartAndResume(device: FakeDevice) {
   await restartApp(device);
-  await press('Resume');
+  await pressControl('Resume');
 }
 
 export async function scoreHolds(sideName: string, pointCount: number) {
   for (let index = 0; index < pointCount; index++) {
-    await press(`Hold for ${sideName}`);
+    await pressControl(`Hold for ${sideName}`);
   }
 }
 
 /** Ends the game on the Scoreboard with `result`, such as "Sam wins" or "Draw". */
 export async function endGameWith(result: string) {
-  await press('End game');
-  await press(result);
+  await pressControl('End game');
+  await pressControl(result);
 }
 
 export function getScore(sideName: string) {

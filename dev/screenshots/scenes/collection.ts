@@ -1,7 +1,7 @@
 import type {Page} from 'playwright-core';
 import {getCardCode} from '../../../src/domain/cards/card';
 import type {Catalog} from '../../../src/domain/cards/catalog';
-import {openTab, pickFile, press} from '../../automation/controls';
+import {openTab, pickFile, pressControl} from '../../automation/controls';
 import {buildDemoData} from '../../demo/demoData';
 import type {Scene} from '../scene';
 
@@ -24,7 +24,7 @@ async function openCollection(page: Page): Promise<void> {
 
 async function typeDigits(page: Page, digits: string): Promise<void> {
   for (const digit of digits) {
-    await press(page, digit);
+    await pressControl(page, digit);
   }
 }
 
@@ -32,63 +32,63 @@ export const SCENES: Scene[] = [
   {
     name: 'collection',
     getData: buildDemoData,
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await openCollection(page);
-      await capture('sets');
-      await press(page, /^Playsets/, 'radio');
+      await captureState('sets');
+      await pressControl(page, /^Playsets/, 'radio');
       await page.mouse.wheel(0, 2000);
-      await capture('rarities');
+      await captureState('rarities');
     },
   },
   {
     name: 'collection-import',
-    async run({page, catalog, capture}) {
+    async run({page, catalog, captureState}) {
       await openCollection(page);
-      await capture('empty');
-      await press(page, 'Import');
-      await capture('start');
+      await captureState('empty');
+      await pressControl(page, 'Import');
+      await captureState('start');
       await pickFile(page, 'Choose file', 'Name,Price\nCleave,0.10');
-      await capture('refused');
+      await captureState('refused');
       await pickFile(page, 'Choose another file', buildImportCsv(catalog));
-      await capture('preview');
-      await press(page, 'Add cards');
-      await capture('done');
-      await press(page, 'Done');
-      await capture('undo');
+      await captureState('preview');
+      await pressControl(page, 'Add cards');
+      await captureState('done');
+      await pressControl(page, 'Done');
+      await captureState('undo');
     },
   },
   {
     name: 'collection-import-slow',
     prepare: page => page.addInitScript('File.prototype.arrayBuffer = () => new Promise(() => {})'),
-    async run({page, catalog, capture}) {
+    async run({page, catalog, captureState}) {
       await openCollection(page);
-      await press(page, 'Import');
+      await pressControl(page, 'Import');
       await pickFile(page, 'Choose file', buildImportCsv(catalog));
-      await capture('progress');
+      await captureState('progress');
     },
   },
   {
     name: 'collection-quick-add',
-    async run({page, catalog, capture}) {
+    async run({page, catalog, captureState}) {
       const [set] = catalog.sets;
       const alternateArt = set.cards.find(card => /^\d+a$/.test(card.collectorNo)) ?? set.cards[0];
       await openTab(page, 'Cards');
-      await press(page, 'Quick add');
-      await press(page, /^Set: /);
-      await capture('sets');
-      await press(page, new RegExp(set.name), 'radio');
+      await pressControl(page, 'Quick add');
+      await pressControl(page, /^Set: /);
+      await captureState('sets');
+      await pressControl(page, new RegExp(set.name), 'radio');
       for (const card of [set.cards[0], set.cards[0], set.cards[2]]) {
-        await press(page, `Add ${card.name}, ${getCardCode(card)}`);
+        await pressControl(page, `Add ${card.name}, ${getCardCode(card)}`);
       }
-      await capture('grid');
-      await press(page, 'Numbers', 'radio');
+      await captureState('grid');
+      await pressControl(page, 'Numbers', 'radio');
       await typeDigits(page, alternateArt.collectorNo.slice(0, 3));
-      await capture('added');
+      await captureState('added');
       await typeDigits(page, '1');
-      await capture('typing');
-      await press(page, 'Delete digit');
+      await captureState('typing');
+      await pressControl(page, 'Delete digit');
       await typeDigits(page, '000');
-      await capture('unknown');
+      await captureState('unknown');
     },
   },
 ];

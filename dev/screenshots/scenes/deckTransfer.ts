@@ -1,24 +1,24 @@
 import type {Page} from 'playwright-core';
 import type {Catalog} from '../../../src/domain/cards/catalog';
 import {exportDeckCode, exportDeckText} from '../../../src/domain/decks/formats/exportDeck';
-import {enterText, openTab, press} from '../../automation/controls';
+import {enterText, openTab, pressControl} from '../../automation/controls';
 import {buildDemoData, type DemoData} from '../../demo/demoData';
 import type {Scene} from '../scene';
 
 async function pasteText(page: Page, text: string): Promise<void> {
   await page.evaluate(clipboardText => navigator.clipboard.writeText(clipboardText), text);
-  await press(page, 'Paste');
+  await pressControl(page, 'Paste');
 }
 
 async function clearImport(page: Page): Promise<void> {
-  await press(page, 'Edit text');
-  await press(page, 'Clear');
+  await pressControl(page, 'Edit text');
+  await pressControl(page, 'Clear');
 }
 
 async function openTextExport(page: Page, validity: 'Valid' | 'Invalid'): Promise<void> {
   await openTab(page, 'Decks');
-  await press(page, new RegExp(`, ${validity} ·`));
-  await press(page, 'Export Text');
+  await pressControl(page, new RegExp(`, ${validity} ·`));
+  await pressControl(page, 'Export Text');
 }
 
 /** The first deck has a card from a set that deck codes do not cover. */
@@ -32,52 +32,52 @@ export const SCENES: Scene[] = [
   {
     name: 'transfer-import',
     getData: buildDemoData,
-    async run({page, catalog, capture}) {
+    async run({page, catalog, captureState}) {
       const [deck] = buildDemoData(catalog, new Date()).decks;
       const list = exportDeckText(deck, catalog);
       const code = exportDeckCode(deck, catalog);
       await openTab(page, 'Decks');
-      await press(page, 'Import');
-      await capture('empty');
+      await pressControl(page, 'Import');
+      await captureState('empty');
       await pasteText(page, code.ok ? code.value.slice(0, -9) : '');
-      await capture('refused');
+      await captureState('refused');
       await pasteText(page, list);
       await page.getByRole('heading', {name: 'Champion'}).waitFor();
-      await capture('valid');
+      await captureState('valid');
       await clearImport(page);
       await pasteText(page, `Try this one: ${code.ok ? code.value : ''}`);
       await page.getByRole('heading', {name: 'Champion'}).waitFor();
-      await capture('code');
+      await captureState('code');
       await clearImport(page);
       const misspelledList = list.replace(/(Main:\n\d \w\w)\w/, '$1');
       await enterText(page, 'Deck list or code', `# Friday night\n${misspelledList}\ngood luck!`);
-      await capture('typed');
-      await press(page, 'Preview');
-      await capture('unmatched');
-      await press(page, 'Close');
-      await capture('discard');
+      await captureState('typed');
+      await pressControl(page, 'Preview');
+      await captureState('unmatched');
+      await pressControl(page, 'Close');
+      await captureState('discard');
     },
   },
   {
     name: 'transfer-export',
     getData: buildDemoData,
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await openTextExport(page, 'Valid');
-      await capture('text');
-      await press(page, 'Simulator', 'tab');
-      await capture('simulator');
-      await press(page, 'Deck code', 'tab');
-      await capture('code');
+      await captureState('text');
+      await pressControl(page, 'Simulator', 'tab');
+      await captureState('simulator');
+      await pressControl(page, 'Deck code', 'tab');
+      await captureState('code');
     },
   },
   {
     name: 'transfer-invalid',
     getData: buildDataWithUnknownSet,
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await openTextExport(page, 'Invalid');
-      await capture('text');
-      await press(page, 'Deck code', 'tab');
-      await capture('no-code');
+      await captureState('text');
+      await pressControl(page, 'Deck code', 'tab');
+      await captureState('no-code');
     },
   },
 ];

@@ -2,7 +2,7 @@ import type {Page} from 'playwright-core';
 import type {Catalog} from '../../../src/domain/cards/catalog';
 import type {DeckEntry} from '../../../src/domain/decks/deck';
 import {createDeck} from '../../../src/domain/decks/savedDecks';
-import {enterText, findControl, openTab, press} from '../../automation/controls';
+import {enterText, findControl, openTab, pressControl} from '../../automation/controls';
 import {buildDemoData, type DemoData} from '../../demo/demoData';
 import type {Scene} from '../scene';
 
@@ -25,7 +25,7 @@ function buildInvalidDeckData(catalog: Catalog, now: Date): DemoData {
 
 async function openFirstDeck(page: Page): Promise<void> {
   await openTab(page, 'Decks');
-  await press(page, /alid · Classic/);
+  await pressControl(page, /alid · Classic/);
   await findControl(page, 'Edit Runes', 'button').waitFor();
 }
 
@@ -45,46 +45,46 @@ export const SCENES: Scene[] = [
       };
       return {...data, deckDrafts: [draft]};
     },
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await openTab(page, 'Decks');
-      await capture('main');
-      await press(page, /^More for/);
-      await capture('menu');
-      await press(page, 'Delete');
-      await capture('delete');
+      await captureState('main');
+      await pressControl(page, /^More for/);
+      await captureState('menu');
+      await pressControl(page, 'Delete');
+      await captureState('delete');
     },
   },
   {
     name: 'decks-detail',
     getData: buildDemoData,
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await openFirstDeck(page);
-      await capture('top');
+      await captureState('top');
       await findControl(page, 'Edit Runes', 'button').scrollIntoViewIfNeeded();
-      await capture('sections');
-      await press(page, /cop(y|ies) missing$/);
-      await capture('missing');
-      await press(page, 'Go back');
-      await press(page, /^Sample hand/);
+      await captureState('sections');
+      await pressControl(page, /cop(y|ies) missing$/);
+      await captureState('missing');
+      await pressControl(page, 'Go back');
+      await pressControl(page, /^Sample hand/);
       await page.getByRole('checkbox').nth(1).click();
-      await capture('hand');
-      await press(page, 'Mulligan 1');
-      await press(page, 'Draw');
-      await capture('hand-drawn');
+      await captureState('hand');
+      await pressControl(page, 'Mulligan 1');
+      await pressControl(page, 'Draw');
+      await captureState('hand-drawn');
     },
   },
   {
     name: 'decks-invalid',
     getData: buildInvalidDeckData,
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await openTab(page, 'Decks');
-      await capture('list');
+      await captureState('list');
       await openFirstDeck(page);
-      await capture('detail');
-      await press(page, /^Unknown card/);
-      await capture('wizard');
-      await press(page, /^Deck check/);
-      await capture('violations');
+      await captureState('detail');
+      await pressControl(page, /^Unknown card/);
+      await captureState('wizard');
+      await pressControl(page, /^Deck check/);
+      await captureState('violations');
     },
   },
   {
@@ -94,73 +94,73 @@ export const SCENES: Scene[] = [
       const owned = catalog.cards.map(({id}) => ({cardId: id, count: 12, updatedAt}));
       return {...buildDemoData(catalog, now), owned};
     },
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await openFirstDeck(page);
-      await capture('detail');
-      await press(page, '0 copies missing');
-      await capture('missing');
+      await captureState('detail');
+      await pressControl(page, '0 copies missing');
+      await captureState('missing');
     },
   },
   {
     name: 'decks-offline',
     getData: buildDemoData,
     prepare: page => page.route('**/cards/meta', route => route.abort()),
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await openTab(page, 'Decks');
       await findControl(page, 'Retry', 'button').waitFor();
-      await capture('retry');
+      await captureState('retry');
     },
   },
   {
     name: 'decks-blank',
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await openTab(page, 'Decks');
-      await press(page, 'New deck');
-      await press(page, 'Side', 'tab');
-      await press(page, 'Finish');
-      await capture('detail');
-      await press(page, /^Sample hand/);
-      await capture('hand');
-      await press(page, 'Go back');
-      await press(page, 'Go back');
-      await capture('list');
+      await pressControl(page, 'New deck');
+      await pressControl(page, 'Side', 'tab');
+      await pressControl(page, 'Finish');
+      await captureState('detail');
+      await pressControl(page, /^Sample hand/);
+      await captureState('hand');
+      await pressControl(page, 'Go back');
+      await pressControl(page, 'Go back');
+      await captureState('list');
     },
   },
   {
     name: 'decks-wizard',
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await openTab(page, 'Decks');
-      await capture('0-empty');
-      await press(page, 'New deck');
-      await press(page, /^Choose /);
-      await capture('1-legend');
-      await press(page, 'Next');
-      await press(page, /^Choose /);
-      await capture('2-champion');
-      await press(page, 'Next');
-      await press(page, /^Increase /);
-      await press(page, /^Increase /);
-      await capture('3-main');
-      await press(page, /^Preview /);
-      await capture('3-preview');
+      await captureState('0-empty');
+      await pressControl(page, 'New deck');
+      await pressControl(page, /^Choose /);
+      await captureState('1-legend');
+      await pressControl(page, 'Next');
+      await pressControl(page, /^Choose /);
+      await captureState('2-champion');
+      await pressControl(page, 'Next');
+      await pressControl(page, /^Increase /);
+      await pressControl(page, /^Increase /);
+      await captureState('3-main');
+      await pressControl(page, /^Preview /);
+      await captureState('3-preview');
       await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
       await enterText(page, 'Search cards', 'zzzz');
-      await capture('3-no-match');
-      await press(page, 'Next');
-      await press(page, /^Fill /);
-      await capture('4-runes');
-      await press(page, 'Next');
-      await press(page, /^Choose /);
-      await capture('5-battlefields');
-      await press(page, 'Side deck');
-      await capture('6-side');
-      await press(page, 'Name and format');
-      await capture('7-name');
-      await press(page, 'Cancel');
-      await press(page, 'Close');
-      await capture('8-leave');
-      await press(page, 'Save deck');
-      await capture('9-saved');
+      await captureState('3-no-match');
+      await pressControl(page, 'Next');
+      await pressControl(page, /^Fill /);
+      await captureState('4-runes');
+      await pressControl(page, 'Next');
+      await pressControl(page, /^Choose /);
+      await captureState('5-battlefields');
+      await pressControl(page, 'Side deck');
+      await captureState('6-side');
+      await pressControl(page, 'Name and format');
+      await captureState('7-name');
+      await pressControl(page, 'Cancel');
+      await pressControl(page, 'Close');
+      await captureState('8-leave');
+      await pressControl(page, 'Save deck');
+      await captureState('9-saved');
     },
   },
 ];

@@ -11,7 +11,7 @@ import {
   buildRoundClock,
   type GameOverrides,
 } from '../../../test/fixtures/games';
-import {enterText, press} from '../../automation/controls';
+import {enterText, pressControl} from '../../automation/controls';
 import {buildDemoData} from '../../demo/demoData';
 import type {Scene} from '../scene';
 
@@ -88,7 +88,7 @@ function waitForArt(page: Page): Promise<void> {
 }
 
 function resumeGame(page: Page): Promise<void> {
-  return press(page, /^Resume /);
+  return pressControl(page, /^Resume /);
 }
 
 function createBoardScene(
@@ -98,9 +98,9 @@ function createBoardScene(
   return {
     name: `play-board-${name}`,
     getData: (catalog, now) => ({activeGames: [buildPlayedGame(getFields(catalog, now))]}),
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await resumeGame(page);
-      await capture('main');
+      await captureState('main');
     },
   };
 }
@@ -118,10 +118,10 @@ export const SCENES: Scene[] = [
   ...BOARD_SCENES,
   {
     name: 'play-home-empty',
-    async run({page, capture}) {
-      await capture('main');
-      await press(page, 'New game');
-      await capture('new-game');
+    async run({page, captureState}) {
+      await captureState('main');
+      await pressControl(page, 'New game');
+      await captureState('new-game');
     },
   },
   {
@@ -132,33 +132,33 @@ export const SCENES: Scene[] = [
         buildPlayedGame(buildGameFields(catalog, now, 4, 'art')),
       ],
     }),
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await waitForArt(page);
-      await capture('main');
+      await captureState('main');
     },
   },
   {
     name: 'play-home-demo',
     getData: buildDemoData,
-    async run({page, catalog, capture}) {
+    async run({page, catalog, captureState}) {
       await waitForArt(page);
-      await capture('main');
+      await captureState('main');
       await resumeGame(page);
-      await capture('board');
-      await press(page, 'Home');
-      await press(page, 'New game');
-      await press(page, /^Use .* as Player 1$/);
-      await capture('new-game');
-      await press(page, 'Player 2 Legend');
-      await capture('legend-picker');
-      await press(page, searchLegends(catalog, '')[0].name);
-      await press(page, 'Player 2 deck');
-      await capture('deck-picker');
-      await press(page, 'No deck', 'radio');
-      await press(page, '2v2', 'radio');
-      await capture('teams');
-      await press(page, 'Round clock', 'switch');
-      await capture('tournament');
+      await captureState('board');
+      await pressControl(page, 'Home');
+      await pressControl(page, 'New game');
+      await pressControl(page, /^Use .* as Player 1$/);
+      await captureState('new-game');
+      await pressControl(page, 'Player 2 Legend');
+      await captureState('legend-picker');
+      await pressControl(page, searchLegends(catalog, '')[0].name);
+      await pressControl(page, 'Player 2 deck');
+      await captureState('deck-picker');
+      await pressControl(page, 'No deck', 'radio');
+      await pressControl(page, '2v2', 'radio');
+      await captureState('teams');
+      await pressControl(page, 'Round clock', 'switch');
+      await captureState('tournament');
     },
   },
   {
@@ -166,71 +166,71 @@ export const SCENES: Scene[] = [
     getData: (catalog, now) => ({
       activeGames: [buildPlayedGame(buildGameFields(catalog, now, 4, 'art'))],
     }),
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await resumeGame(page);
-      await press(page, 'Rename Theo');
+      await pressControl(page, 'Rename Theo');
       await enterText(page, 'Player name', 'Theodor');
-      await capture('rename');
-      await press(page, 'Save name');
+      await captureState('rename');
+      await pressControl(page, 'Save name');
       await page.getByLabel('Sam score: 6').click({delay: LONG_PRESS_MS, force: true});
-      await capture('long-press');
-      await press(page, 'Close Legend for Sam');
-      await press(page, 'Menu for Ines');
-      await press(page, 'Change Legend');
-      await capture('rotated-legend-picker');
-      await press(page, 'Cancel');
-      await press(page, 'Menu for Sam');
-      await press(page, 'Track XP');
-      await capture('menu');
-      await press(page, 'Turn right');
-      await capture('quarter-turn');
-      await press(page, 'End game');
-      await capture('end-game');
-      await press(page, 'Close End game');
-      await press(page, 'Conquer for Mara');
-      await capture('final-point');
-      await press(page, 'No, draw a card');
-      await capture('draw-a-card');
-      await press(page, 'Conquer for Mara');
-      await press(page, 'Yes, take the point');
-      await capture('winner');
-      await press(page, 'Keep playing');
-      await press(page, 'Hold for Sam');
-      await press(page, 'Hold for Sam');
-      await capture('tied');
+      await captureState('long-press');
+      await pressControl(page, 'Close Legend for Sam');
+      await pressControl(page, 'Menu for Ines');
+      await pressControl(page, 'Change Legend');
+      await captureState('rotated-legend-picker');
+      await pressControl(page, 'Cancel');
+      await pressControl(page, 'Menu for Sam');
+      await pressControl(page, 'Track XP');
+      await captureState('menu');
+      await pressControl(page, 'Turn right');
+      await captureState('quarter-turn');
+      await pressControl(page, 'End game');
+      await captureState('end-game');
+      await pressControl(page, 'Close End game');
+      await pressControl(page, 'Conquer for Mara');
+      await captureState('final-point');
+      await pressControl(page, 'No, draw a card');
+      await captureState('draw-a-card');
+      await pressControl(page, 'Conquer for Mara');
+      await pressControl(page, 'Yes, take the point');
+      await captureState('winner');
+      await pressControl(page, 'Keep playing');
+      await pressControl(page, 'Hold for Sam');
+      await pressControl(page, 'Hold for Sam');
+      await captureState('tied');
     },
   },
   {
     name: 'play-match',
     getData: (catalog, now) => buildMatchData(catalog, now, 40),
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await resumeGame(page);
-      await capture('board');
-      await press(page, /^Game options/);
-      await capture('options');
-      await press(page, 'Close Game options');
-      await press(page, 'Hold for Mara');
-      await press(page, 'Confirm winner');
-      await capture('summary');
-      await press(page, 'Close');
-      await capture('home');
-      await press(page, 'End match');
-      await capture('end-match');
+      await captureState('board');
+      await pressControl(page, /^Game options/);
+      await captureState('options');
+      await pressControl(page, 'Close Game options');
+      await pressControl(page, 'Hold for Mara');
+      await pressControl(page, 'Confirm winner');
+      await captureState('summary');
+      await pressControl(page, 'Close');
+      await captureState('home');
+      await pressControl(page, 'End match');
+      await captureState('end-match');
     },
   },
   {
     name: 'play-time',
     getData: (catalog, now) => buildMatchData(catalog, now, 61),
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await resumeGame(page);
-      await capture('called');
-      await press(page, 'Start extra turn 1');
-      await capture('board');
+      await captureState('called');
+      await pressControl(page, 'Start extra turn 1');
+      await captureState('board');
       for (const label of ['Start extra turn 2', 'Start extra turn 3', 'End the last turn']) {
-        await press(page, /^Extra turns/);
-        await press(page, label);
+        await pressControl(page, /^Extra turns/);
+        await pressControl(page, label);
       }
-      await capture('result');
+      await captureState('result');
     },
   },
 ];

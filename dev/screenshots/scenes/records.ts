@@ -1,5 +1,5 @@
 import type {Page} from 'playwright-core';
-import {enterText, openTab, press, scrollToHeading} from '../../automation/controls';
+import {enterText, openTab, pressControl, scrollToHeading} from '../../automation/controls';
 import {buildRecordedGames, type GameScript} from '../../demo/recordedGames';
 import type {Scene} from '../scene';
 
@@ -58,12 +58,12 @@ const SUMMARY_SCRIPTS: Record<string, GameScript[]> = {
 
 async function openHistory(page: Page): Promise<void> {
   await openTab(page, 'Stats');
-  await press(page, 'History', 'tab');
+  await pressControl(page, 'History', 'tab');
 }
 
 async function openGameDetail(page: Page): Promise<void> {
   await openHistory(page);
-  await press(page, /\d [AP]M$/);
+  await pressControl(page, /\d [AP]M$/);
 }
 
 function createScene(name: string, scripts: GameScript[], run: Scene['run']): Scene {
@@ -75,28 +75,28 @@ function createScene(name: string, scripts: GameScript[], run: Scene['run']): Sc
 }
 
 const GAME_SCENES = Object.entries(GAME_SCRIPTS).map(([name, script]) =>
-  createScene(`game-${name}`, [script], async ({page, capture}) => {
+  createScene(`game-${name}`, [script], async ({page, captureState}) => {
     await openGameDetail(page);
-    await capture('result');
+    await captureState('result');
     await scrollToHeading(page, 'Score over time');
-    await capture('timeline');
+    await captureState('timeline');
   }),
 );
 
 const MATCH_SCENES = Object.entries(MATCH_SCRIPTS).map(([name, scripts]) =>
-  createScene(`match-${name}`, scripts, async ({page, capture}) => {
+  createScene(`match-${name}`, scripts, async ({page, captureState}) => {
     await openHistory(page);
-    await press(page, /Best of 3$/);
-    await capture('summary');
+    await pressControl(page, /Best of 3$/);
+    await captureState('summary');
   }),
 );
 
 const SUMMARY_SCENES = Object.entries(SUMMARY_SCRIPTS).map(([name, scripts]) =>
-  createScene(`summary-${name}`, scripts, async ({page, capture}) => {
-    await press(page, /^Resume /);
-    await press(page, 'Hold for Sam');
-    await press(page, 'Confirm winner');
-    await capture('result');
+  createScene(`summary-${name}`, scripts, async ({page, captureState}) => {
+    await pressControl(page, /^Resume /);
+    await pressControl(page, 'Hold for Sam');
+    await pressControl(page, 'Confirm winner');
+    await captureState('result');
   }),
 );
 
@@ -104,36 +104,36 @@ export const SCENES: Scene[] = [
   ...SUMMARY_SCENES,
   ...GAME_SCENES,
   ...MATCH_SCENES,
-  createScene('edit', [WIN], async ({page, capture}) => {
+  createScene('edit', [WIN], async ({page, captureState}) => {
     await openGameDetail(page);
-    await press(page, 'Edit');
+    await pressControl(page, 'Edit');
     await enterText(page, 'Note', 'Lost the bridge on turn three.');
-    await capture('form');
-    await press(page, 'Close');
-    await capture('discard');
+    await captureState('form');
+    await pressControl(page, 'Close');
+    await captureState('discard');
   }),
-  createScene('deleted', [WIN, WIN], async ({page, capture}) => {
+  createScene('deleted', [WIN, WIN], async ({page, captureState}) => {
     await openHistory(page);
-    await press(page, /^Game 1/);
-    await press(page, /won the match/);
-    await press(page, 'Delete match');
-    await capture('game');
+    await pressControl(page, /^Game 1/);
+    await pressControl(page, /won the match/);
+    await pressControl(page, 'Delete match');
+    await captureState('game');
   }),
-  createScene('log', [WIN], async ({page, capture}) => {
+  createScene('log', [WIN], async ({page, captureState}) => {
     await openHistory(page);
-    await press(page, 'Log a game');
-    await press(page, 'Save');
-    await capture('no-result');
-    await press(page, 'Use Sam as Player 1');
-    await press(page, 'Use Mara as Player 2');
-    await press(page, 'Mara won', 'radio');
+    await pressControl(page, 'Log a game');
+    await pressControl(page, 'Save');
+    await captureState('no-result');
+    await pressControl(page, 'Use Sam as Player 1');
+    await pressControl(page, 'Use Mara as Player 2');
+    await pressControl(page, 'Mara won', 'radio');
     await scrollToHeading(page, 'Result');
-    await capture('result');
-    await press(page, /^Date/);
-    await capture('date');
-    await press(page, 'Close Date played');
-    await press(page, 'Save');
-    await press(page, /^Mara.* won 8/);
-    await capture('game');
+    await captureState('result');
+    await pressControl(page, /^Date/);
+    await captureState('date');
+    await pressControl(page, 'Close Date played');
+    await pressControl(page, 'Save');
+    await pressControl(page, /^Mara.* won 8/);
+    await captureState('game');
   }),
 ];

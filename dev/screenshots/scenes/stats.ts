@@ -1,7 +1,7 @@
 import type {Page} from 'playwright-core';
 import {generateGameHistory} from '../../../test/fixtures/gameHistory';
 import {buildFinishedGame, buildMatch, type GameOverrides} from '../../../test/fixtures/games';
-import {findControl, openTab, press, scrollToHeading} from '../../automation/controls';
+import {findControl, openTab, pressControl, scrollToHeading} from '../../automation/controls';
 import {buildDemoData} from '../../demo/demoData';
 import {listBasePrintings} from '../../demo/demoDecks';
 import type {Scene, SceneContext} from '../scene';
@@ -27,20 +27,20 @@ async function dragFirstGame(page: Page): Promise<void> {
   await page.mouse.move(120, 300, {steps: 10});
 }
 
-async function captureViews({page, capture}: SceneContext): Promise<void> {
+async function captureViews({page, captureState}: SceneContext): Promise<void> {
   await openTab(page, 'Stats');
-  await capture('history');
+  await captureState('history');
   await openTab(page, 'Players');
-  await capture('players');
+  await captureState('players');
   await openTab(page, 'Leaderboard');
-  await capture('leaderboard');
+  await captureState('leaderboard');
 }
 
 async function captureViewsAndMatchups(context: SceneContext): Promise<void> {
   await captureViews(context);
-  await press(context.page, LEADERBOARD_ROW);
+  await pressControl(context.page, LEADERBOARD_ROW);
   await findControl(context.page, 'See all games', 'button').waitFor();
-  await context.capture('matchups');
+  await context.captureState('matchups');
 }
 
 export const SCENES: Scene[] = [
@@ -55,19 +55,19 @@ export const SCENES: Scene[] = [
     name: 'stats-500-games',
     getData: (catalog, now) => buildDemoData(catalog, now, 500),
     async run(context) {
-      const {page, capture} = context;
+      const {page, captureState} = context;
       await captureViewsAndMatchups(context);
       await scrollToHeading(page, /^How .* scores$/);
-      await capture('matchups-scoring');
-      await press(page, / against .*: \d+–/);
-      await capture('game-list');
-      await press(page, 'Go back');
-      await press(page, 'Go back');
+      await captureState('matchups-scoring');
+      await pressControl(page, / against .*: \d+–/);
+      await captureState('game-list');
+      await pressControl(page, 'Go back');
+      await pressControl(page, 'Go back');
       await openTab(page, 'Players');
-      await press(page, /^Sam: /);
-      await capture('player');
+      await pressControl(page, /^Sam: /);
+      await captureState('player');
       await scrollToHeading(page, 'Playing against');
-      await capture('player-decks');
+      await captureState('player-decks');
     },
   },
   {
@@ -78,26 +78,26 @@ export const SCENES: Scene[] = [
         legends: listBasePrintings(catalog).filter(card => card.type === 'Legend'),
         endDate: now,
       }),
-    async run({page, capture}) {
+    async run({page, captureState}) {
       await openTab(page, 'Stats');
       await dragFirstGame(page);
-      await capture('swiping');
+      await captureState('swiping');
       await page.mouse.up();
-      await press(page, 'Undo');
-      await capture('restored');
-      await press(page, 'Legend: All Legends');
-      await capture('legend-filter');
-      await press(page, 'Close Legend');
+      await pressControl(page, 'Undo');
+      await captureState('restored');
+      await pressControl(page, 'Legend: All Legends');
+      await captureState('legend-filter');
+      await pressControl(page, 'Close Legend');
       await openTab(page, 'Players');
-      await press(page, /^Sam: /);
-      await capture('player');
-      await press(page, 'Go back');
+      await pressControl(page, /^Sam: /);
+      await captureState('player');
+      await pressControl(page, 'Go back');
       await openTab(page, 'Leaderboard');
-      await press(page, 'Sort by Games');
-      await press(page, LEADERBOARD_ROW);
+      await pressControl(page, 'Sort by Games');
+      await pressControl(page, LEADERBOARD_ROW);
       await page.getByLabel('Matchup rows').evaluate(rows => (rows.scrollTop = 500));
       await page.getByLabel('Matchup columns').evaluate(columns => (columns.scrollLeft = 700));
-      await capture('matchups-scrolled');
+      await captureState('matchups-scrolled');
     },
   },
   {
@@ -115,19 +115,19 @@ export const SCENES: Scene[] = [
       ),
     }),
     async run(context) {
-      const {page, capture} = context;
+      const {page, captureState} = context;
       await captureViewsAndMatchups(context);
-      await press(page, 'Go back');
-      await press(page, 'Period: All time');
-      await capture('period');
-      await press(page, 'Last 7 days', 'radio');
+      await pressControl(page, 'Go back');
+      await pressControl(page, 'Period: All time');
+      await captureState('period');
+      await pressControl(page, 'Last 7 days', 'radio');
       await openTab(page, 'History');
-      await press(page, 'Edit list');
-      await capture('editing');
-      await press(page, 'Players: All games');
-      await press(page, '3 players', 'radio');
-      await press(page, /^Delete game/);
-      await capture('no-results');
+      await pressControl(page, 'Edit list');
+      await captureState('editing');
+      await pressControl(page, 'Players: All games');
+      await pressControl(page, '3 players', 'radio');
+      await pressControl(page, /^Delete game/);
+      await captureState('no-results');
     },
   },
 ];

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {press} from '../../../test/interactions';
+import {pressControl} from '../../../test/interactions';
 import {renderComponent} from '../../../test/renderApp';
 import {ActionSheet} from './ActionSheet';
 import {Button} from './Button';
@@ -8,19 +8,19 @@ import {ConfirmDialog} from './ConfirmDialog';
 
 function DeleteFlow({onDelete = () => {}}) {
   const [overlay, setOverlay] = useState<'menu' | 'confirm' | null>(null);
-  const close = () => setOverlay(null);
+  const closeOverlay = () => setOverlay(null);
   const actions = [{title: 'Delete', onPress: () => setOverlay('confirm')}];
   return (
     <>
       <Button label="Menu" onPress={() => setOverlay('menu')} />
-      {overlay === 'menu' && <ActionSheet title="Deck" actions={actions} onClose={close} />}
+      {overlay === 'menu' && <ActionSheet title="Deck" actions={actions} onClose={closeOverlay} />}
       {overlay === 'confirm' && (
         <ConfirmDialog
           title="Delete deck?"
           message="This cannot be undone."
           confirmLabel="Yes"
           onConfirm={onDelete}
-          onClose={close}
+          onClose={closeOverlay}
         />
       )}
     </>
@@ -30,7 +30,7 @@ function DeleteFlow({onDelete = () => {}}) {
 it('hides the screen from screen readers while an overlay is open', async () => {
   await renderComponent(<DeleteFlow />);
 
-  await press('Menu');
+  await pressControl('Menu');
 
   expect(screen.queryByRole('button', {name: 'Menu'})).toBeNull();
 });
@@ -38,15 +38,15 @@ it('hides the screen from screen readers while an overlay is open', async () => 
 it('shows the screen again after the overlay closes', async () => {
   await renderComponent(<DeleteFlow />);
 
-  await press('Menu');
-  await press('Close Deck');
+  await pressControl('Menu');
+  await pressControl('Close Deck');
 
   expect(screen.getByRole('button', {name: 'Menu'})).toBeOnTheScreen();
 });
 
 it('closes the overlay on the back button', async () => {
   const device = await renderComponent(<DeleteFlow />);
-  await press('Menu');
+  await pressControl('Menu');
 
   act(() => device.pressBackButton());
 
@@ -57,9 +57,9 @@ it('opens a dialog from a sheet', async () => {
   const onDelete = jest.fn();
   await renderComponent(<DeleteFlow onDelete={onDelete} />);
 
-  await press('Menu');
-  await press('Delete');
-  await press('Yes');
+  await pressControl('Menu');
+  await pressControl('Delete');
+  await pressControl('Yes');
 
   expect(onDelete).toHaveBeenCalledTimes(1);
 });

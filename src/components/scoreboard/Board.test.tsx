@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import type {ReactTestInstance} from 'react-test-renderer';
-import {press} from '../../../test/interactions';
+import {pressControl} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {startGame} from '../../../test/steps/play';
 
@@ -17,7 +17,7 @@ function trackRenders(root: ReactTestInstance) {
 
 async function renderFourPlayerBoard() {
   const device = await renderApp();
-  await startGame(() => press('4', 'radio'));
+  await startGame(() => pressControl('4', 'radio'));
   return device;
 }
 
@@ -25,7 +25,7 @@ it("re-renders no other player's frame on a score tap", async () => {
   await renderFourPlayerBoard();
   const countRenderedElements = trackRenders(screen.getByTestId('board'));
 
-  await press('Hold for Player 2');
+  await pressControl('Hold for Player 2');
 
   const frames = screen.getAllByLabelText(/^Frame of /);
   expect(frames.map(frame => countRenderedElements(frame) > 0)).toEqual([

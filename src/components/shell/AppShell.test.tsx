@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
-import {press} from '../../../test/interactions';
+import {pressControl} from '../../../test/interactions';
 import {renderApp, renderComponent} from '../../../test/renderApp';
 import {useStores} from '../../context/AppContext';
 import {useNotice} from '../../context/NoticeContext';
@@ -61,7 +61,7 @@ it('resolves a color class to the native color of a newly chosen theme', async (
   }
   await renderComponent(<ThemeProbe />);
 
-  await press('Dark');
+  await pressControl('Dark');
 
   expect(screen.getByTestId('probe')).toHaveStyle({backgroundColor: '#2A2A2C'});
 });
@@ -79,9 +79,9 @@ it('hides a centered notice when a dialog opens', async () => {
     );
   }
   await renderComponent(<NoticeAndDialog />);
-  await press('Notify');
+  await pressControl('Notify');
 
-  await press('Open');
+  await pressControl('Open');
 
   expect(screen.queryByText('No point')).toBeNull();
 });
@@ -95,8 +95,8 @@ it('runs the action of a notice', async () => {
   }
   await renderComponent(<DeleteButton />);
 
-  await press('Delete');
-  await press('Undo');
+  await pressControl('Delete');
+  await pressControl('Undo');
 
   expect(onUndo).toHaveBeenCalledTimes(1);
 });
@@ -113,7 +113,7 @@ it('recovers from a render error', async () => {
   await renderComponent(<UnstableScreen />);
 
   isBroken = false;
-  await press('Back to start');
+  await pressControl('Back to start');
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

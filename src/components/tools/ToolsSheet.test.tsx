@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {press} from '../../../test/interactions';
+import {pressControl} from '../../../test/interactions';
 import {LANDSCAPE, renderComponent, setWindow} from '../../../test/renderApp';
 import {readStoredData} from '../../../test/storedData';
 import type {ToolRoll} from '../../domain/tools/toolRoll';
@@ -25,7 +25,7 @@ function listResultLabels() {
 it('rolls in one tap and shows the total', async () => {
   await renderTools();
 
-  await press('Roll 2d6');
+  await pressControl('Roll 2d6');
 
   expect(screen.getByLabelText(/^Result, 2d6: [1-6] \+ [1-6] = \d+$/)).toHaveTextContent(/^Total/);
 });
@@ -33,9 +33,9 @@ it('rolls in one tap and shows the total', async () => {
 it('rolls the chosen number and type of dice', async () => {
   await renderTools();
 
-  await press('Increase dice');
-  await press('d20', 'radio');
-  await press('Roll 3d20');
+  await pressControl('Increase dice');
+  await pressControl('d20', 'radio');
+  await pressControl('Roll 3d20');
 
   expect(screen.getByLabelText(/^Result, 3d20: \d+ \+ \d+ \+ \d+ = \d+$/)).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ it('starts with the dice that were rolled last', async () => {
 it('lists a coin flip before the earlier results', async () => {
   await renderTools([STORED_ROLL]);
 
-  await press('Flip coin');
+  await pressControl('Flip coin');
 
   expect(listResultLabels()).toEqual([
     expect.stringMatching(/^Coin: (Heads|Tails)$/),
@@ -61,7 +61,7 @@ it('stores only the last 10 results', async () => {
   const device = await renderTools([STORED_ROLL]);
 
   for (let flipIndex = 0; flipIndex < 10; flipIndex++) {
-    await press('Flip coin');
+    await pressControl('Flip coin');
   }
 
   const {rolls} = await readStoredData(device.storage);
@@ -71,7 +71,7 @@ it('stores only the last 10 results', async () => {
 it('vibrates on a roll', async () => {
   const device = await renderTools();
 
-  await press('Roll 2d6');
+  await pressControl('Roll 2d6');
 
   expect(device.haptics).toEqual(['tap']);
 });
@@ -79,7 +79,7 @@ it('vibrates on a roll', async () => {
 it('announces the result to screen readers', async () => {
   await renderTools();
 
-  await press('Flip coin');
+  await pressControl('Flip coin');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     listResultLabels()[0],
@@ -88,7 +88,7 @@ it('announces the result to screen readers', async () => {
 
 it('keeps the result when the device is turned', async () => {
   await renderTools();
-  await press('Roll 2d6');
+  await pressControl('Roll 2d6');
 
   setWindow(LANDSCAPE);
 

@@ -5,9 +5,9 @@ afterEach(() => jest.useRealTimers());
 
 it('reports progress whenever a batch has used its time', async () => {
   const onProgress = jest.fn();
-  const takeFourMs = () => jest.setSystemTime(Date.now() + 4);
+  const advanceClock = () => jest.setSystemTime(Date.now() + 4);
 
-  void mapInBatches([1, 2, 3, 4, 5], takeFourMs, onProgress);
+  void mapInBatches([1, 2, 3, 4, 5], advanceClock, onProgress);
   await jest.runAllTimersAsync();
 
   expect(onProgress.mock.calls).toEqual([[0.4], [0.8]]);

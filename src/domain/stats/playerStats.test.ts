@@ -25,7 +25,7 @@ function buildGames(...overrides: GameOverrides[]) {
   );
 }
 
-function getSam(games: Game[]) {
+function getRowOfSam(games: Game[]) {
   return buildPlayerRows(games).find(row => row.playerKey === 'sam')!;
 }
 
@@ -33,7 +33,7 @@ describe('buildPlayerRows', () => {
   it('keeps the latest Legend through a game without one', () => {
     const games = buildGames({legendNames: ['A']}, {legendNames: ['B']}, {legendNames: [null]});
 
-    expect(getSam(games).legend.legendName).toBe('B');
+    expect(getRowOfSam(games).legend.legendName).toBe('B');
   });
 
   it('merges names that differ in case', () => {
@@ -49,13 +49,13 @@ describe('buildPlayerRows', () => {
   it('uses the spelling of the latest game', () => {
     const games = buildGames({names: ['sam']}, {names: ['SAM']}).reverse();
 
-    expect(getSam(games).name).toBe('SAM');
+    expect(getRowOfSam(games).name).toBe('SAM');
   });
 
   it('lists the last five outcomes, oldest first', () => {
     const games = buildGames(...[1, 0, 0, null, 1, 0].map(winnerSeat => ({winnerSeat})));
 
-    expect(getSam(games).recentForm).toEqual(['win', 'win', 'draw', 'loss', 'win']);
+    expect(getRowOfSam(games).recentForm).toEqual(['win', 'win', 'draw', 'loss', 'win']);
   });
 
   it('has no row for a player with abandoned games only', () => {
@@ -70,14 +70,14 @@ describe('Legends', () => {
   );
 
   it("leaves the opponent's Jinx out of the player's Legends", () => {
-    expect(tallyPlayerLegends(getSam(games))).toContainEqual({
+    expect(tallyPlayerLegends(getRowOfSam(games))).toContainEqual({
       legendName: 'Jinx',
       tally: {win: 1, loss: 0, draw: 0},
     });
   });
 
   it("leaves the player's Jinx out of the opposing Legends", () => {
-    expect(tallyOpposingLegends(getSam(games))).toContainEqual({
+    expect(tallyOpposingLegends(getRowOfSam(games))).toContainEqual({
       legendName: 'Jinx',
       tally: {win: 0, loss: 1, draw: 0},
     });
@@ -87,7 +87,7 @@ describe('Legends', () => {
 it("tallies the player's own decks", () => {
   const games = buildGames({players: [{deckId: 'deck-1'}, {deckId: 'deck-2'}]}, {});
 
-  expect(tallyPlayerDecks(getSam(games))).toEqual([
+  expect(tallyPlayerDecks(getRowOfSam(games))).toEqual([
     {deckId: 'deck-1', tally: {win: 1, loss: 0, draw: 0}},
   ]);
 });
@@ -96,14 +96,14 @@ it('leaves a teammate out of head to head', () => {
   const games = buildGames({names: ['Sam', 'Mara', 'Ines', 'Theo'], isTeamGame: true});
 
   expect(
-    tallyHeadToHead(getSam(games), buildPlayerRows(games)).map(row => row.opponent.playerKey),
+    tallyHeadToHead(getRowOfSam(games), buildPlayerRows(games)).map(row => row.opponent.playerKey),
   ).toEqual(['ines', 'theo']);
 });
 
 describe('tallyPlayerMonths', () => {
   function getMonths(...dates: Date[]) {
     const games = buildGames(...dates.map(date => ({startedAt: date.toISOString()})));
-    return tallyPlayerMonths(getSam(games)).map(({startDate, tally}) => [
+    return tallyPlayerMonths(getRowOfSam(games)).map(({startDate, tally}) => [
       startDate.getMonth(),
       tally.win,
     ]);

@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {buildCard} from '../../../test/fixtures/cards';
-import {press} from '../../../test/interactions';
+import {pressControl} from '../../../test/interactions';
 import {flushPendingWork} from '../../../test/renderApp';
 import {openCards, readOwnedCounts} from '../../../test/steps/cards';
 
@@ -26,11 +26,11 @@ async function openFirstCard(counts = {}) {
   const device = new FakeDevice();
   device.server.publishCards(CARDS, 'v2');
   await openCards(counts, device);
-  await press('Ash Knight, OGN-001');
+  await pressControl('Ash Knight, OGN-001');
   return device;
 }
 
-async function swipe(translationX) {
+async function swipeCard(translationX) {
   act(() => fireGestureHandler(getByGestureTestId('swipe'), [{translationX}]));
   await flushPendingWork();
 }
@@ -64,16 +64,16 @@ it.each([
 it('counts another printing apart', async () => {
   const device = await openFirstCard({'ogn-001': 2});
 
-  await press('Increase copies of SFD-001');
+  await pressControl('Increase copies of SFD-001');
 
   expect(await readOwnedCounts(device)).toEqual({'ogn-001': 2, 'sfd-001': 1});
 });
 
 it('continues through the results from another printing', async () => {
   await openFirstCard();
-  await press('Show SFD-001');
+  await pressControl('Show SFD-001');
 
-  await press('Next card');
+  await pressControl('Next card');
 
   expect(screen.getByRole('heading', {name: 'Ember Scout'})).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ it('continues through the results from another printing', async () => {
 it('swipes to the next result', async () => {
   await openFirstCard();
 
-  await swipe(-120);
+  await swipeCard(-120);
 
   expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ it('swipes to the next result', async () => {
 it('stays on the first result after a swipe back', async () => {
   await openFirstCard();
 
-  await swipe(120);
+  await swipeCard(120);
 
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ it('stays on the first result after a swipe back', async () => {
 it('enlarges the image', async () => {
   await openFirstCard();
 
-  await press('Enlarge image');
+  await pressControl('Enlarge image');
 
   expect(screen.getByRole('img', {name: 'Ash Knight'})).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {buildCard} from '../../../test/fixtures/cards';
-import {enterText, openTab, press} from '../../../test/interactions';
+import {enterText, openTab, pressControl} from '../../../test/interactions';
 import {flushPendingWork, LANDSCAPE, setWindow} from '../../../test/renderApp';
 import {getTileCodes, openCards} from '../../../test/steps/cards';
 import {createRange} from '../../domain/common/lists';
@@ -19,19 +19,19 @@ describe('Browse', () => {
   it('combines two filter chips', async () => {
     await openCards();
 
-    await press('Color');
-    await press('Calm');
-    await press('Show 4 cards');
-    await press('Type');
-    await press('Rune');
-    await press('Show 1 card');
+    await pressControl('Color');
+    await pressControl('Calm');
+    await pressControl('Show 4 cards');
+    await pressControl('Type');
+    await pressControl('Rune');
+    await pressControl('Show 1 card');
 
     expect(getTileCodes()).toEqual(['OGN-023']);
   });
 
   it('keeps a filter sheet open when the device rotates', async () => {
     await openCards();
-    await press('Color');
+    await pressControl('Color');
 
     setWindow(LANDSCAPE);
     await flushPendingWork();
@@ -41,10 +41,10 @@ describe('Browse', () => {
 
   it('offers to clear a search without results', async () => {
     await openCards();
-    await press('Owned only');
+    await pressControl('Owned only');
     await enterText('Search cards', 'zzz');
 
-    await press('Clear search and filters');
+    await pressControl('Clear search and filters');
 
     expect(screen.getByText('31 cards')).toBeOnTheScreen();
   });
@@ -53,11 +53,11 @@ describe('Browse', () => {
     await openCards();
     await enterText('Search cards', 'rune');
 
-    await press('Sort by: Set order');
-    await press('Name', 'radio');
+    await pressControl('Sort by: Set order');
+    await pressControl('Name', 'radio');
 
     expect(screen.getByRole('button', {name: 'Sort by: Name'})).toBeOnTheScreen();
-    await press('Calm Rune, OGN-023');
+    await pressControl('Calm Rune, OGN-023');
     expect(screen.getByText('1 of 3')).toBeOnTheScreen();
   });
 
@@ -65,9 +65,9 @@ describe('Browse', () => {
     await openCards({'ogn-001': 1, 'sfd-004': 2});
     await enterText('Search cards', 'ember queen');
 
-    await press('Filters');
-    await press('Show every printing', 'switch');
-    await press('Show 1 card');
+    await pressControl('Filters');
+    await pressControl('Show every printing', 'switch');
+    await pressControl('Show 1 card');
 
     expect(screen.getByLabelText('3 owned')).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe('Collection', () => {
   it('counts playsets', async () => {
     await openCollection({'sfd-001': 3, 'sfd-002': 2});
 
-    await press('Playsets', 'radio');
+    await pressControl('Playsets', 'radio');
 
     expect(screen.getByRole('button', {name: 'SFD: 25.0%, 1 of 4'})).toBeOnTheScreen();
   });
@@ -123,15 +123,15 @@ describe('Collection', () => {
   it('can leave Showcase cards out of a set', async () => {
     await openCollection({'ogn-101': 1, 'ogn-101a': 1});
 
-    await press('Count Showcase cards', 'switch');
+    await pressControl('Count Showcase cards', 'switch');
 
     expect(screen.getByRole('button', {name: 'OGN: 3.8%, 1 of 26'})).toBeOnTheScreen();
   });
 
   it('keeps the goal after a set is opened', async () => {
     await openCollection({});
-    await press('Playsets', 'radio');
-    await press(/^SFD: /);
+    await pressControl('Playsets', 'radio');
+    await pressControl(/^SFD: /);
 
     await openTab('Collection');
 
@@ -141,8 +141,8 @@ describe('Collection', () => {
   it('shows the rarities of one set', async () => {
     await openCollection({'sfd-001': 1});
 
-    await press('Rarities of: All sets');
-    await press('SFD', 'radio');
+    await pressControl('Rarities of: All sets');
+    await pressControl('SFD', 'radio');
 
     expect(screen.getByRole('button', {name: 'Common: 50.0%, 1 of 2'})).toBeOnTheScreen();
   });
@@ -150,7 +150,7 @@ describe('Collection', () => {
   it('opens Cards filtered to a set', async () => {
     await openCollection({});
 
-    await press(/^SFD: /);
+    await pressControl(/^SFD: /);
 
     expect(getTileCodes()).toEqual(['SFD-001', 'SFD-002', 'SFD-003', 'SFD-004']);
   });
@@ -164,7 +164,7 @@ describe('Collection', () => {
   it('exports a CSV file', async () => {
     const device = await openCollection({'sfd-001': 3});
 
-    await press(/Export CSV/);
+    await pressControl(/Export CSV/);
 
     expect(device.savedFiles[0].text).toContain('SFD-001,3,0,Mind Spark,SFD');
   });

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {openTab, press} from '../../../test/interactions';
+import {openTab, pressControl} from '../../../test/interactions';
 import {openCards, readOwnedCounts} from '../../../test/steps/cards';
 
 const INITIAL_COUNTS = {'ogn-001': 1, 'ogn-002': 4};
@@ -8,14 +8,14 @@ const CSV = 'Card ID,Name,Quantity\nOGN-001,,2\nUNL-T02,Bird,3';
 async function openImport() {
   const device = await openCards(INITIAL_COUNTS);
   await openTab('Collection');
-  await press(/Import CSV/);
+  await pressControl(/Import CSV/);
   return device;
 }
 
 async function chooseFile(content) {
   const device = await openImport();
   device.setPickedFile('cards.csv', content);
-  await press('Choose file');
+  await pressControl('Choose file');
   return device;
 }
 
@@ -29,7 +29,7 @@ it('lists a skipped token, and changes nothing before the confirmation', async (
 it('adds to the collection', async () => {
   const device = await chooseFile(CSV);
 
-  await press('Add cards');
+  await pressControl('Add cards');
 
   expect(await readOwnedCounts(device)).toEqual({'ogn-001': 3, 'ogn-002': 4});
 });
@@ -37,41 +37,41 @@ it('adds to the collection', async () => {
 it('replaces the collection', async () => {
   const device = await chooseFile(CSV);
 
-  await press(/^Replace/, 'radio');
-  await press('Replace collection');
+  await pressControl(/^Replace/, 'radio');
+  await pressControl('Replace collection');
 
   expect(await readOwnedCounts(device)).toEqual({'ogn-001': 2});
 });
 
 it('undoes a replace', async () => {
   const device = await chooseFile(CSV);
-  await press(/^Replace/, 'radio');
-  await press('Replace collection');
+  await pressControl(/^Replace/, 'radio');
+  await pressControl('Replace collection');
 
-  await press('Undo import');
+  await pressControl('Undo import');
 
   expect(await readOwnedCounts(device)).toEqual(INITIAL_COUNTS);
 });
 
 it('undoes an import from Collection', async () => {
   const device = await chooseFile(CSV);
-  await press('Add cards');
-  await press('Done');
+  await pressControl('Add cards');
+  await pressControl('Done');
 
-  await press(/Undo import/);
-  await press('Undo');
+  await pressControl(/Undo import/);
+  await pressControl('Undo');
 
   expect(await readOwnedCounts(device)).toEqual(INITIAL_COUNTS);
 });
 
 it('offers no undo after a later edit', async () => {
   await chooseFile(CSV);
-  await press('Add cards');
-  await press('Done');
+  await pressControl('Add cards');
+  await pressControl('Done');
 
-  await press('Quick add');
-  await press('Add Mind Spark, SFD-001');
-  await press('Close');
+  await pressControl('Quick add');
+  await pressControl('Add Mind Spark, SFD-001');
+  await pressControl('Close');
 
   expect(screen.getByText('Total owned')).toBeOnTheScreen();
   expect(screen.queryByText('Undo import')).toBeNull();
@@ -94,7 +94,7 @@ it('refuses an oversized file without reading it', async () => {
   const readBytes = jest.fn();
   device.pickedFile = {name: 'big.csv', byteCount: 11_000_000, readBytes};
 
-  await press('Choose file');
+  await pressControl('Choose file');
 
   expect(screen.getByText(/can be up to 10 MB/)).toBeOnTheScreen();
   expect(readBytes).not.toHaveBeenCalled();
@@ -105,7 +105,7 @@ it('shows progress while it reads', async () => {
   const readBytes = onProgress => new Promise(() => onProgress(0.5));
   device.pickedFile = {name: 'slow.csv', byteCount: 1000, readBytes};
 
-  await press('Choose file');
+  await pressControl('Choose file');
 
   expect(screen.getByText('25%')).toBeOnTheScreen();
 });
@@ -115,7 +115,7 @@ it('reports a file that cannot be read', async () => {
   const readBytes = () => Promise.reject(new Error('EACCES'));
   device.pickedFile = {name: 'locked.csv', byteCount: 1000, readBytes};
 
-  await press('Choose file');
+  await pressControl('Choose file');
 
   expect(screen.getByText(/^The file could not be read/)).toBeOnTheScreen();
 });

@@ -1,20 +1,20 @@
 import {screen} from '@testing-library/react-native';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
-import {press} from '../../../test/interactions';
+import {pressControl} from '../../../test/interactions';
 import {openCards, readOwnedCounts} from '../../../test/steps/cards';
 
 async function openQuickAdd(counts = {}, device = new FakeDevice()) {
   await openCards(counts, device);
-  await press('Quick add');
+  await pressControl('Quick add');
   return device;
 }
 
 async function typeNumber(digits) {
-  await press(/^Set: /);
-  await press('OGN', 'radio');
-  await press('Numbers', 'radio');
+  await pressControl(/^Set: /);
+  await pressControl('OGN', 'radio');
+  await pressControl('Numbers', 'radio');
   for (const digit of digits) {
-    await press(digit);
+    await pressControl(digit);
   }
 }
 
@@ -22,8 +22,8 @@ describe('the grid', () => {
   it('adds one copy for each tap', async () => {
     const device = await openQuickAdd({'sfd-001': 1});
 
-    await press('Add Mind Spark, SFD-001');
-    await press('Add Mind Spark, SFD-001');
+    await pressControl('Add Mind Spark, SFD-001');
+    await pressControl('Add Mind Spark, SFD-001');
 
     expect(await readOwnedCounts(device)).toEqual({'sfd-001': 3});
     expect(screen.getByText('2 cards added')).toBeOnTheScreen();
@@ -31,10 +31,10 @@ describe('the grid', () => {
 
   it('undoes the latest copy', async () => {
     const device = await openQuickAdd();
-    await press('Add Mind Spark, SFD-001');
-    await press('Add Calm Sentinel, SFD-002');
+    await pressControl('Add Mind Spark, SFD-001');
+    await pressControl('Add Calm Sentinel, SFD-002');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await readOwnedCounts(device)).toEqual({'sfd-001': 1});
   });
@@ -42,7 +42,7 @@ describe('the grid', () => {
   it('does not tally a copy beyond 99', async () => {
     await openQuickAdd({'sfd-001': 99});
 
-    await press('Add Mind Spark, SFD-001');
+    await pressControl('Add Mind Spark, SFD-001');
 
     expect(screen.getByText('You already have 99 copies of Mind Spark')).toBeOnTheScreen();
     expect(screen.getByText('0 cards added')).toBeOnTheScreen();
@@ -62,7 +62,7 @@ describe('the grid', () => {
     await openQuickAdd({}, device);
     renderedUris.clear();
 
-    await press('Add Mind Spark, SFD-001');
+    await pressControl('Add Mind Spark, SFD-001');
 
     expect([...renderedUris]).toEqual(['https://images.test/sfd-001.webp']);
   });
@@ -81,7 +81,7 @@ describe('the number pad', () => {
     const device = await openQuickAdd();
     await typeNumber('11');
 
-    await press('Add');
+    await pressControl('Add');
 
     expect(await readOwnedCounts(device)).toEqual({'ogn-011': 1});
   });
@@ -90,7 +90,7 @@ describe('the number pad', () => {
     const device = await openQuickAdd();
     await typeNumber('101');
 
-    await press('Printing 101a');
+    await pressControl('Printing 101a');
 
     expect(await readOwnedCounts(device)).toEqual({'ogn-101a': 1});
   });

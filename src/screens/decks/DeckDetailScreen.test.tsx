@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {TEST_CARDS} from '../../../test/fixtures/cards';
 import {buildDeck, buildEntries, buildEntry} from '../../../test/fixtures/decks';
-import {enterText, press} from '../../../test/interactions';
+import {enterText, pressControl} from '../../../test/interactions';
 import {openDeckDetail} from '../../../test/steps/decks';
 
 /** 12 copies of each card, except for `counts`. */
@@ -34,7 +34,7 @@ it('keeps an unknown card in the list', async () => {
 it('fixes a Classic side deck with Use Tournament rules', async () => {
   await openDeckDetail(buildDeck({entries: buildEntries(buildEntry('sfd-001', 2, 'side'))}));
 
-  await press('Use Tournament rules');
+  await pressControl('Use Tournament rules');
 
   expect(screen.getByText('Valid · Tournament')).toBeOnTheScreen();
 });
@@ -42,10 +42,10 @@ it('fixes a Classic side deck with Use Tournament rules', async () => {
 it('renames the deck', async () => {
   await openDeckDetail(buildDeck());
 
-  await press('More actions');
-  await press('Name and format');
+  await pressControl('More actions');
+  await pressControl('Name and format');
   await enterText('Deck name', 'League night');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('heading', {name: 'League night'})).toBeOnTheScreen();
 });
@@ -53,9 +53,9 @@ it('renames the deck', async () => {
 it('returns to the list after Delete', async () => {
   await openDeckDetail(buildDeck());
 
-  await press('More actions');
-  await press('Delete');
-  await press('Delete deck');
+  await pressControl('More actions');
+  await pressControl('Delete');
+  await pressControl('Delete deck');
 
   expect(screen.getByText('Build your first deck.')).toBeOnTheScreen();
 });
@@ -72,8 +72,8 @@ describe('missing cards', () => {
   it('copies the list', async () => {
     const device = await openDeckDetail(buildDeck(), {owned});
 
-    await press('3 copies missing');
-    await press('Copy');
+    await pressControl('3 copies missing');
+    await pressControl('Copy');
 
     expect(device.clipboardText).toBe('1 Ashen Bridge\n2 Fury Unit 2');
   });
@@ -81,8 +81,8 @@ describe('missing cards', () => {
   it('shares the list', async () => {
     const device = await openDeckDetail(buildDeck(), {owned});
 
-    await press('3 copies missing');
-    await press('Share');
+    await pressControl('3 copies missing');
+    await pressControl('Share');
 
     expect(device.sharedTexts).toEqual(['1 Ashen Bridge\n2 Fury Unit 2']);
   });
@@ -96,7 +96,7 @@ describe('missing cards', () => {
   it('says when nothing is missing', async () => {
     await openDeckDetail(buildDeck(), {owned: buildOwned({})});
 
-    await press('0 copies missing');
+    await pressControl('0 copies missing');
 
     expect(screen.getByText('Nothing is missing')).toBeOnTheScreen();
   });
@@ -105,13 +105,13 @@ describe('missing cards', () => {
 describe('sample hand', () => {
   async function openSampleHand(deck = buildDeck()) {
     await openDeckDetail(deck);
-    await press(/^Sample hand/);
+    await pressControl(/^Sample hand/);
   }
 
   it('draws beyond the opening hand', async () => {
     await openSampleHand();
 
-    await press('Draw');
+    await pressControl('Draw');
 
     expect(screen.getByText('5 cards in hand · 34 left in the deck')).toBeOnTheScreen();
   });
@@ -128,7 +128,7 @@ describe('sample hand', () => {
     await openSampleHand();
     fireEvent.press(screen.getAllByRole('checkbox')[0]);
 
-    await press('Mulligan 1');
+    await pressControl('Mulligan 1');
 
     expect(screen.queryAllByRole('checkbox')).toEqual([]);
   });

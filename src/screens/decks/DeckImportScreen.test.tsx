@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {TEST_CARDS} from '../../../test/fixtures/cards';
 import {buildDeck, buildEntry} from '../../../test/fixtures/decks';
-import {enterText, openTab, press} from '../../../test/interactions';
+import {enterText, openTab, pressControl} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {readStoredData} from '../../../test/storedData';
 import {buildCatalog} from '../../domain/cards/catalog';
@@ -13,21 +13,21 @@ const VALID_LIST = exportDeckText(buildDeck(), buildCatalog(TEST_CARDS));
 async function openImport(options?: Parameters<typeof renderApp>[0]) {
   const device = await renderApp(options);
   await openTab('Decks');
-  await press(/^Import/);
+  await pressControl(/^Import/);
   return device;
 }
 
 async function pasteText(text: string, options?: Parameters<typeof renderApp>[0]) {
   const device = await openImport(options);
   device.clipboardText = text;
-  await press('Paste');
+  await pressControl('Paste');
   return device;
 }
 
 it('saves a pasted deck on the third tap', async () => {
   const device = await pasteText(VALID_LIST);
 
-  await press('Save deck');
+  await pressControl('Save deck');
 
   expect((await readStoredData(device.storage)).decks).toMatchObject([
     {name: 'Vexa, Ember Queen', isValid: true, entries: buildDeck().entries},
@@ -37,9 +37,9 @@ it('saves a pasted deck on the third tap', async () => {
 it('opens the saved deck without a question about typed text', async () => {
   await openImport();
   await enterText(TEXT_BOX, VALID_LIST);
-  await press('Preview');
+  await pressControl('Preview');
 
-  await press('Save deck');
+  await pressControl('Save deck');
 
   expect(await screen.findByRole('button', {name: 'Export Text'})).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ it('previews the copies that the collection lacks', async () => {
 it('fixes a misspelled name in one tap', async () => {
   await pasteText(VALID_LIST.replace('Windy Pass', 'Wnidy Pass'));
 
-  await press('Use Windy Pass');
+  await pressControl('Use Windy Pass');
 
   expect(screen.getByText('Valid · Classic')).toBeOnTheScreen();
 });
@@ -81,12 +81,12 @@ it('names the lines that a save leaves out', async () => {
 
 it('saves the name and the format that the player chooses', async () => {
   const device = await pasteText(VALID_LIST);
-  await press(/^Name and format/);
+  await pressControl(/^Name and format/);
   await enterText('Deck name', 'Friday list');
-  await press('Tournament', 'radio');
-  await press('Save');
+  await pressControl('Tournament', 'radio');
+  await pressControl('Save');
 
-  await press('Save deck');
+  await pressControl('Save deck');
 
   expect((await readStoredData(device.storage)).decks).toMatchObject([
     {name: 'Friday list', format: 'tournament'},
@@ -96,9 +96,9 @@ it('saves the name and the format that the player chooses', async () => {
 it('imports a UTF-16 file', async () => {
   const device = await openImport();
   device.setPickedFile('deck.txt', Buffer.from('\ufeff# Sparks\r\n3 Mind Spark', 'utf16le'));
-  await press('Open file');
+  await pressControl('Open file');
 
-  await press('Save deck');
+  await pressControl('Save deck');
 
   expect((await readStoredData(device.storage)).decks).toMatchObject([
     {name: 'Sparks', entries: [buildEntry('sfd-001', 3)]},
@@ -108,7 +108,7 @@ it('imports a UTF-16 file', async () => {
 it('returns from the preview to the pasted text', async () => {
   await pasteText('3 Mind Spark');
 
-  await press('Edit text');
+  await pressControl('Edit text');
 
   expect(screen.getByLabelText(TEXT_BOX)).toHaveDisplayValue('3 Mind Spark');
 });
@@ -128,7 +128,7 @@ it('keeps typed text that is refused', async () => {
   await openImport();
   await enterText(TEXT_BOX, 'my new deck');
 
-  await press('Preview');
+  await pressControl('Preview');
 
   expect(screen.getByLabelText(TEXT_BOX)).toHaveDisplayValue('my new deck');
 });
@@ -137,7 +137,7 @@ it('asks before it discards typed text', async () => {
   await openImport();
   await enterText(TEXT_BOX, 'my new deck');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Discard this deck?')).toBeOnTheScreen();
 });

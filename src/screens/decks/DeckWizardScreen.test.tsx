@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildDeck, buildEntries, buildEntry} from '../../../test/fixtures/decks';
-import {enterText, openTab, press} from '../../../test/interactions';
+import {enterText, openTab, pressControl} from '../../../test/interactions';
 import {restartApp} from '../../../test/renderApp';
 import {openDeckDetail, openDecksTab} from '../../../test/steps/decks';
 import {readStoredData} from '../../../test/storedData';
@@ -9,14 +9,14 @@ import {createEmptyDraft} from '../../domain/decks/deckDraft';
 
 async function startVexaDeck() {
   const device = await openDecksTab();
-  await press('New deck');
-  await press(/^Choose Vexa, Ember Queen/);
+  await pressControl('New deck');
+  await pressControl(/^Choose Vexa, Ember Queen/);
   return device;
 }
 
 async function editDeck(overrides: Partial<Deck> = {}, buttonName = 'Edit deck') {
   const device = await openDeckDetail(buildDeck(overrides));
-  await press(buttonName);
+  await pressControl(buttonName);
   return device;
 }
 
@@ -24,15 +24,15 @@ describe('a new deck', () => {
   it('passes every step while invalid, and Finish opens Deck Detail', async () => {
     const device = await startVexaDeck();
 
-    await press('Next');
-    await press(/^Choose Vexa, Firestarter/);
-    await press('Next');
-    await press('Increase Fury Unit 1');
-    await press('Next');
-    await press('Fill 12 runes by deck colors');
-    await press('Next');
-    await press(/^Choose Old Arena/);
-    await press('Finish');
+    await pressControl('Next');
+    await pressControl(/^Choose Vexa, Firestarter/);
+    await pressControl('Next');
+    await pressControl('Increase Fury Unit 1');
+    await pressControl('Next');
+    await pressControl('Fill 12 runes by deck colors');
+    await pressControl('Next');
+    await pressControl(/^Choose Old Arena/);
+    await pressControl('Finish');
 
     expect(screen.getByRole('button', {name: 'Export Text'})).toBeOnTheScreen();
     expect(await readStoredData(device.storage)).toMatchObject({
@@ -49,10 +49,10 @@ describe('a new deck', () => {
 
   it('goes back from its Deck Detail to the list, not to the wizard', async () => {
     await startVexaDeck();
-    await press('Side', 'tab');
-    await press('Finish');
+    await pressControl('Side', 'tab');
+    await pressControl('Finish');
 
-    await press('Go back');
+    await pressControl('Go back');
 
     expect(screen.getByRole('button', {name: 'New deck'})).toBeOnTheScreen();
   });
@@ -60,14 +60,14 @@ describe('a new deck', () => {
   it("offers only the Legend's Champions", async () => {
     await startVexaDeck();
 
-    await press('Next');
+    await pressControl('Next');
 
     expect(screen.getAllByRole('button', {name: /^Choose /})).toHaveLength(1);
   });
 
   it("hides cards outside the Legend's colors", async () => {
     await startVexaDeck();
-    await press('Main', 'tab');
+    await pressControl('Main', 'tab');
 
     await enterText('Search cards', 'Calm Sentinel');
 
@@ -77,38 +77,38 @@ describe('a new deck', () => {
   it('saves a typed name', async () => {
     await startVexaDeck();
 
-    await press('Name and format');
+    await pressControl('Name and format');
     await enterText('Deck name', ' Friday burn ');
-    await press('Save');
-    await press('Side', 'tab');
-    await press('Finish');
+    await pressControl('Save');
+    await pressControl('Side', 'tab');
+    await pressControl('Finish');
 
     expect(screen.getByRole('heading', {name: 'Friday burn'})).toBeOnTheScreen();
   });
 
   it('continues after the app is killed', async () => {
     const device = await startVexaDeck();
-    await press('Main', 'tab');
-    await press('Increase Fury Unit 1');
+    await pressControl('Main', 'tab');
+    await pressControl('Increase Fury Unit 1');
 
     await restartApp(device);
     await openTab('Decks');
-    await press(/Continue your draft/);
-    await press('Main', 'tab');
+    await pressControl(/Continue your draft/);
+    await pressControl('Main', 'tab');
 
     expect(screen.getByLabelText('Fury Unit 1: 1')).toBeOnTheScreen();
   });
 
   it('starts in the format chosen last', async () => {
     await startVexaDeck();
-    await press('Name and format');
-    await press('Tournament', 'radio');
-    await press('Save');
-    await press('Close');
-    await press('Discard changes');
+    await pressControl('Name and format');
+    await pressControl('Tournament', 'radio');
+    await pressControl('Save');
+    await pressControl('Close');
+    await pressControl('Discard changes');
 
-    await press('New deck');
-    await press('Side', 'tab');
+    await pressControl('New deck');
+    await pressControl('Side', 'tab');
 
     expect(screen.getByText('0/10')).toBeOnTheScreen();
   });
@@ -118,36 +118,36 @@ describe('closing', () => {
   it('asks nothing without changes', async () => {
     await editDeck();
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByRole('button', {name: 'Export Text'})).toBeOnTheScreen();
   });
 
   it('deletes a stored draft that has no changes', async () => {
     const device = await openDecksTab({deckDrafts: [createEmptyDraft('draft-1', 'classic')]});
-    await press(/Continue your draft/);
+    await pressControl(/Continue your draft/);
 
-    await press('Close');
+    await pressControl('Close');
 
     expect((await readStoredData(device.storage)).deckDrafts).toEqual([]);
   });
 
   it('stays on Keep editing', async () => {
     await editDeck();
-    await press('Decrease Fury Unit 1');
+    await pressControl('Decrease Fury Unit 1');
 
-    await press('Close');
-    await press('Keep editing');
+    await pressControl('Close');
+    await pressControl('Keep editing');
 
     expect(screen.getByText('39/40')).toBeOnTheScreen();
   });
 
   it('leaves the deck as it was on Discard changes', async () => {
     const device = await editDeck();
-    await press('Decrease Fury Unit 1');
+    await pressControl('Decrease Fury Unit 1');
 
-    await press('Close');
-    await press('Discard changes');
+    await pressControl('Close');
+    await pressControl('Discard changes');
 
     expect(await readStoredData(device.storage)).toMatchObject({
       decks: [buildDeck()],
@@ -158,8 +158,8 @@ describe('closing', () => {
   it('saves an unfinished deck on Save deck', async () => {
     await startVexaDeck();
 
-    await press('Close');
-    await press('Save deck');
+    await pressControl('Close');
+    await pressControl('Save deck');
 
     expect(screen.getByText('Invalid · Classic')).toBeOnTheScreen();
   });
@@ -175,8 +175,8 @@ describe('editing', () => {
   it('keeps every card when the Legend changes', async () => {
     const device = await editDeck({}, 'Edit Legend');
 
-    await press(/^Choose Orrin/);
-    await press('Finish');
+    await pressControl(/^Choose Orrin/);
+    await pressControl('Finish');
 
     expect((await readStoredData(device.storage)).decks).toMatchObject([
       {legendId: 'ogn-002', championId: 'ogn-011', entries: buildEntries()},
@@ -186,7 +186,7 @@ describe('editing', () => {
   it('removes the cards that a new Legend does not allow on request', async () => {
     await editDeck({legendId: 'ogn-002'}, 'Edit Main');
 
-    await press('Remove all');
+    await pressControl('Remove all');
 
     expect(screen.getByText('1/40')).toBeOnTheScreen();
   });
@@ -194,7 +194,7 @@ describe('editing', () => {
   it('removes an unknown card', async () => {
     await editDeck({entries: buildEntries(buildEntry('ogn-999'))});
 
-    await press('Remove Unknown card (ogn-999)');
+    await pressControl('Remove Unknown card (ogn-999)');
 
     expect(screen.getByText('Deck is valid in Classic')).toBeOnTheScreen();
   });
@@ -202,17 +202,17 @@ describe('editing', () => {
   it('leads from a listed violation to its step', async () => {
     await editDeck({entries: []});
 
-    await press(/^Deck check/);
-    await press('Deck has 0/12 runes');
+    await pressControl(/^Deck check/);
+    await pressControl('Deck has 0/12 runes');
 
     expect(screen.getByText('0/12')).toBeOnTheScreen();
   });
 
   it('keeps a card in the In deck view when its last copy is removed', async () => {
     await editDeck({entries: [buildEntry('sfd-001')]});
-    await press('In deck');
+    await pressControl('In deck');
 
-    await press('Decrease Mind Spark');
+    await pressControl('Decrease Mind Spark');
 
     expect(screen.getAllByRole('button', {name: /^Increase /})).toHaveLength(1);
   });
@@ -220,9 +220,9 @@ describe('editing', () => {
   it('changes a qty from the card preview', async () => {
     await editDeck({entries: [buildEntry('sfd-001')]});
 
-    await press(/^Preview Mind Spark/);
-    await press('Increase Mind Spark');
-    await press('Close');
+    await pressControl(/^Preview Mind Spark/);
+    await pressControl('Increase Mind Spark');
+    await pressControl('Close');
 
     expect(screen.getByText('3/40')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {buildDeck} from '../../../test/fixtures/decks';
-import {enterText, openTab, press} from '../../../test/interactions';
+import {enterText, openTab, pressControl} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {openDecksTab} from '../../../test/steps/decks';
 import {createRange} from '../../domain/common/lists';
@@ -49,8 +49,8 @@ it("shows a deck's name, Legend, validity, owned share and date", async () => {
 it('duplicates a deck under a new name', async () => {
   await openDecksTab({decks: [buildDeck()]});
 
-  await press('More for Vexa Burn');
-  await press('Duplicate');
+  await pressControl('More for Vexa Burn');
+  await pressControl('Duplicate');
 
   expect(getDeckNames()).toEqual(['Vexa Burn', 'Vexa Burn copy']);
 });
@@ -61,9 +61,9 @@ it.each([
 ])('follows the answer %s to Delete', async (answer, expectedNames) => {
   await openDecksTab({decks: buildDecks(2)});
 
-  await press('More for Deck 0');
-  await press('Delete');
-  await press(answer);
+  await pressControl('More for Deck 0');
+  await pressControl('Delete');
+  await pressControl(answer);
 
   expect(getDeckNames()).toEqual(expectedNames);
 });

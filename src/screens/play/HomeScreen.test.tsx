@@ -5,7 +5,7 @@ import {
   buildMatch,
   buildMatchGames,
 } from '../../../test/fixtures/games';
-import {press, pressTwice} from '../../../test/interactions';
+import {pressControl, pressButtonTwice} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {getScore, readActiveGame, startGame} from '../../../test/steps/play';
 import {readStoredData} from '../../../test/storedData';
@@ -21,7 +21,7 @@ it('resumes an older one of several unfinished games', async () => {
   const olderGame = buildActiveGame({names: ['Sam', 'Mara'], scores: [5, 2]});
   await renderApp({data: {activeGames: [olderGame, buildActiveGame({id: 'game-2'})]}});
 
-  await press('Resume Sam vs Mara');
+  await pressControl('Resume Sam vs Mara');
 
   expect(getScore('Sam')).toBe(5);
 });
@@ -34,7 +34,7 @@ it('starts a rematch of the last game in one tap', async () => {
   });
   const device = await renderApp({data: {games: [game]}});
 
-  await press('Rematch');
+  await pressControl('Rematch');
 
   expect((await readActiveGame(device)).game).toMatchObject({
     targetScore: 6,
@@ -48,10 +48,10 @@ it('starts a rematch of the last game in one tap', async () => {
 
 it('starts another rematch after returning from the first', async () => {
   await renderApp({data: {games: [buildFinishedGame()]}});
-  await press('Rematch');
-  await press('Home');
+  await pressControl('Rematch');
+  await pressControl('Home');
 
-  await press('Rematch');
+  await pressControl('Rematch');
 
   expect(getScore('Player 1')).toBe(0);
 });
@@ -65,7 +65,7 @@ it('offers the next game of a match that is between games', async () => {
 it('opens the Tools sheet', async () => {
   await renderApp();
 
-  await press('Tools');
+  await pressControl('Tools');
 
   expect(screen.getByRole('heading', {name: 'Tools'})).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ it('opens the Tools sheet', async () => {
 it('starts one game for a double tap on Rematch', async () => {
   const device = await renderApp({data: {games: [buildFinishedGame()]}});
 
-  await pressTwice('Rematch');
+  await pressButtonTwice('Rematch');
 
   expect((await readStoredData(device.storage)).activeGames).toHaveLength(1);
 });
@@ -83,7 +83,7 @@ it('deletes an unfinished game in one tap', async () => {
     data: {activeGames: [buildActiveGame({names: ['Sam', 'Mara']})]},
   });
 
-  await press('Delete Sam vs Mara');
+  await pressControl('Delete Sam vs Mara');
 
   await waitFor(async () => expect((await readStoredData(device.storage)).activeGames).toEqual([]));
 });
@@ -92,10 +92,10 @@ it('restores a deleted unfinished game on Undo', async () => {
   await renderApp({
     data: {activeGames: [buildActiveGame({names: ['Sam', 'Mara'], scores: [5, 2]})]},
   });
-  await press('Delete Sam vs Mara');
+  await pressControl('Delete Sam vs Mara');
 
-  await press('Undo');
-  await press('Resume Sam vs Mara');
+  await pressControl('Undo');
+  await pressControl('Resume Sam vs Mara');
 
   expect(getScore('Sam')).toBe(5);
 });
@@ -121,7 +121,7 @@ describe('a match between two games', () => {
     async (winnerSeats, expectedText) => {
       await renderOpenMatch(winnerSeats);
 
-      await press('End match');
+      await pressControl('End match');
 
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },
@@ -130,8 +130,8 @@ describe('a match between two games', () => {
   it('offers no next game once it has ended', async () => {
     await renderOpenMatch([0]);
 
-    await press('End match');
-    await press('Confirm result');
+    await pressControl('End match');
+    await pressControl('Confirm result');
 
     expect(screen.queryByRole('button', {name: 'Player 2 first'})).toBeNull();
   });
@@ -140,8 +140,8 @@ describe('a match between two games', () => {
 describe('the round alarm', () => {
   async function leaveTimedGame() {
     const device = await renderApp();
-    await startGame(() => press('Round clock', 'switch'));
-    await press('Home');
+    await startGame(() => pressControl('Round clock', 'switch'));
+    await pressControl('Home');
     return device;
   }
 
@@ -159,7 +159,7 @@ describe('the round alarm', () => {
     device.advanceTime(60 * MINUTE_MS);
     await screen.findByText('Time is up on the round clock');
 
-    await press('Resume');
+    await pressControl('Resume');
     await screen.findByRole('heading', {name: 'Time is up'});
 
     expect(device.haptics).toEqual(['alarm']);

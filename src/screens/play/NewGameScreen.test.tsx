@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {buildDeck} from '../../../test/fixtures/decks';
 import {buildFinishedGame} from '../../../test/fixtures/games';
-import {enterText, press, pressTwice} from '../../../test/interactions';
+import {enterText, pressControl, pressButtonTwice} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {readActiveGame, startGame} from '../../../test/steps/play';
 import {readStoredData} from '../../../test/storedData';
@@ -10,8 +10,8 @@ import {readStoredData} from '../../../test/storedData';
 it('starts a default game in two taps', async () => {
   const device = await renderApp();
 
-  await press('New game');
-  await press('Start');
+  await pressControl('New game');
+  await pressControl('Start');
 
   expect((await readActiveGame(device)).game).toMatchObject({
     targetScore: 8,
@@ -22,9 +22,9 @@ it('starts a default game in two taps', async () => {
 
 it('starts one game for a double tap on Start', async () => {
   const device = await renderApp();
-  await press('New game');
+  await pressControl('New game');
 
-  await pressTwice('Start');
+  await pressButtonTwice('Start');
 
   expect((await readStoredData(device.storage)).activeGames).toHaveLength(1);
 });
@@ -39,7 +39,7 @@ it('opens the Scoreboard with the typed names', async () => {
 
 it('limits a name to 20 characters', async () => {
   await renderApp();
-  await press('New game');
+  await pressControl('New game');
 
   await enterText('Player 1 name', 'abcdefghijklmnopqrstuvwxyz');
 
@@ -48,18 +48,18 @@ it('limits a name to 20 characters', async () => {
 
 it('asks before typed names are discarded', async () => {
   await renderApp();
-  await press('New game');
+  await pressControl('New game');
   await enterText('Player 1 name', 'Sam');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByRole('heading', {name: 'Discard this game?'})).toBeOnTheScreen();
 });
 
 it('narrows the Legend picker by search', async () => {
   await renderApp();
-  await press('New game');
-  await press('Player 1 Legend');
+  await pressControl('New game');
+  await pressControl('Player 1 Legend');
 
   await enterText('Search Legends', 'tide');
 
@@ -71,9 +71,9 @@ it('offers Retry in the Legend picker without card data', async () => {
   const device = new FakeDevice();
   device.setConnected(false);
   await renderApp({device});
-  await press('New game');
+  await pressControl('New game');
 
-  await press('Player 1 Legend');
+  await pressControl('Player 1 Legend');
 
   expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });
@@ -83,8 +83,8 @@ it("sets a player's Legend from their deck", async () => {
   const device = await renderApp({data: {decks: [deck]}});
 
   await startGame(async () => {
-    await press('Player 2 deck');
-    await press('Burn', 'radio');
+    await pressControl('Player 2 deck');
+    await pressControl('Burn', 'radio');
   });
 
   expect((await readActiveGame(device)).game.players[1]).toMatchObject({
@@ -100,7 +100,7 @@ it('fills in a recent player with their last Legend', async () => {
   });
   const device = await renderApp({data: {games: [game]}});
 
-  await startGame(() => press('Use Mara as Player 1'));
+  await startGame(() => pressControl('Use Mara as Player 1'));
 
   expect((await readActiveGame(device)).game.players[0]).toMatchObject({
     name: 'Mara',
@@ -111,7 +111,7 @@ it('fills in a recent player with their last Legend', async () => {
 it('stores a chosen first player', async () => {
   const device = await renderApp();
 
-  await startGame(() => press('Player 2 goes first'));
+  await startGame(() => pressControl('Player 2 goes first'));
 
   expect((await readActiveGame(device)).game.firstSeat).toBe(1);
 });
@@ -119,7 +119,7 @@ it('stores a chosen first player', async () => {
 it('marks one player as first after Random', async () => {
   await renderApp();
 
-  await startGame(() => press('Random first player'));
+  await startGame(() => pressControl('Random first player'));
 
   expect(screen.getAllByText('1st')).toHaveLength(1);
 });

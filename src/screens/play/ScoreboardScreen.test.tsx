@@ -2,7 +2,7 @@ import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-na
 import {AccessibilityInfo} from 'react-native';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {buildActiveGame} from '../../../test/fixtures/games';
-import {enterText, press, pressTwice} from '../../../test/interactions';
+import {enterText, pressControl, pressButtonTwice} from '../../../test/interactions';
 import {LANDSCAPE, PORTRAIT, renderApp, setWindow} from '../../../test/renderApp';
 import {
   endGameWith,
@@ -23,9 +23,9 @@ describe('scoring', () => {
   it('shows on the point track how the points were scored', async () => {
     await renderScoreboard({names: NAMES});
 
-    await press('Conquer for Sam');
-    await press('Hold for Sam');
-    await press('Manual +1 for Sam');
+    await pressControl('Conquer for Sam');
+    await pressControl('Hold for Sam');
+    await pressControl('Manual +1 for Sam');
 
     expect(screen.getByRole('img', {name: 'Points: 1 Conquer, 1 Hold, 1 other'})).toBeOnTheScreen();
   });
@@ -33,8 +33,8 @@ describe('scoring', () => {
   it('vibrates for a point, and not for −1 at 0', async () => {
     const device = await renderScoreboard({names: NAMES});
 
-    await press('Hold for Sam');
-    await press('Manual −1 for Mara');
+    await pressControl('Hold for Sam');
+    await pressControl('Manual −1 for Mara');
 
     expect(device.haptics).toEqual(['tap']);
   });
@@ -42,17 +42,17 @@ describe('scoring', () => {
   it('announces a new score to screen readers', async () => {
     await renderScoreboard({names: NAMES, scores: [0, 4]});
 
-    await press('Hold for Mara');
+    await pressControl('Hold for Mara');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Mara: 5');
   });
 
   it('hides the "draw a card instead" notice when the next prompt opens', async () => {
     await renderScoreboard({names: NAMES, scores: [7, 3]});
-    await press('Conquer for Sam');
-    await press('No, draw a card');
+    await pressControl('Conquer for Sam');
+    await pressControl('No, draw a card');
 
-    await press('Hold for Sam');
+    await pressControl('Hold for Sam');
 
     expect(screen.queryByText('No point: draw a card instead')).toBeNull();
   });
@@ -69,18 +69,18 @@ describe('scoring', () => {
   it('opens the winner dialog after a confirmed final Conquer', async () => {
     await renderScoreboard({names: NAMES, scores: [7, 3]});
 
-    await press('Conquer for Sam');
-    await press('Yes, take the point');
+    await pressControl('Conquer for Sam');
+    await pressControl('Yes, take the point');
 
     expect(screen.getByRole('heading', {name: 'Sam wins!'})).toBeOnTheScreen();
   });
 
   it('opens the winner dialog again on the next point after Keep playing', async () => {
     await renderScoreboard({names: NAMES, scores: [7, 3]});
-    await press('Hold for Sam');
-    await press('Keep playing');
+    await pressControl('Hold for Sam');
+    await pressControl('Keep playing');
 
-    await press('Hold for Sam');
+    await pressControl('Hold for Sam');
 
     expect(screen.getByText('9 – 3')).toBeOnTheScreen();
   });
@@ -88,7 +88,7 @@ describe('scoring', () => {
   it('offers Keep playing first when the score is tied at the target', async () => {
     await renderScoreboard({names: NAMES, scores: [7, 8]});
 
-    await press('Hold for Sam');
+    await pressControl('Hold for Sam');
 
     const [firstButton] = within(screen.getByLabelText('The score is tied')).getAllByRole('button');
     expect(firstButton).toHaveAccessibleName('Keep playing');
@@ -96,11 +96,11 @@ describe('scoring', () => {
 
   it('asks for no winner below a raised target', async () => {
     await renderScoreboard({names: NAMES, scores: [7, 3]});
-    await press(/^Game options/);
-    await press('Increase target score');
-    await press('Close Game options');
+    await pressControl(/^Game options/);
+    await pressControl('Increase target score');
+    await pressControl('Close Game options');
 
-    await press('Hold for Sam');
+    await pressControl('Hold for Sam');
 
     expect(screen.queryByRole('button', {name: 'Confirm winner'})).toBeNull();
   });
@@ -122,9 +122,9 @@ describe('End game', () => {
   it('stores the chosen reason', async () => {
     const device = await renderScoreboard({names: NAMES});
 
-    await press('End game');
-    await press('Concession');
-    await press('Sam wins');
+    await pressControl('End game');
+    await pressControl('Concession');
+    await pressControl('Sam wins');
 
     expect((await readStoredData(device.storage)).games[0].endReason).toBe('concession');
   });
@@ -135,7 +135,7 @@ describe('a frame', () => {
     await renderScoreboard({names: NAMES});
 
     act(() => fireGestureHandler(getByGestureTestId('long-press-1')));
-    await press('Orrin, Tide Warden');
+    await pressControl('Orrin, Tide Warden');
 
     expect(
       within(screen.getByLabelText('Frame of Mara')).getByText('Orrin, Tide Warden'),
@@ -145,17 +145,17 @@ describe('a frame', () => {
   it('changes its Legend from its menu', async () => {
     const device = await renderScoreboard({names: NAMES});
 
-    await press('Menu for Sam');
-    await press('Change Legend');
-    await press('Vexa, Ember Queen');
+    await pressControl('Menu for Sam');
+    await pressControl('Change Legend');
+    await pressControl('Vexa, Ember Queen');
 
     expect((await readActiveGame(device)).game.players[0].legendId).toBe('ogn-001');
   });
 
   it('keeps a quarter turn after a restart, for that orientation only', async () => {
     const device = await renderScoreboard({names: NAMES});
-    await press('Menu for Sam');
-    await press('Turn right');
+    await pressControl('Menu for Sam');
+    await pressControl('Turn right');
 
     await restartAndResume(device);
     const portraitRotation = getRotation(screen.getByTestId('frame-0'));
@@ -171,11 +171,11 @@ describe('a frame', () => {
     await renderScoreboard({names: NAMES});
     expect(screen.queryByText(/^XP/)).toBeNull();
 
-    await press('Menu for Sam');
-    await press('Track XP');
-    await press('Increase XP');
-    await press('Done');
-    await press('Add XP for Sam, now 1');
+    await pressControl('Menu for Sam');
+    await pressControl('Track XP');
+    await pressControl('Increase XP');
+    await pressControl('Done');
+    await pressControl('Add XP for Sam, now 1');
 
     expect(screen.getByText('XP 2')).toBeOnTheScreen();
   });
@@ -183,9 +183,9 @@ describe('a frame', () => {
   it('marks a first player who is chosen during the game', async () => {
     await renderScoreboard({names: NAMES});
 
-    await press(/^Game options/);
-    await press('Mara goes first');
-    await press('Close Game options');
+    await pressControl(/^Game options/);
+    await pressControl('Mara goes first');
+    await pressControl('Close Game options');
 
     expect(within(screen.getByLabelText('Frame of Mara')).getByText('1st')).toBeOnTheScreen();
   });
@@ -195,7 +195,7 @@ describe('editing a name', () => {
   it('moves the frame to the top, unrotated, clear of the keyboard', async () => {
     await renderScoreboard({names: NAMES, players: [{rotation: {portrait: 90}}]});
 
-    await press('Rename Sam');
+    await pressControl('Rename Sam');
 
     expect(screen.getByLabelText('Frame of Sam')).toHaveStyle({top: 0});
     expect(getRotation(screen.getByTestId('frame-0'))).toBe('0deg');
@@ -204,14 +204,14 @@ describe('editing a name', () => {
   it('removes the score buttons of the frame', async () => {
     await renderScoreboard({names: NAMES});
 
-    await press('Rename Sam');
+    await pressControl('Rename Sam');
 
     expect(screen.queryByRole('button', {name: 'Hold for Sam'})).toBeNull();
   });
 
   it('keeps the typed text when the device is turned', async () => {
     await renderScoreboard({names: NAMES});
-    await press('Rename Mara');
+    await pressControl('Rename Mara');
     await enterText('Player name', 'Marg');
 
     setWindow(LANDSCAPE);
@@ -221,7 +221,7 @@ describe('editing a name', () => {
 
   it('keeps the typed text on Android back', async () => {
     const device = await renderScoreboard({names: NAMES});
-    await press('Rename Mara');
+    await pressControl('Rename Mara');
     await enterText('Player name', 'Ines');
 
     act(() => device.pressBackButton());
@@ -244,7 +244,7 @@ describe('faults seen in other scoreboards', () => {
   ])('turns the prompt of "%s" toward the far player', async (buttonName, title) => {
     await renderScoreboard({names: NAMES, scores: [0, 7]}, PORTRAIT);
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(getRotation(screen.getByLabelText(title))).toBe('180deg');
   });
@@ -252,8 +252,8 @@ describe('faults seen in other scoreboards', () => {
   it('turns the Legend picker toward the far player', async () => {
     await renderScoreboard({names: NAMES});
 
-    await press('Menu for Mara');
-    await press('Change Legend');
+    await pressControl('Menu for Mara');
+    await pressControl('Change Legend');
 
     expect(getRotation(screen.getByLabelText('Legend for Mara'))).toBe('180deg');
   });
@@ -261,8 +261,8 @@ describe('faults seen in other scoreboards', () => {
   it('turns the "draw a card instead" notice toward the far player', async () => {
     await renderScoreboard({names: NAMES, scores: [0, 7]});
 
-    await press('Conquer for Mara');
-    await press('No, draw a card');
+    await pressControl('Conquer for Mara');
+    await pressControl('No, draw a card');
 
     expect(await screen.findByText('No point: draw a card instead')).toBeOnTheScreen();
     expect(getRotation(screen.UNSAFE_getByProps({role: 'alert'}))).toBe('180deg');
@@ -270,10 +270,10 @@ describe('faults seen in other scoreboards', () => {
 
   it('does not snap the target back while it is edited', async () => {
     await renderScoreboard();
-    await press(/^Game options/);
+    await pressControl(/^Game options/);
 
-    await press('Increase target score');
-    await press('Increase target score');
+    await pressControl('Increase target score');
+    await pressControl('Increase target score');
     setWindow(LANDSCAPE);
 
     expect(screen.getByLabelText('target score: 10')).toBeOnTheScreen();
@@ -281,7 +281,7 @@ describe('faults seen in other scoreboards', () => {
 
   it('does not snap an emptied name field back while it is edited', async () => {
     await renderScoreboard({names: NAMES});
-    await press('Rename Sam');
+    await pressControl('Rename Sam');
 
     await enterText('Player name', '');
 
@@ -293,25 +293,25 @@ describe('faults seen in other scoreboards', () => {
     await startGame();
     await endGameWith('Player 1 wins');
 
-    await press('Rematch');
+    await pressControl('Rematch');
 
     expect(device.isKeptAwake).toBe(true);
   });
 
   it('scores one point for a double tap on the final-point answer', async () => {
     const device = await renderScoreboard({names: NAMES, scores: [7, 0]});
-    await press('Conquer for Sam');
+    await pressControl('Conquer for Sam');
 
-    await pressTwice('Yes, take the point');
+    await pressButtonTwice('Yes, take the point');
 
     expect((await readActiveGame(device)).game.players[0].score).toBe(8);
   });
 
   it('stores one game for a double tap on Confirm winner', async () => {
     const device = await renderScoreboard({names: NAMES, scores: [7, 0]});
-    await press('Hold for Sam');
+    await pressControl('Hold for Sam');
 
-    await pressTwice('Confirm winner');
+    await pressButtonTwice('Confirm winner');
 
     expect((await readStoredData(device.storage)).games).toHaveLength(1);
   });
@@ -331,7 +331,7 @@ describe('keep-awake', () => {
   it('ends when the player leaves the Scoreboard', async () => {
     const device = await renderScoreboard();
 
-    await press('Home');
+    await pressControl('Home');
 
     expect(device.isKeptAwake).toBe(false);
   });
@@ -343,7 +343,7 @@ describe('keep-awake', () => {
     };
     const device = await renderApp({data});
 
-    await press('Resume');
+    await pressControl('Resume');
 
     expect(device.isKeptAwake).toBe(false);
   });

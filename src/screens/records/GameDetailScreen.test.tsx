@@ -8,7 +8,7 @@ import {
   getTimeAfter,
   type GameOverrides,
 } from '../../../test/fixtures/games';
-import {enterText, openTab, press} from '../../../test/interactions';
+import {enterText, openTab, pressControl} from '../../../test/interactions';
 import {LANDSCAPE, renderApp, setWindow} from '../../../test/renderApp';
 import {readStoredData} from '../../../test/storedData';
 import {createRange} from '../../domain/common/lists';
@@ -20,7 +20,7 @@ async function openGame(overrides: GameOverrides = {}, data: Partial<StoredData>
   const game = buildFinishedGame({names: NAMES, scores: [8, 6], ...overrides});
   const device = await renderApp({data: {...data, games: [game]}});
   await openTab('Stats');
-  await press(/^Sam.* won /);
+  await pressControl(/^Sam.* won /);
   return device;
 }
 
@@ -28,7 +28,7 @@ async function openMatch(winnerSeats: number[]) {
   const games = buildMatchGames(winnerSeats, {names: NAMES, scores: [8, 6]});
   const device = await renderApp({data: {games, matches: [buildMatch()]}});
   await openTab('Stats');
-  await press(/Best of 3$/);
+  await pressControl(/Best of 3$/);
   return device;
 }
 
@@ -62,7 +62,7 @@ describe('Game Detail', () => {
     const events = createRange(40).map(index => buildScoreEvent({id: `event-${index}`}));
     await openGame({}, {events});
 
-    await press('Show more events');
+    await pressControl('Show more events');
 
     expect(listTimelineLabels()).toHaveLength(40);
   });
@@ -70,7 +70,7 @@ describe('Game Detail', () => {
   it('keeps an expanded timeline through a rotation', async () => {
     const events = createRange(40).map(index => buildScoreEvent({id: `event-${index}`}));
     await openGame({}, {events});
-    await press('Show more events');
+    await pressControl('Show more events');
 
     setWindow(LANDSCAPE);
 
@@ -108,10 +108,10 @@ describe('Game Detail', () => {
 
   it('restores a deleted game with its events on Undo', async () => {
     const device = await openGame({}, {events: [buildScoreEvent()]});
-    await press('Delete game');
+    await pressControl('Delete game');
     await waitFor(async () => expect((await readStoredData(device.storage)).events).toEqual([]));
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await readStoredData(device.storage)).toMatchObject({
       games: [{id: 'game-1'}],
@@ -123,31 +123,31 @@ describe('Game Detail', () => {
 describe('Edit game', () => {
   it('shows a saved note on Game Detail', async () => {
     await openGame();
-    await press('Add a note');
+    await pressControl('Add a note');
 
     await enterText('Note', 'Held the bridge');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', {name: 'Held the bridge'})).toBeOnTheScreen();
   });
 
   it('corrects the winner', async () => {
     await openGame();
-    await press('Edit');
+    await pressControl('Edit');
 
-    await press('Mara won', 'radio');
-    await press('Save');
+    await pressControl('Mara won', 'radio');
+    await pressControl('Save');
 
     expect(screen.getByRole('heading', {name: 'Mara wins'})).toBeOnTheScreen();
   });
 
   it('corrects a Legend', async () => {
     const device = await openGame();
-    await press('Edit');
+    await pressControl('Edit');
 
-    await press('Player 2 Legend');
-    await press('Orrin, Tide Warden');
-    await press('Save');
+    await pressControl('Player 2 Legend');
+    await pressControl('Orrin, Tide Warden');
+    await pressControl('Save');
 
     const {games} = await readStoredData(device.storage);
     expect(games[0].players[1].legendName).toBe('Orrin, Tide Warden');
@@ -155,31 +155,31 @@ describe('Edit game', () => {
 
   it('corrects a deck', async () => {
     await openGame({}, {decks: [buildDeck()]});
-    await press('Edit');
+    await pressControl('Edit');
 
-    await press('Player 1 deck');
-    await press(/^Vexa Burn/, 'radio');
-    await press('Save');
+    await pressControl('Player 1 deck');
+    await pressControl(/^Vexa Burn/, 'radio');
+    await pressControl('Save');
 
     expect(screen.getByText('Vexa, Ember Queen · Vexa Burn')).toBeOnTheScreen();
   });
 
   it('asks before a typed note is lost', async () => {
     await openGame();
-    await press('Edit');
+    await pressControl('Edit');
     await enterText('Note', 'Held the bridge');
 
-    await press('Close');
-    await press('Keep editing');
+    await pressControl('Close');
+    await pressControl('Keep editing');
 
     expect(screen.getByDisplayValue('Held the bridge')).toBeOnTheScreen();
   });
 
   it('closes without a question when nothing changed', async () => {
     await openGame();
-    await press('Edit');
+    await pressControl('Edit');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByRole('heading', {name: 'Game detail'})).toBeOnTheScreen();
   });
@@ -196,7 +196,7 @@ describe('Match Summary', () => {
   it('deletes the match with all its games', async () => {
     const device = await openMatch([0, 0]);
 
-    await press('Delete match');
+    await pressControl('Delete match');
 
     expect(await readStoredData(device.storage)).toMatchObject({games: [], matches: []});
   });
@@ -205,18 +205,18 @@ describe('Match Summary', () => {
     await openMatch([1, 0, 1]);
     fireEvent.press(screen.getAllByRole('button', {name: /^Mara won /})[1]);
 
-    await press('Delete game');
+    await pressControl('Delete game');
 
     expect(screen.getByRole('heading', {name: 'Abandoned'})).toBeOnTheScreen();
   });
 
   it('also closes the Game Detail below it when the match is deleted', async () => {
     await openMatch([0, 0]);
-    await press('Go back');
-    await press(/^Game 1/);
-    await press(/^Sam won the match 2–0/);
+    await pressControl('Go back');
+    await pressControl(/^Game 1/);
+    await pressControl(/^Sam won the match 2–0/);
 
-    await press('Delete match');
+    await pressControl('Delete match');
 
     expect(screen.getByRole('heading', {name: 'Stats'})).toBeOnTheScreen();
   });

@@ -7,7 +7,7 @@ import {
   getTimeAfter,
   type GameOverrides,
 } from '../../../test/fixtures/games';
-import {press} from '../../../test/interactions';
+import {pressControl} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {endGameWith} from '../../../test/steps/play';
 import {readStoredData} from '../../../test/storedData';
@@ -25,13 +25,13 @@ async function resumeGame(
   device.currentTime = new Date(activeGame.game.startedAt);
   device.advanceTime(18 * 60_000);
   await renderApp({device, data: {...data, activeGames: [activeGame]}});
-  await press(/^Resume /);
+  await pressControl(/^Resume /);
   return device;
 }
 
 async function winOnPoints() {
-  await press('Hold for Sam');
-  await press('Confirm winner');
+  await pressControl('Hold for Sam');
+  await pressControl('Confirm winner');
 }
 
 /** Sam wins game 2 of a best of three. */
@@ -81,7 +81,7 @@ describe('the result', () => {
     const device = await resumeGame();
     await endGameWith('Mara wins');
 
-    await press('Concession');
+    await pressControl('Concession');
 
     const {games} = await readStoredData(device.storage);
     expect(games).toMatchObject([{winnerSeat: 1, endReason: 'concession'}]);
@@ -90,9 +90,9 @@ describe('the result', () => {
   it('clears the reason on a second tap', async () => {
     const device = await resumeGame();
     await endGameWith('Mara wins');
-    await press('Concession');
+    await pressControl('Concession');
 
-    await press('Concession');
+    await pressControl('Concession');
 
     expect((await readStoredData(device.storage)).games).toMatchObject([{endReason: null}]);
   });
@@ -103,7 +103,7 @@ describe('the actions', () => {
     await resumeGame();
     await winOnPoints();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('tab', {name: 'History'})).toBeSelected();
     expect(screen.getByRole('button', {name: /^Sam won 8, Mara 3/})).toBeOnTheScreen();
@@ -113,7 +113,7 @@ describe('the actions', () => {
     const device = await resumeGame();
     await winOnPoints();
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(await readStoredData(device.storage)).toMatchObject({activeGames: [], games: []});
   });
@@ -122,7 +122,7 @@ describe('the actions', () => {
     const device = await resumeGame();
     await winOnPoints();
 
-    await press('Rematch');
+    await pressControl('Rematch');
 
     const {activeGames} = await readStoredData(device.storage);
     expect(activeGames[0].game.players).toMatchObject([
@@ -144,7 +144,7 @@ describe('in a best of three', () => {
   it('offers no next game on Home after the deciding game is deleted', async () => {
     await winSecondGame(0);
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByRole('button', {name: 'New game'})).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'Mara first'})).toBeNull();
@@ -153,7 +153,7 @@ describe('in a best of three', () => {
   it('leads to the Match Summary once the match is decided', async () => {
     await winSecondGame(0);
 
-    await press('Match summary');
+    await pressControl('Match summary');
 
     expect(screen.getByRole('heading', {name: 'Match summary'})).toBeOnTheScreen();
   });

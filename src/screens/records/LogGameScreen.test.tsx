@@ -1,30 +1,30 @@
 import {screen} from '@testing-library/react-native';
 import type {FakeDevice} from '../../../test/fakes/FakeDevice';
-import {enterText, openTab, press} from '../../../test/interactions';
+import {enterText, openTab, pressControl} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {readStoredData} from '../../../test/storedData';
 
 async function openForm() {
   const device = await renderApp();
   await openTab('Stats');
-  await press('Log a game');
+  await pressControl('Log a game');
   return device;
 }
 
 async function saveGame(device: FakeDevice) {
-  await press('Save');
+  await pressControl('Save');
   return (await readStoredData(device.storage)).games;
 }
 
 it('adds the game to History', async () => {
   await openForm();
   await enterText('Player 1 name', 'Sam');
-  await press('Player 1 Legend');
-  await press('Vexa, Ember Queen');
-  await press('Sam won', 'radio');
-  await press('Increase score of Player 2');
+  await pressControl('Player 1 Legend');
+  await pressControl('Vexa, Ember Queen');
+  await pressControl('Sam won', 'radio');
+  await pressControl('Increase score of Player 2');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', {name: /^Sam \(Vexa\) won 8, Player 2 1/})).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ it('asks for the result while the scores are tied', async () => {
 it('logs a draw', async () => {
   const device = await openForm();
 
-  await press('Draw', 'radio');
+  await pressControl('Draw', 'radio');
 
   expect(await saveGame(device)).toMatchObject([{status: 'finished', winnerSeat: null}]);
 });
@@ -49,8 +49,8 @@ it('logs a draw', async () => {
 it('gives both players of a team its score', async () => {
   const device = await openForm();
 
-  await press('2v2', 'radio');
-  await press('Player 3 & Player 4 won', 'radio');
+  await pressControl('2v2', 'radio');
+  await pressControl('Player 3 & Player 4 won', 'radio');
 
   expect(await saveGame(device)).toMatchObject([
     {isTeamGame: true, winnerSeat: 2, players: [{score: 0}, {score: 0}, {score: 11}, {score: 11}]},
@@ -59,11 +59,11 @@ it('gives both players of a team its score', async () => {
 
 it('logs the game on the chosen day', async () => {
   const device = await openForm();
-  await press('Draw', 'radio');
+  await pressControl('Draw', 'radio');
 
-  await press(/^Date/);
-  await press('Previous month');
-  await press('December 31, 2026');
+  await pressControl(/^Date/);
+  await pressControl('Previous month');
+  await pressControl('December 31, 2026');
 
   expect(await saveGame(device)).toMatchObject([
     {startedAt: new Date(2026, 11, 31, 12).toISOString()},
@@ -73,7 +73,7 @@ it('logs the game on the chosen day', async () => {
 it('offers no day after today', async () => {
   await openForm();
 
-  await press(/^Date/);
+  await pressControl(/^Date/);
 
   expect(screen.getByRole('button', {name: 'January 11, 2027'})).toBeEnabled();
   expect(screen.getByRole('button', {name: 'January 12, 2027'})).toBeDisabled();
@@ -81,10 +81,10 @@ it('offers no day after today', async () => {
 
 it('logs who went first', async () => {
   const device = await openForm();
-  await press('Draw', 'radio');
+  await pressControl('Draw', 'radio');
 
-  await press(/^First player/);
-  await press('Player 2', 'radio');
+  await pressControl(/^First player/);
+  await pressControl('Player 2', 'radio');
 
   expect(await saveGame(device)).toMatchObject([{firstSeat: 1}]);
 });
@@ -93,7 +93,7 @@ it('asks before typed text is lost', async () => {
   await openForm();
   await enterText('Player 1 name', 'Sam');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByRole('heading', {name: 'Discard your changes?'})).toBeOnTheScreen();
 });

@@ -2,14 +2,14 @@ import {screen} from '@testing-library/react-native';
 import {FakeDevice} from '../../../test/fakes/FakeDevice';
 import {buildBackupData, EXPORTED_AT} from '../../../test/fixtures/backupData';
 import {buildDeck} from '../../../test/fixtures/decks';
-import {openTab, press} from '../../../test/interactions';
+import {openTab, pressControl} from '../../../test/interactions';
 import {renderApp, restartApp} from '../../../test/renderApp';
 import {readStoredData} from '../../../test/storedData';
 import {serializeBackup} from '../../domain/backup/serializeBackup';
 
 async function openBackupScreen() {
   await openTab('Settings');
-  await press(/^Backup/);
+  await pressControl(/^Backup/);
 }
 
 /** Opens Backup on a device with one deck, with a file of two decks ready in the picker. */
@@ -22,7 +22,7 @@ async function prepareImport() {
 }
 
 async function confirmReplacement(expectedNotice: string) {
-  await press('Replace my data');
+  await pressControl('Replace my data');
   await screen.findByText(expectedNotice);
 }
 
@@ -34,7 +34,7 @@ it('exports the stored data as a dated file', async () => {
   const device = await renderApp({data: {decks: [buildDeck()]}});
   await openBackupScreen();
 
-  await press('Export backup');
+  await pressControl('Export backup');
   await screen.findByText('Saved runetally-backup-2027-01-11.json');
 
   expect(JSON.parse(device.savedFiles[0].text).collections.decks).toEqual([buildDeck()]);
@@ -43,7 +43,7 @@ it('exports the stored data as a dated file', async () => {
 it('shows what an import replaces', async () => {
   await prepareImport();
 
-  await press(/^Import backup/);
+  await pressControl(/^Import backup/);
 
   expect(await screen.findByLabelText('Decks: 1 now, 2 after')).toBeOnTheScreen();
 });
@@ -51,8 +51,8 @@ it('shows what an import replaces', async () => {
 it('changes nothing when the import is cancelled', async () => {
   const device = await prepareImport();
 
-  await press(/^Import backup/);
-  await press('Cancel');
+  await pressControl(/^Import backup/);
+  await pressControl('Cancel');
 
   expect(await readDeckIds(device)).toEqual(['own-deck']);
 });
@@ -60,7 +60,7 @@ it('changes nothing when the import is cancelled', async () => {
 it('replaces the data after confirmation', async () => {
   const device = await prepareImport();
 
-  await press(/^Import backup/);
+  await pressControl(/^Import backup/);
   await confirmReplacement('Backup imported');
 
   expect(await readDeckIds(device)).toEqual(['deck-1', 'deck-2']);
@@ -68,12 +68,12 @@ it('replaces the data after confirmation', async () => {
 
 it('restores the previous data after a restart', async () => {
   const device = await prepareImport();
-  await press(/^Import backup/);
+  await pressControl(/^Import backup/);
   await confirmReplacement('Backup imported');
   await restartApp(device);
   await openBackupScreen();
 
-  await press(/^Restore previous data/);
+  await pressControl(/^Restore previous data/);
   await confirmReplacement('Previous data restored');
 
   expect(await readDeckIds(device)).toEqual(['own-deck']);
@@ -84,7 +84,7 @@ it('refuses an invalid file without writing', async () => {
   device.setPickedFile('notes.txt', 'Buy sleeves');
   const writeCount = device.storage.writes.length;
 
-  await press(/^Import backup/);
+  await pressControl(/^Import backup/);
   await screen.findByText('Backup file is not valid');
 
   expect(device.storage.writes).toHaveLength(writeCount);
@@ -94,7 +94,7 @@ it('refuses a file above 50 MB without reading it', async () => {
   const device = await prepareImport();
   device.pickedFile = {name: 'movie.mp4', byteCount: 6e7, readBytes: jest.fn()};
 
-  await press(/^Import backup/);
+  await pressControl(/^Import backup/);
   await screen.findByText(/up to 50 MB/);
 
   expect(device.pickedFile.readBytes).not.toHaveBeenCalled();
@@ -106,7 +106,7 @@ it('exports the raw text of a corrupt value', async () => {
   await renderApp({device});
   await openBackupScreen();
 
-  await press(/^Export damaged data/);
+  await pressControl(/^Export damaged data/);
 
   expect(JSON.parse(device.savedFiles[0].text)).toEqual({'decks.corrupt': '[{"name": "Half a de'});
 });
@@ -115,9 +115,9 @@ it('offers a partial backup when an export meets an unreadable value', async () 
   const device = await renderApp({data: {decks: [buildDeck()]}});
   device.storage.unreadableKeys.add('events');
   await openBackupScreen();
-  await press('Export backup');
+  await pressControl('Export backup');
 
-  await press('Export the rest');
+  await pressControl('Export the rest');
   await screen.findByText('Saved runetally-partial-backup-2027-01-11.json');
 
   expect(JSON.parse(device.savedFiles[0].text).collections.decks).toEqual([buildDeck()]);
@@ -125,10 +125,10 @@ it('offers a partial backup when an export meets an unreadable value', async () 
 
 it('warns that a second import discards the restore point', async () => {
   await prepareImport();
-  await press(/^Import backup/);
+  await pressControl(/^Import backup/);
   await confirmReplacement('Backup imported');
 
-  await press(/^Import backup/);
+  await pressControl(/^Import backup/);
 
   expect(await screen.findByText(/can then no longer be restored/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {enterText, press} from '../../../test/interactions';
+import {enterText, pressControl} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {openFeedbackForm, sendFeedback} from '../../../test/steps/feedback';
 
@@ -17,9 +17,9 @@ it('sends the chosen category', async () => {
   const device = await renderApp();
   await openFeedbackForm();
 
-  await press('Idea', 'radio');
+  await pressControl('Idea', 'radio');
   await enterText('Message', MESSAGE);
-  await press('Send');
+  await pressControl('Send');
 
   expect([...device.server.feedbackById.values()]).toMatchObject([{category: 'idea'}]);
 });
@@ -30,7 +30,7 @@ it('sends a failed item again with its text', async () => {
   await sendFeedback(MESSAGE);
 
   device.server.mode = 'ok';
-  await press('Send again');
+  await pressControl('Send again');
 
   expect([...device.server.feedbackById.values()]).toMatchObject([{message: MESSAGE}]);
 });
@@ -40,8 +40,8 @@ it('keeps typed text when the player declines to discard it', async () => {
   await openFeedbackForm();
   await enterText('Message', MESSAGE);
 
-  await press('Go back');
-  await press('Keep editing');
+  await pressControl('Go back');
+  await pressControl('Keep editing');
 
   expect(screen.getByDisplayValue(MESSAGE)).toBeOnTheScreen();
 });
@@ -51,8 +51,8 @@ it('leaves the form when the player discards the text', async () => {
   await openFeedbackForm();
   await enterText('Message', MESSAGE);
 
-  await press('Go back');
-  await press('Discard');
+  await pressControl('Go back');
+  await pressControl('Discard');
 
   expect(screen.queryByLabelText('Message')).toBeNull();
 });

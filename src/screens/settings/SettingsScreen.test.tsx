@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildCard} from '../../../test/fixtures/cards';
-import {openTab, press} from '../../../test/interactions';
+import {openTab, pressControl} from '../../../test/interactions';
 import {renderApp, restartApp} from '../../../test/renderApp';
 
 async function openSettings() {
@@ -12,7 +12,7 @@ async function openSettings() {
 it('applies the dark theme', async () => {
   await openSettings();
 
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
 
   expect(screen.getByRole('heading', {name: 'Settings'})).toHaveStyle({color: '#F5F5F5'});
 });
@@ -20,7 +20,7 @@ it('applies the dark theme', async () => {
 it.each(['Keep screen awake', 'Haptics'])('keeps "%s" off after a restart', async name => {
   const device = await openSettings();
 
-  await press(name, 'switch');
+  await pressControl(name, 'switch');
   await restartApp(device);
   await openTab('Settings');
 
@@ -31,7 +31,7 @@ it('shows the count and version after a card update', async () => {
   const device = await openSettings();
   device.server.publishCards([buildCard()], 'v2');
 
-  await press('Update card data');
+  await pressControl('Update card data');
 
   expect(screen.getByText(/^1 card · .* · version v2$/)).toBeOnTheScreen();
 });
@@ -40,7 +40,7 @@ it('names the cause of a failed card update', async () => {
   const device = await openSettings();
   device.setConnected(false);
 
-  await press('Update card data');
+  await pressControl('Update card data');
 
   expect(screen.getByText(/could not be reached/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildFinishedGame, type GameOverrides} from '../../../test/fixtures/games';
-import {press} from '../../../test/interactions';
+import {pressControl} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {openStatsView} from '../../../test/steps/stats';
 import {createRange} from '../../domain/common/lists';
@@ -18,7 +18,7 @@ async function renderLeaderboard(overrides: GameOverrides[]) {
 
 async function renderMatchups(...overrides: GameOverrides[]) {
   await renderLeaderboard(overrides);
-  await press(/^A: /);
+  await pressControl(/^A: /);
 }
 
 it('shows the record going first and second', async () => {
@@ -43,8 +43,8 @@ it('shows the number of mirror games on the diagonal', async () => {
 it("keeps the Leaderboard's filters", async () => {
   await renderLeaderboard([A_BEATS_B, {legendNames: ['A', 'B', 'C']}]);
 
-  await press('2 players');
-  await press(/^A: /);
+  await pressControl('2 players');
+  await pressControl(/^A: /);
 
   expect(screen.getByRole('button', {name: 'A against B: 1–0'})).toBeOnTheScreen();
 });
@@ -60,17 +60,17 @@ it('switches to the Legend of a header', async () => {
 it('opens the games of a cell', async () => {
   await renderMatchups({...A_BEATS_B, names: ['Sam']}, {legendNames: ['A', 'C'], names: ['Ines']});
 
-  await press('A against B: 1–0');
+  await pressControl('A against B: 1–0');
 
   expect(screen.getByRole('button', {name: / won /})).toHaveTextContent(/Sam/);
 });
 
 it('says so when the last game of a cell is deleted', async () => {
   await renderMatchups(A_BEATS_B);
-  await press('A against B: 1–0');
+  await pressControl('A against B: 1–0');
 
-  await press('Edit list');
-  await press(/^Delete game/);
+  await pressControl('Edit list');
+  await pressControl(/^Delete game/);
 
   expect(screen.getByText('No games here')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import {
   buildMatchGames,
   type GameOverrides,
 } from '../../../test/fixtures/games';
-import {press} from '../../../test/interactions';
+import {pressControl} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {openStatsView} from '../../../test/steps/stats';
 import type {StoredData} from '../../domain/storedData/collections';
@@ -23,33 +23,36 @@ function buildGames(...overrides: GameOverrides[]) {
   );
 }
 
-async function renderSam(data: Partial<StoredData>) {
+async function openDetailOfSam(data: Partial<StoredData>) {
   await renderApp({data});
   await openStatsView('Players');
-  await press(/^Sam: /);
+  await pressControl(/^Sam: /);
 }
 
 it('shows the match record beside the game record', async () => {
-  await renderSam({games: buildMatchGames([0, 1, 0], {names: NAMES}), matches: [buildMatch()]});
+  await openDetailOfSam({
+    games: buildMatchGames([0, 1, 0], {names: NAMES}),
+    matches: [buildMatch()],
+  });
 
   expect(screen.getByLabelText('3 games: 2–1')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 match: 1–0')).toBeOnTheScreen();
 });
 
 it('shows the recent form', async () => {
-  await renderSam({games: buildGames({}, {winnerSeat: null}, {winnerSeat: 1})});
+  await openDetailOfSam({games: buildGames({}, {winnerSeat: null}, {winnerSeat: 1})});
 
   expect(screen.getByLabelText('Recent form, oldest first: win, draw, loss')).toBeOnTheScreen();
 });
 
 it('shows the results by month', async () => {
-  await renderSam({games: buildGames({}, {winnerSeat: 1})});
+  await openDetailOfSam({games: buildGames({}, {winnerSeat: 1})});
 
   expect(screen.getByLabelText('March 2026: 1–1, 50.0%')).toBeOnTheScreen();
 });
 
 it("separates the player's Legend from the same Legend of an opponent", async () => {
-  await renderSam({
+  await openDetailOfSam({
     games: buildGames({legendNames: ['Jinx']}, {legendNames: [null, 'Jinx'], winnerSeat: 1}),
   });
 
@@ -58,23 +61,25 @@ it("separates the player's Legend from the same Legend of an opponent", async ()
 });
 
 it('keeps the games of a deleted deck', async () => {
-  await renderSam({games: buildGames({players: [{deckId: 'deleted'}]})});
+  await openDetailOfSam({games: buildGames({players: [{deckId: 'deleted'}]})});
 
   expect(screen.getByRole('button', {name: 'Deleted deck: 1–0, 100.0%'})).toBeOnTheScreen();
 });
 
 it('opens the games against one opponent', async () => {
-  await renderSam({games: buildGames({}, {}, {names: ['Sam', 'Ines']})});
+  await openDetailOfSam({games: buildGames({}, {}, {names: ['Sam', 'Ines']})});
 
-  await press('vs Mara: 2–0, 100.0%');
+  await pressControl('vs Mara: 2–0, 100.0%');
 
   expect(screen.getAllByRole('button', {name: / won /})).toHaveLength(2);
 });
 
 it('reveals the opponents beyond the first five', async () => {
-  await renderSam({games: buildGames(...[...'ABCDEF'].map(name => ({names: ['Sam', name]})))});
+  await openDetailOfSam({
+    games: buildGames(...[...'ABCDEF'].map(name => ({names: ['Sam', name]}))),
+  });
 
-  await press('Show more opponents');
+  await pressControl('Show more opponents');
 
   expect(screen.getByRole('button', {name: /^vs F: /})).toBeOnTheScreen();
 });

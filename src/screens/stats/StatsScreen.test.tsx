@@ -8,7 +8,7 @@ import {
   buildMatchGames,
   type GameOverrides,
 } from '../../../test/fixtures/games';
-import {press} from '../../../test/interactions';
+import {pressControl} from '../../../test/interactions';
 import {flushPendingWork, renderApp} from '../../../test/renderApp';
 import {openStatsView} from '../../../test/steps/stats';
 import {readStoredData} from '../../../test/storedData';
@@ -100,8 +100,8 @@ describe('History', () => {
   it('filters by player count', async () => {
     await renderView('History', DUEL, THREE_PLAYERS);
 
-    await press('Players: All games');
-    await press('3 players', 'radio');
+    await pressControl('Players: All games');
+    await pressControl('3 players', 'radio');
 
     expect(getButtonLabels(/ won /)).toEqual([expect.stringMatching(/^Theo/)]);
   });
@@ -109,18 +109,18 @@ describe('History', () => {
   it('filters by Legend', async () => {
     await renderView('History', DUEL, THREE_PLAYERS);
 
-    await press('Legend: All Legends');
-    await press(ORRIN, 'radio');
+    await pressControl('Legend: All Legends');
+    await pressControl(ORRIN, 'radio');
 
     expect(getButtonLabels(/ won /)).toEqual([expect.stringMatching(/^Sam/)]);
   });
 
   it('clears filters that match no game', async () => {
     await renderView('History', DUEL);
-    await press('Players: All games');
-    await press('2v2', 'radio');
+    await pressControl('Players: All games');
+    await pressControl('2v2', 'radio');
 
-    await press('Clear filters');
+    await pressControl('Clear filters');
 
     expect(getButtonLabels(/ won /)).toHaveLength(1);
   });
@@ -128,8 +128,8 @@ describe('History', () => {
   it('deletes a game with its delete button', async () => {
     const device = await renderView('History', DUEL, THREE_PLAYERS);
 
-    await press('Edit list');
-    await press('Delete game: Sam vs Mara');
+    await pressControl('Edit list');
+    await pressControl('Delete game: Sam vs Mara');
 
     expect((await readStoredData(device.storage)).games.map(game => game.id)).toEqual(['game-2']);
   });
@@ -154,10 +154,10 @@ describe('History', () => {
 
   it('restores a deleted game on Undo', async () => {
     await renderView('History', DUEL);
-    await press('Edit list');
-    await press('Delete game: Sam vs Mara');
+    await pressControl('Edit list');
+    await pressControl('Delete game: Sam vs Mara');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getButtonLabels(/ won /)).toHaveLength(1);
   });
@@ -166,8 +166,8 @@ describe('History', () => {
     const device = await renderApp({data: MATCH_DATA});
     await openStatsView('History');
 
-    await press('Edit list');
-    await press('Delete match: Sam vs Mara');
+    await pressControl('Edit list');
+    await pressControl('Delete match: Sam vs Mara');
 
     expect(await readStoredData(device.storage)).toMatchObject({games: [], matches: []});
   });
@@ -175,7 +175,7 @@ describe('History', () => {
   it('exports the games as CSV', async () => {
     const device = await renderView('History', DUEL);
 
-    await press('Export games as CSV');
+    await pressControl('Export games as CSV');
 
     expect(device.savedFiles).toEqual([
       {
@@ -222,7 +222,7 @@ describe('Leaderboard', () => {
   it('sorts by the chosen column', async () => {
     await renderView('Leaderboard', DUEL);
 
-    await press('Sort by Legend');
+    await pressControl('Sort by Legend');
 
     expect(screen.getByRole('button', {name: /^Orrin.*: 1 game/})).toHaveTextContent(/^1/);
   });
@@ -230,7 +230,7 @@ describe('Leaderboard', () => {
   it('filters by player count', async () => {
     await renderView('Leaderboard', DUEL, THREE_PLAYERS);
 
-    await press('2 players');
+    await pressControl('2 players');
 
     expect(getButtonLabels(/^Vexa.*: /)).toEqual([expect.stringContaining('1 game,')]);
   });
@@ -238,16 +238,16 @@ describe('Leaderboard', () => {
   it('filters by period', async () => {
     await renderView('Leaderboard', DUEL, {...DUEL, startedAt: new Date(2027, 0, 4).toISOString()});
 
-    await press('Period: All time');
-    await press('Last 7 days', 'radio');
+    await pressControl('Period: All time');
+    await pressControl('Last 7 days', 'radio');
 
     expect(getButtonLabels(/^Vexa.*: /)).toEqual([expect.stringContaining('1 game,')]);
   });
 
   it('drops a deleted game', async () => {
     await renderView('History', DUEL, THREE_PLAYERS);
-    await press('Edit list');
-    await press('Delete game: Sam vs Mara');
+    await pressControl('Edit list');
+    await pressControl('Delete game: Sam vs Mara');
 
     await openStatsView('Leaderboard');
 
@@ -259,7 +259,7 @@ describe('Leaderboard', () => {
     device.storage.readKeys.length = 0;
 
     await openStatsView('Leaderboard');
-    await press(/^Top Legend/);
+    await pressControl(/^Top Legend/);
 
     expect(device.storage.readKeys).not.toContain('events');
   });

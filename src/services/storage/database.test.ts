@@ -124,7 +124,7 @@ it('reports a read failure until every collection has loaded', async () => {
 });
 
 describe('corrupt values', () => {
-  async function loadAll(storage: FakeStorage) {
+  async function loadAllCollections(storage: FakeStorage) {
     const database = createDatabase(storage);
     const data = await database.load(COLLECTION_NAMES);
     await database.flush();
@@ -134,7 +134,7 @@ describe('corrupt values', () => {
   it.each([...COLLECTION_NAMES, 'schemaVersion'])('keeps the raw text of %s', async key => {
     const storage = new FakeStorage([[key, '[{"id": "cut sh']]);
 
-    await loadAll(storage);
+    await loadAllCollections(storage);
 
     expect(await readCorruptValues(storage)).toEqual({[`${key}.corrupt`]: '[{"id": "cut sh'});
   });
@@ -142,7 +142,7 @@ describe('corrupt values', () => {
   it('keeps the valid records of a page', async () => {
     const storage = new FakeStorage([['decks', JSON.stringify([{id: 7}, DECK])]]);
 
-    expect((await loadAll(storage)).decks).toEqual([DECK]);
+    expect((await loadAllCollections(storage)).decks).toEqual([DECK]);
   });
 
   it('reads the pages after a corrupt page', async () => {
@@ -151,7 +151,7 @@ describe('corrupt values', () => {
       ['decks.1', JSON.stringify([DECK])],
     ]);
 
-    expect((await loadAll(storage)).decks).toEqual([DECK]);
+    expect((await loadAllCollections(storage)).decks).toEqual([DECK]);
   });
 
   it('does not overwrite an earlier corrupt value', async () => {
@@ -160,7 +160,7 @@ describe('corrupt values', () => {
       ['decks.corrupt', 'first'],
     ]);
 
-    await loadAll(storage);
+    await loadAllCollections(storage);
 
     expect(Object.values(await readCorruptValues(storage))).toEqual(['first', 'second']);
   });
@@ -168,8 +168,8 @@ describe('corrupt values', () => {
   it('sets a value aside once', async () => {
     const storage = new FakeStorage([['decks', 'null']]);
 
-    await loadAll(storage);
-    await loadAll(storage);
+    await loadAllCollections(storage);
+    await loadAllCollections(storage);
 
     expect(await readCorruptValues(storage)).toEqual({'decks.corrupt': 'null'});
   });

@@ -1,7 +1,7 @@
 import type {Card, CardRarity} from '../../../src/cards/card.js';
 import type {SamplePrinting} from '../printings.js';
 import {LANDSCAPE_LAYOUT, PORTRAIT_LAYOUT, type Layout} from './layout.js';
-import {getPalette, GOLD, INK, WHITE} from './palette.js';
+import {getPalette, GOLD, NEAR_BLACK, WHITE} from './palette.js';
 import {drawRulesText} from './rulesText.js';
 import {drawScene} from './scene.js';
 import {defineLinearGradient, drawElement, drawTranslated} from './svg.js';
@@ -51,8 +51,8 @@ function drawFrame(card: Card, {width, height, namePlateY}: Layout): string {
   const scrimHeight = 90;
   return [
     defineLinearGradient('scrim', [
-      [0, INK, 0],
-      [1, INK],
+      [0, NEAR_BLACK, 0],
+      [1, NEAR_BLACK],
     ]),
     drawElement('rect', {
       y: namePlateY - scrimHeight,
@@ -60,7 +60,7 @@ function drawFrame(card: Card, {width, height, namePlateY}: Layout): string {
       height: scrimHeight + 1,
       fill: 'url(#scrim)',
     }),
-    drawElement('rect', {y: namePlateY, width, height: height - namePlateY, fill: INK}),
+    drawElement('rect', {y: namePlateY, width, height: height - namePlateY, fill: NEAR_BLACK}),
     drawElement('rect', {
       x: BORDER_INSET,
       y: BORDER_INSET,
@@ -93,7 +93,7 @@ function drawBadges({cost, power, colors}: Card): string {
 function drawBadge(y: number, diameter: number, content: string): string {
   const disc = drawElement('circle', {
     r: diameter / 2 + 1,
-    fill: INK,
+    fill: NEAR_BLACK,
     stroke: GOLD,
     'stroke-width': 4,
   });
@@ -137,7 +137,7 @@ function drawNamePlate({name, colors, might = null}: Card, width: number): strin
 
 function drawMight(might: number): string {
   return [
-    drawElement('rect', {y: -33, width: MIGHT_WIDTH - 8, height: 66, rx: 8, fill: INK}),
+    drawElement('rect', {y: -33, width: MIGHT_WIDTH - 8, height: 66, rx: 8, fill: NEAR_BLACK}),
     drawTranslated(33, 0, drawSymbol('might', 40)),
     drawTranslated(
       82,

@@ -1,5 +1,5 @@
 import type {Card} from '../../../src/cards/card.js';
-import {getPalette, GOLD, INK, WHITE, type Palette} from './palette.js';
+import {getPalette, GOLD, NEAR_BLACK, WHITE, type Palette} from './palette.js';
 import {pickRandom, type Random} from './random.js';
 import {defineLinearGradient, defineRadialGradient, type GradientStop} from './svg.js';
 
@@ -49,17 +49,17 @@ export function defineSceneGradients(
   const isDay = lighting === 'day';
   const skyColors = isDay
     ? [secondary.deep, secondary.shade, primary.base, primary.bright, primary.base]
-    : [INK, secondary.deep, primary.deep, primary.shade, primary.base];
+    : [NEAR_BLACK, secondary.deep, primary.deep, primary.shade, primary.base];
   const terrainColors = isDay
     ? [
         [primary.shade, primary.base],
         [secondary.deep, secondary.shade],
-        [INK, secondary.deep],
+        [NEAR_BLACK, secondary.deep],
       ]
     : [
         [primary.deep, primary.shade],
-        [INK, secondary.deep],
-        [INK, INK],
+        [NEAR_BLACK, secondary.deep],
+        [NEAR_BLACK, NEAR_BLACK],
       ];
   const haloStops: GradientStop[] = isDay
     ? [
@@ -74,9 +74,9 @@ export function defineSceneGradients(
         [1, secondary.shade, 0],
       ];
   return [
-    defineLinearGradient('sky', spaceStops(skyColors), {x1: 0.62, x2: 0.45}),
+    defineLinearGradient('sky', createEvenStops(skyColors), {x1: 0.62, x2: 0.45}),
     defineRadialGradient('halo', haloStops),
-    defineLinearGradient('subject', spaceStops(getSubjectColors(lighting, primary, secondary)), {
+    defineLinearGradient('subject', createEvenStops(getSubjectColors(lighting, primary, secondary)), {
       x2: 0.3,
     }),
     defineRadialGradient('spark', [
@@ -85,7 +85,7 @@ export function defineSceneGradients(
       [1, primary.bright, 0],
     ]),
     ...terrainColors.map((colors, index) =>
-      defineLinearGradient(`terrain${index}`, spaceStops(colors)),
+      defineLinearGradient(`terrain${index}`, createEvenStops(colors)),
     ),
   ].join('');
 }
@@ -93,7 +93,7 @@ export function defineSceneGradients(
 function getSubjectColors(lighting: Lighting, primary: Palette, secondary: Palette): string[] {
   switch (lighting) {
     case 'day':
-      return [secondary.deep, INK, INK];
+      return [secondary.deep, NEAR_BLACK, NEAR_BLACK];
     case 'night':
       return [WHITE, primary.light, primary.bright, secondary.base];
     case 'steel':
@@ -103,6 +103,6 @@ function getSubjectColors(lighting: Lighting, primary: Palette, secondary: Palet
   }
 }
 
-function spaceStops(colors: string[]): GradientStop[] {
+function createEvenStops(colors: string[]): GradientStop[] {
   return colors.map((color, index) => [index / (colors.length - 1), color]);
 }

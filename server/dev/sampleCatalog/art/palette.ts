@@ -8,7 +8,7 @@ import {
   mdiWeatherHurricane,
 } from '@mdi/js';
 
-export const INK = '#0A0912';
+export const NEAR_BLACK = '#0A0912';
 export const GOLD = '#E2BE62';
 export const WHITE = '#FFFFFF';
 

@@ -1,4 +1,4 @@
-import {GOLD, INK} from './palette.js';
+import {GOLD, NEAR_BLACK} from './palette.js';
 import {drawElement, drawTranslated} from './svg.js';
 import {drawSymbol} from './symbols.js';
 import {BODY_FONT, joinBoxes, layOutText, TITLE_FONT, type InlineBox} from './text.js';
@@ -49,7 +49,7 @@ function layOutToken(token: string): InlineBox {
 }
 
 function layOutKeyword(keyword: string): InlineBox {
-  const style = {font: TITLE_FONT, size: 26, fill: INK, letterSpacing: 1};
+  const style = {font: TITLE_FONT, size: 26, fill: NEAR_BLACK, letterSpacing: 1};
   const label = layOutText(keyword.toUpperCase(), style);
   const width = label.width + 2 * KEYWORD_PADDING;
   const background = drawElement('rect', {y: -27, width, height: 32, rx: 6, fill: GOLD});

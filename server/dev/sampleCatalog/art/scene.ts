@@ -24,8 +24,8 @@ export function drawScene({card, iconName}: SamplePrinting, layout: Layout): str
   const drawTerrain = (layerIndex: number): string => {
     const y = horizonY + layerIndex * TERRAIN_LAYER_SPACING;
     const bottomY = namePlateY + 40 - y;
-    const d = `M-400 ${bottomY}V0${traceTerrain(random, width)}V${bottomY}Z`;
-    return drawTranslated(0, y, drawElement('path', {d, fill: `url(#terrain${layerIndex})`}));
+    const pathData = `M-400 ${bottomY}V0${traceTerrain(random, width)}V${bottomY}Z`;
+    return drawTranslated(0, y, drawElement('path', {d: pathData, fill: `url(#terrain${layerIndex})`}));
   };
 
   return [

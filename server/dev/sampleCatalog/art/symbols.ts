@@ -1,5 +1,5 @@
 import {mdiRotateRight, mdiShieldSword} from '@mdi/js';
-import {getPalette, INK, WHITE} from './palette.js';
+import {getPalette, NEAR_BLACK, WHITE} from './palette.js';
 import {drawElement} from './svg.js';
 import {drawCenteredText, TITLE_FONT} from './text.js';
 
@@ -13,11 +13,11 @@ export function drawSymbol(symbol: string, diameter: number): string {
     case 'might':
       return drawIcon(mdiShieldSword, diameter * 1.08, WHITE);
     case 'exhaust':
-      return drawDisc(WHITE) + drawIcon(mdiRotateRight, diameter * 0.85, INK);
+      return drawDisc(WHITE) + drawIcon(mdiRotateRight, diameter * 0.85, NEAR_BLACK);
     case 'energy':
       return (
         drawDisc(WHITE) +
-        drawCenteredText(value, {font: TITLE_FONT, size: diameter * 0.85, fill: INK})
+        drawCenteredText(value, {font: TITLE_FONT, size: diameter * 0.85, fill: NEAR_BLACK})
       );
     case 'rune': {
       const {base, iconPath} = getPalette(value);
