@@ -9,7 +9,7 @@ export interface SceneContext {
   captureState(stateName: string): Promise<void>;
 }
 
-/** One walk through the app, from its launch on Home. */
+/** One sequence of steps in the app, from its launch on Home. */
 export interface Scene {
   name: string;
   /** What the device has stored before the launch. */

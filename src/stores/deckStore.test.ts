@@ -105,7 +105,7 @@ describe('stored validity', () => {
     expect((await readData()).decks[0].isValid).toBe(true);
   });
 
-  it('stands without card data', async () => {
+  it('is unchanged without card data', async () => {
     const {readData} = await startDeckStore({cards: [], decks: [buildDeck()]});
 
     expect((await readData()).decks).toEqual([buildDeck()]);

@@ -28,8 +28,8 @@ async function refreshStoredValidity(database: Database): Promise<void> {
 }
 
 /**
- * Keeps each deck's stored verdict true to the card data, also after a backup import. Without card
- * data the verdicts stand. Returns the function that stops it.
+ * Keeps each deck's `isValid` and `errors` in sync with the card data, also after a backup import.
+ * Without card data they are unchanged. Returns the function that stops it.
  */
 export function watchDeckValidity(database: Database): () => void {
   void refreshStoredValidity(database);

@@ -91,7 +91,7 @@ describe.each(Object.entries(ACTIONS))('%s', (_name, action) => {
     expect(dataAfter).not.toEqual(dataBefore);
   });
 
-  it('leaves the state before or after when the process dies at any write', async () => {
+  it('leaves the state before or after when the process is killed at any write', async () => {
     for (const writeIndex of writeIndexes) {
       const {storage} = await runAction(action, writeIndex);
 

@@ -39,7 +39,7 @@ export class FakeStorage implements KeyValueStorage {
     Object.entries(entries).forEach(([key, value]) => this.values.set(key, value));
   }
 
-  /** What the next launch finds if the process dies now. */
+  /** What the next launch finds if the process is killed now. */
   clone() {
     return new FakeStorage(this.values);
   }

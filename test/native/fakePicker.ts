@@ -1,4 +1,4 @@
-// Stands in for @react-native-documents/picker, with its documented error codes.
+// A fake of @react-native-documents/picker, with its documented error codes.
 export const pick = jest.fn();
 export const saveDocuments = jest.fn();
 export const types = {allFiles: '*/*'};

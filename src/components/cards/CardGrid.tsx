@@ -17,7 +17,7 @@ interface CardGridProps {
   cards: readonly Card[];
   /** Keep this and `renderFooter` stable, or each render of the parent renders every tile. */
   onPressCard: (card: Card) => void;
-  /** What stands under a tile. Tiles are recycled, so it must keep no state of its own. */
+  /** Rendered below each tile. Tiles are recycled, so it must keep no state of its own. */
   renderFooter: (card: Card) => ReactNode;
   /** Starts the label of each tile, such as "Add". */
   actionLabel?: string;

@@ -15,7 +15,7 @@ const MAX_IMAGE_HEIGHT_SHARE = 0.45;
 interface CardPreviewDialogProps {
   card: Card;
   onClose: () => void;
-  /** Controls for the card, such as a stepper. They stand above its rules text. */
+  /** Controls for the card, such as a stepper, rendered above its rules text. */
   children?: ReactNode;
 }
 

@@ -14,7 +14,7 @@ interface ArtBackdropProps {
   isTopAligned?: boolean;
 }
 
-/** Fills its parent with a card's art, over a dark domain gradient that stands in for it. */
+/** Fills its parent with a card's art, over a dark domain gradient that is its placeholder. */
 export const ArtBackdrop = memo(function ArtBackdropView({
   card,
   seat = 0,

@@ -22,7 +22,7 @@ interface CardImageLayersProps {
 }
 
 /**
- * The card's image, filling the parent; nothing until it loads. The thumbnail lies beneath the
+ * The card's image, filling the parent; nothing until it loads. The thumbnail is drawn under the
  * full image, because it is smaller and more often cached.
  */
 export function CardImageLayers({card, quality}: CardImageLayersProps): ReactElement {

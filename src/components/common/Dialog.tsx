@@ -13,11 +13,11 @@ const MAX_DIALOG_WIDTH = 380;
 interface DialogProps {
   title: string;
   message?: string;
-  /** Stands above the title, such as an icon or an avatar. */
+  /** Rendered above the title, such as an icon or an avatar. */
   header?: ReactNode;
   /** Turns the dialog toward the player who must answer it. */
   rotation?: Rotation;
-  /** `false` keeps a stray tap beside the dialog from closing it. */
+  /** `false` keeps a tap on the backdrop from closing the dialog. */
   closesOnBackdrop?: boolean;
   /** Fills the screen and leaves scrolling to `children`, for a virtualized list. */
   isFullHeight?: boolean;

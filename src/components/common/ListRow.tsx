@@ -11,7 +11,7 @@ export interface RowContentProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  /** Stands where the icon would, such as an avatar. */
+  /** Rendered in the position of `icon`, such as an avatar. */
   leading?: ReactNode;
   isDestructive?: boolean;
 }

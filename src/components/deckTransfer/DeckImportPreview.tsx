@@ -42,7 +42,7 @@ export function DeckImportPreview({
   onSave,
 }: DeckImportPreviewProps): ReactElement {
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
-  // The card rows start below the fold, so they render after the verdict.
+  // The card rows start below the fold, so they render after the validation result.
   const areRowsVisible = useDeferredValue(true, false);
   const {unmatchedLines, title, ignoresSurroundingText} = deckImport;
   const format = settings.format ?? deckImport.deckList.format;

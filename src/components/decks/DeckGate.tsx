@@ -13,7 +13,7 @@ interface PendingDeckScreenProps {
   title: string;
 }
 
-/** Stands in for a deck's screen while the deck loads, or the card data is missing. */
+/** The placeholder for a deck's screen while the deck loads, or the card data is missing. */
 export function PendingDeckScreen({title}: PendingDeckScreenProps): ReactElement {
   return (
     <Screen>

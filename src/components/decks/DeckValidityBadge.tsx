@@ -6,7 +6,7 @@ import {Badge} from '../common/Badge';
 interface DeckValidityBadgeProps {
   isValid: boolean;
   format: DeckFormat;
-  /** A solid fill, which stands out on art. */
+  /** A solid fill, for contrast on art. */
   isSolid?: boolean;
 }
 

@@ -5,7 +5,7 @@ import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {IconButton} from '../common/IconButton';
 
-/** A shorter swipe springs back. */
+/** A shorter swipe is cancelled. */
 const DELETE_THRESHOLD = 120;
 /** Never reached, which leaves a swipe to the right to iOS's back gesture. */
 const RIGHT_DRAG_OFFSET = 10_000;

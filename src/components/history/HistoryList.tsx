@@ -14,7 +14,7 @@ import {DeletableRow} from './DeletableRow';
 import {GameRow} from './GameRow';
 import {MatchRow} from './MatchRow';
 
-// FlashList lays out every item that it is given, so a long history is handed over page by page.
+// FlashList lays out every item that it is given, so a long history is passed to it in pages.
 const PAGE_SIZE = 100;
 
 type HistoryItem =

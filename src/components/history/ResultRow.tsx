@@ -15,7 +15,7 @@ const WIDE_SCREEN_WIDTH = 600;
 /** The characters of a name that fit in half a row on a phone. The crown takes two. */
 const HALF_ROW_LENGTH = 10;
 const CROWN_LENGTH = 2;
-/** Keeps a long name from crowding out a short one. */
+/** Bounds the share of the row width that one column takes. */
 const COLUMN_LENGTH = {min: 8, max: 13};
 
 function getColumnLength(players: readonly GamePlayer[], isWinner: boolean): number {

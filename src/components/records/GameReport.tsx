@@ -33,7 +33,7 @@ interface GameReportProps {
   game: Game;
   header: ReactNode;
   actions: ReactNode;
-  /** Stands between the result and the scores. */
+  /** Rendered between the result and the scores. */
   children?: ReactNode;
 }
 

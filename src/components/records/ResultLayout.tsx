@@ -17,7 +17,7 @@ interface ResultLayoutProps {
 }
 
 /**
- * One column above fixed actions. In landscape the hero and actions stand beside `children`, which
+ * One column above fixed actions. In landscape the hero and actions are beside `children`, which
  * keep their position in the tree, and so their state and scroll offset, through a rotation.
  */
 export function ResultLayout({header, hero, actions, children}: ResultLayoutProps): ReactElement {

@@ -21,7 +21,7 @@ interface FrameHeaderProps {
   actions: FrameActions;
 }
 
-/** Lies over the top of the frame, so that its 44 dp controls take no height from the score. */
+/** Overlays the top of the frame, so that its 44 dp controls take no height from the score. */
 export function FrameHeader({
   side,
   firstSeat,

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {CONTENT_COLUMN_STYLE} from '../common/Screen';
 import {SkeletonList} from '../common/Skeleton';
 
-/** Stands in for a screen's content while history loads. */
+/** The placeholder for a screen's content while history loads. */
 export function HistorySkeleton(): ReactElement {
   return (
     <View className="flex-1 overflow-hidden pt-1" style={CONTENT_COLUMN_STYLE}>

@@ -1,4 +1,4 @@
-/** The width of a digit in the display font, with some slack, as a fraction of the font size. */
+/** The width of a digit in the display font, plus a margin, as a fraction of the font size. */
 const DIGIT_WIDTH = 0.56;
 
 /** The font size, up to `maxSize`, at which `figure` fits on one line of `width`. */

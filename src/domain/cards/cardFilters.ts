@@ -8,9 +8,9 @@ import {
   type CardType,
 } from './card';
 
-/** Stands for a card with no color in `CardFilters.colors`. */
+/** Represents a card with no color in `CardFilters.colors`. */
 export const COLORLESS = 'Colorless';
-/** In `CardFilters.costs` it stands for this cost and every higher one. */
+/** In `CardFilters.costs` it represents this cost and every higher one. */
 export const MAX_COST_FILTER = 7;
 
 /** A card passes when it matches one value of each non-empty list. */

@@ -45,7 +45,7 @@ export function getOwnedPercent({ownedCount, totalCount}: DeckOwnership): number
   return Math.floor((ownedCount * 100) / Math.max(totalCount, 1));
 }
 
-/** One item per name, in the order of a binder: by set, then by collector number. */
+/** One item per name, ordered by set, then by collector number. */
 export function listMissingNames(missingCards: readonly DeckCard[]): DeckCard[] {
   return sortBy(mergePrintings(missingCards), ({cardId}) => cardId);
 }

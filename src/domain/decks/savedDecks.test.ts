@@ -25,7 +25,7 @@ it('marks a deck invalid when its card leaves the catalog, and changes nothing e
   );
 });
 
-it('returns the same deck when its verdict stands', () => {
+it('returns the same deck when its validity is unchanged', () => {
   const deck = buildDeck();
 
   expect(refreshValidity(deck, catalog)).toBe(deck);

@@ -29,7 +29,7 @@ export function createDeck(
   return {id, name, format, legendId, championId, entries, ...timestamps, ...validity};
 }
 
-/** Returns `deck` itself when its verdict stands, so that it is not written or rendered again. */
+/** Returns `deck` itself when its validity is unchanged, which avoids a write and a render. */
 export function refreshValidity(deck: Deck, catalog: Catalog): Deck {
   const validity = getValidity(deck, catalog);
   const isCurrent =

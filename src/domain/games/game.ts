@@ -47,7 +47,7 @@ const gameFieldsSchema = z.object({
   status: z.enum(['inProgress', 'finished', 'abandoned']),
   startedAt: timestampSchema,
   endedAt: timestampSchema.nullable(),
-  /** In a team game it stands for the team. `null` in a finished game is a draw. */
+  /** In a team game it represents the team. `null` in a finished game is a draw. */
   winnerSeat: seatSchema.nullable(),
   endReason: z.enum(['targetScore', 'concession', 'time', 'cardEffect']).nullable(),
   firstSeat: seatSchema.nullable(),

@@ -40,7 +40,7 @@ export function createPastGame(input: PastGameInput, id: string): Game {
   return {...endGame(game, outcome, input.playedAt), note: normalizeNote(input.note)};
 }
 
-/** An absent field stays as it is. */
+/** An absent field is unchanged. */
 export interface GameCorrection {
   result?: GameResult;
   /** Indexed by seat. */
@@ -55,7 +55,7 @@ function correctResult(game: Game, result: GameResult): Game {
   if (result === 'noResult') {
     return {...game, ...NO_RESULT};
   }
-  // Time ends the match whoever won, so that reason outlives the correction.
+  // Time ends the match whoever won, so the correction keeps that `endReason`.
   const endReason = game.endReason === 'time' ? 'time' : null;
   return {...game, ...createOutcome(game, result === 'draw' ? null : result, endReason)};
 }

@@ -10,7 +10,7 @@ export interface Side {
 
 const TEAM_SIZE = 2;
 
-/** The seat that stands for the side of the player at `seat`. */
+/** The seat that represents the side of the player at `seat`. */
 export function getSideSeat(game: Pick<Game, 'isTeamGame'>, seat: number): number {
   return game.isTeamGame ? seat - (seat % TEAM_SIZE) : seat;
 }

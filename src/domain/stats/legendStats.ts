@@ -25,7 +25,7 @@ function getTurnPosition(player: GamePlayer, game: Game): 'first' | 'second' | u
 function sumPoints(games: readonly Game[], legendName: LegendName): GamePlayer['points'] {
   const totals = {conquer: 0, hold: 0, other: 0};
   for (const side of games.filter(game => !isLoggedGame(game)).flatMap(getSides)) {
-    // Teammates hold the same points, so one player stands for the side.
+    // Teammates hold the same points, so one player represents the side.
     const player = side.players.find(member => member.legendName === legendName);
     if (player) {
       totals.conquer += player.points.conquer;

@@ -36,7 +36,7 @@ function getKeyOfPlayer(player: GamePlayer): string {
   return getPlayerKey(player.name);
 }
 
-/** Of two players with one name in a game, the winner stands for the name. */
+/** Of two players with one name in a game, the winner represents the name. */
 function findPlayer(game: Game, playerKey: string): GamePlayer {
   const players = game.players.filter(player => getKeyOfPlayer(player) === playerKey);
   return players.find(({seat}) => getOutcome(game, seat) === 'win') ?? players[0];

@@ -18,7 +18,7 @@ function CardViews({catalog}: {catalog: Catalog}): ReactElement {
   const navigation = useAppNavigation();
   const search = useCardQuery(catalog);
   const [view, setView] = useState<CardsView>('browse');
-  // Held here, so that they outlast a look at a set in Browse.
+  // Held here, so that they persist while `view` is browse.
   const [completionOptions, setCompletionOptions] = useState<CompletionOptions>({
     goal: 'singleCount',
     includesShowcase: true,

@@ -10,7 +10,7 @@ export function createConnectivity(): ConnectivityService {
     subscribe(listener) {
       let wasConnected: boolean | undefined;
       return NetInfo.addEventListener(state => {
-        // null means unknown; a request finds out.
+        // null means unknown; it counts as connected, so that requests are attempted.
         const isConnected = state.isConnected !== false;
         // NetInfo also emits for details such as the signal strength.
         if (isConnected !== wasConnected) {

@@ -14,7 +14,7 @@ import {FadedArt} from '../FadedArt';
 import {LegendLine} from '../LegendLine';
 
 const MAX_HERO_HEIGHT = 300;
-/** On a narrow screen the name lies on the art, and needs room below the face. */
+/** On a narrow screen the name overlaps the art, and needs room below the face. */
 const MIN_HERO_HEIGHTS = {narrow: 200, wide: 160};
 const HERO_SHARE_OF_SCREEN = 0.3;
 const SCRIM_STOPS = createScrim([0, 0.5], [0.3, 0], [0.55, 0.25], [1, 0.92]);

@@ -25,7 +25,7 @@ interface DeckOverviewProps {
   onEdit: (step?: DeckStep) => void;
 }
 
-/** What stands between the hero and the card list: actions, violations and figures. */
+/** The content between the hero and the card list: actions, violations and figures. */
 export function DeckOverview({deck, catalog, onEdit}: DeckOverviewProps): ReactElement {
   const navigation = useAppNavigation();
   const {decks} = useStores();

@@ -62,7 +62,7 @@ interface TileFooterProps extends CardControlProps {
   onPreview: (card: Card) => void;
 }
 
-/** Stands under a tile, and draws the marks that lie on it. */
+/** The controls below a tile, and the marks that overlay it. */
 export function TileFooter({onPreview, ...props}: TileFooterProps): ReactElement {
   const {card, step, catalog} = props;
   const isChosen = useCardQty(props) > 0;

@@ -29,7 +29,7 @@ interface StepPickerProps {
   catalog: Catalog;
 }
 
-/** The card picker of one step. Give it `step` as its key, so that each step starts afresh. */
+/** The card picker of one step. Give it `step` as its key, so that its state resets per step. */
 export const StepPicker = memo(function StepPickerView({
   step,
   editor,

@@ -31,7 +31,7 @@ const getCardsByCodeKey = memoizeByObject((catalog: Catalog) => {
 
 /** Finds "OGN-007a". A printing that the catalog lacks resolves to the card's base printing. */
 export function findCardByCode(catalog: Catalog, code: string): Card | undefined {
-  // Most ids are the code in lower case, which spares building the index.
+  // Most ids are the code in lower case, which avoids building the index.
   const cardWithId = catalog.cardsById.get(code.toLowerCase());
   if (cardWithId && getCardCode(cardWithId) === code) {
     return cardWithId;
