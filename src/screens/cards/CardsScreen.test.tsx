@@ -49,15 +49,23 @@ describe('Browse', () => {
     expect(screen.getByText('31 cards')).toBeOnTheScreen();
   });
 
+  it('shows the chosen sort', async () => {
+    await openCards();
+
+    await pressControl('Sort by: Set order');
+    await pressControl('Name', 'radio');
+
+    expect(screen.getByRole('button', {name: 'Sort by: Name'})).toBeOnTheScreen();
+  });
+
   it('sorts by name', async () => {
     await openCards();
     await enterText('Search cards', 'rune');
 
     await pressControl('Sort by: Set order');
     await pressControl('Name', 'radio');
-
-    expect(screen.getByRole('button', {name: 'Sort by: Name'})).toBeOnTheScreen();
     await pressControl('Calm Rune, OGN-023');
+
     expect(screen.getByText('1 of 3')).toBeOnTheScreen();
   });
 

@@ -167,9 +167,14 @@ describe('a frame', () => {
     ]);
   });
 
-  it('has no XP counter until it is used from the menu', async () => {
+  it('has no XP counter by default', async () => {
     await renderScoreboard({names: NAMES});
+
     expect(screen.queryByText(/^XP/)).toBeNull();
+  });
+
+  it('counts XP from the menu and on the frame', async () => {
+    await renderScoreboard({names: NAMES});
 
     await pressControl('Menu for Sam');
     await pressControl('Track XP');
