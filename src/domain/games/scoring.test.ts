@@ -3,12 +3,7 @@ import {buildActiveGame, buildGame, START_TIME} from '../../../test/fixtures/gam
 import {sumBy} from '../common/lists';
 import {activeGameSchema, type ActiveGame} from './game';
 import {getPointTrack} from './pointTrack';
-import {
-  applyScoreEvent,
-  requiresFinalPointCheck,
-  undoLastEvent,
-  type ScoreInput,
-} from './scoring';
+import {applyScoreEvent, requiresFinalPointCheck, undoLastEvent, type ScoreInput} from './scoring';
 import {getSideSeat} from './sides';
 
 type Action = ScoreInput | 'undo';

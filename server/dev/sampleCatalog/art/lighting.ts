@@ -76,9 +76,13 @@ export function defineSceneGradients(
   return [
     defineLinearGradient('sky', createEvenStops(skyColors), {x1: 0.62, x2: 0.45}),
     defineRadialGradient('halo', haloStops),
-    defineLinearGradient('subject', createEvenStops(getSubjectColors(lighting, primary, secondary)), {
-      x2: 0.3,
-    }),
+    defineLinearGradient(
+      'subject',
+      createEvenStops(getSubjectColors(lighting, primary, secondary)),
+      {
+        x2: 0.3,
+      },
+    ),
     defineRadialGradient('spark', [
       [0.12, primary.light],
       [0.3, primary.bright, 0.45],

@@ -25,7 +25,11 @@ export function drawScene({card, iconName}: SamplePrinting, layout: Layout): str
     const y = horizonY + layerIndex * TERRAIN_LAYER_SPACING;
     const bottomY = namePlateY + 40 - y;
     const pathData = `M-400 ${bottomY}V0${traceTerrain(random, width)}V${bottomY}Z`;
-    return drawTranslated(0, y, drawElement('path', {d: pathData, fill: `url(#terrain${layerIndex})`}));
+    return drawTranslated(
+      0,
+      y,
+      drawElement('path', {d: pathData, fill: `url(#terrain${layerIndex})`}),
+    );
   };
 
   return [
