@@ -97,11 +97,11 @@ describe('Game Detail', () => {
 
   it('shows the name of a deck that is named after its Legend once', async () => {
     await openGame({}, {decks: [buildDeck({name: 'Vexa, Ember Queen'})]});
-    await press('Edit');
+    await pressControl('Edit');
 
-    await press('Player 1 deck');
-    await press(/^Vexa, Ember Queen/, 'radio');
-    await press('Save');
+    await pressControl('Player 1 deck');
+    await pressControl(/^Vexa, Ember Queen/, 'radio');
+    await pressControl('Save');
 
     expect(screen.queryByText('Vexa, Ember Queen · Vexa, Ember Queen')).not.toBeOnTheScreen();
   });
@@ -223,9 +223,9 @@ describe('Match Summary', () => {
 
   it('closes when its only game is deleted', async () => {
     await openMatch([0]);
-    await press(/^Sam won /);
+    await pressControl(/^Sam won /);
 
-    await press('Delete game');
+    await pressControl('Delete game');
 
     expect(screen.getByRole('heading', {name: 'Stats'})).toBeOnTheScreen();
   });
