@@ -117,7 +117,7 @@ export const SCENES: Scene[] = [
     await pressControl(page, /^Game 1/);
     await pressControl(page, /won the match/);
     await pressControl(page, 'Delete match');
-    await captureState('game');
+    await captureState('match');
   }),
   createScene('log', [WIN], async ({page, captureState}) => {
     await openHistory(page);
