@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, startTransition, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {CatalogGate} from '../../components/cardData/CatalogGate';
 import {CardBrowser} from '../../components/cards/CardBrowser';
@@ -25,13 +25,16 @@ function CardViews({catalog}: {catalog: Catalog}): ReactElement {
   });
 
   function browseCards(filters: Partial<CardFilters>): void {
-    // Completion counts printings, so the grid must list them all.
-    search.updateQuery({
-      text: '',
-      filters: {...EMPTY_CARD_FILTERS, ...filters},
-      isGroupedByName: false,
+    // Outside a transition, the grid would open on the previous results, which are deferred.
+    startTransition(() => {
+      // Completion counts printings, so the grid must list them all.
+      search.updateQuery({
+        text: '',
+        filters: {...EMPTY_CARD_FILTERS, ...filters},
+        isGroupedByName: false,
+      });
+      setView('browse');
     });
-    setView('browse');
   }
 
   const header = (
