@@ -11,8 +11,8 @@ import {
   type PlayerSetup,
 } from '../../domain/games/setup';
 import {useCatalog} from '../../hooks/useCatalog';
-import {useStoredRecords} from '../../hooks/useStoredRecords';
 import {useLegendCard} from '../../hooks/useLegendCard';
+import {useStoredRecords} from '../../hooks/useStoredRecords';
 import {FIXED_COLORS} from '../../theme/tokens';
 import {AppText} from '../common/AppText';
 import {ArtBackdrop} from '../common/ArtBackdrop';
