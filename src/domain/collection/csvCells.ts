@@ -6,6 +6,7 @@ import {parseCode} from './printing';
 
 // A spreadsheet may write 2 as "2.0" or "2,00". "2.000" is ambiguous, and does not match.
 const QUANTITY = /^[x×+']?\s*(\d{1,6})(?:[.,]0{1,2})?\s*[x×]?$/i;
+const SCIENTIFIC_QUANTITY = /^\d(?:[.,]\d+)?E\+0\d$/i;
 const EMPTY_QUANTITY = /^[-–—]?$/;
 // Longer than any card name. It bounds the time that the patterns spend on one cell.
 export const MAX_CELL_LENGTH = 200;
@@ -13,6 +14,10 @@ export const MAX_CELL_LENGTH = 200;
 const OUTER_QUOTES = /^"|"$/g;
 
 export function parseQuantity(cell: string): number {
+  if (SCIENTIFIC_QUANTITY.test(cell)) {
+    const quantity = Number(cell.replace(',', '.'));
+    return Number.isInteger(quantity) ? quantity : NaN;
+  }
   return EMPTY_QUANTITY.test(cell) ? 0 : Number(QUANTITY.exec(cell.normalize('NFKC'))?.[1]);
 }
 

@@ -101,11 +101,14 @@ describe('quantities', () => {
     expect(await getCounts('Code,Qty', 'OGN-007,60', 'OGN-007,50')).toEqual({'ogn-007': 110});
   });
 
-  it.each(['2.0', '2,00', ' 2 ', '２', '2x'])('reads "%s" as 2', async cell => {
-    expect(await getCounts('Code;Qty', `OGN-007;${cell}`)).toEqual({'ogn-007': 2});
-  });
+  it.each(['2.0', '2,00', ' 2 ', '２', '2x', '2E+00', '2,00E+00'])(
+    'reads "%s" as 2',
+    async cell => {
+      expect(await getCounts('Code;Qty', `OGN-007;${cell}`)).toEqual({'ogn-007': 2});
+    },
+  );
 
-  it.each(['-1', '1.5', '2.000', 'many'])('reports the quantity "%s"', async cell => {
+  it.each(['-1', '1.5', '2.000', '1.5E+00', 'many'])('reports the quantity "%s"', async cell => {
     const {value} = await parseLines('Code;Qty', `OGN-007;${cell}`);
 
     expect(value.unmatchedRows).toMatchObject([{lineNumber: 2, reason: 'invalidQuantity'}]);
