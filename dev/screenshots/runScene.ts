@@ -53,6 +53,8 @@ export async function runScene(scene: Scene, options: RunOptions): Promise<strin
       Object.entries(data).map(([key, records]) => [key, JSON.stringify(records)]),
     );
     await emulateDevice(DEVICES.phone);
+    // react-native-web misses a change of theme during the launch.
+    await page.emulateMedia({colorScheme: themes[0]});
     await scene.prepare?.(page);
     await page.goto(previewUrl);
     await scene.run({page, catalog, captureState});
